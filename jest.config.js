@@ -1,0 +1,39 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+  'color',
+];
+
+const COMMON_OPTIONS = {
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+const NATIVE_TEST_PATTERN = 'src/(adapters|components|hooks|navigation|screens)/.*\\.test\\.js$';
+
+const createNativeProject = (platform) => ({
+  ...COMMON_OPTIONS,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch: ['<rootDir>/src/{adapters,components,hooks,navigation,screens}/**/*.test.js'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...COMMON_OPTIONS,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', NATIVE_TEST_PATTERN],
+    },
+    createNativeProject('android'),
+    createNativeProject('ios'),
+  ],
+};
