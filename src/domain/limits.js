@@ -1,0 +1,4 @@
+export const MAX_BLOCKS_PER_REPORT = 20;
+export const MAX_ATTACHMENTS_PER_BLOCK = 10;
+export const MAX_ATTACHMENT_BYTES = 15 * 1024 * 1024;
+export const MIN_DESCRIPTION_LENGTH = 5;
