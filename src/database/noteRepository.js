@@ -1,0 +1,36 @@
+import { createSearchCondition, insertRows, updateRow } from './statements';
+import { normalizeSearchText } from '../utils/searchText';
+
+const COLUMNS = ['id', 'title', 'body', 'source', 'createdAt', 'updatedAt'];
+const STORED_COLUMNS = [...COLUMNS, 'searchText'];
+const PREVIEW_LENGTH = 200;
+
+const encodeNote = (note) => ({
+  ...note,
+  searchText: normalizeSearchText(`${note.title}\n${note.body}`),
+});
+
+export function createNoteRepository(executor) {
+  async function findNoteById(id) {
+    const [note] = await executor.selectRows(`SELECT ${COLUMNS} FROM notes WHERE id = ?`, [id]);
+    return note ?? null;
+  }
+
+  /** Returns `{ id, title, source, updatedAt, preview }` rows, most recently updated first. */
+  function searchSummaries(query, limit) {
+    const { sql, parameters } = createSearchCondition('searchText', query);
+    return executor.selectRows(
+      `SELECT id, title, source, updatedAt, substr(body, 1, ${PREVIEW_LENGTH}) AS preview
+       FROM notes WHERE ${sql} ORDER BY updatedAt DESC, rowid DESC LIMIT ?`,
+      [...parameters, limit],
+    );
+  }
+
+  return {
+    findNoteById,
+    searchSummaries,
+    insertNotes: (notes) => insertRows(executor, 'notes', STORED_COLUMNS, notes.map(encodeNote)),
+    updateNote: (note) => updateRow(executor, 'notes', STORED_COLUMNS, encodeNote(note)),
+    deleteNote: (id) => executor.executeStatement('DELETE FROM notes WHERE id = ?', [id]),
+  };
+}

@@ -1,0 +1,41 @@
+import { createAttachmentRepository } from './attachmentRepository';
+import { createBlockRepository } from './blockRepository';
+import { createConnection } from './connection';
+import { createEditorDraftRepository } from './editorDraftRepository';
+import { runMigrations } from './migrations';
+import { createNoteRepository } from './noteRepository';
+import { createProfileRepository } from './profileRepository';
+import { createReportRepository } from './reportRepository';
+import { createSettingsRepository } from './settingsRepository';
+import { convertToAppError, ErrorCode } from '../domain/errors';
+
+function createRepositories(executor) {
+  return {
+    attachmentRepository: createAttachmentRepository(executor),
+    blockRepository: createBlockRepository(executor),
+    editorDraftRepository: createEditorDraftRepository(executor),
+    noteRepository: createNoteRepository(executor),
+    profileRepository: createProfileRepository(executor),
+    reportRepository: createReportRepository(executor),
+    settingsRepository: createSettingsRepository(executor),
+  };
+}
+
+/**
+ * Opens and migrates the database; a failure leaves its file as it is. Returns the repositories
+ * and `runInTransaction(callback)`, whose callback must use only the repositories it receives.
+ */
+export async function openRepositories(openDatabase) {
+  try {
+    const connection = createConnection(await openDatabase());
+    await connection.executor.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+    await runMigrations(connection);
+    return {
+      ...createRepositories(connection.executor),
+      runInTransaction: (callback) =>
+        connection.runInTransaction((executor) => callback(createRepositories(executor))),
+    };
+  } catch (error) {
+    throw convertToAppError(error, ErrorCode.DATABASE_UNAVAILABLE);
+  }
+}
