@@ -1,0 +1,48 @@
+import { logWarning } from '../utils/logging';
+import { raceWithTimeout } from '../utils/timeout';
+
+const NATIVE_LOAD_TIMEOUT_MS = 2000;
+const REWARDED_LOAD_TIMEOUT_MS = 5000;
+const AD_FREE_DURATION_MS = 24 * 60 * 60 * 1000;
+
+export function createAdService({ adProvider, settingsRepository, getCurrentTime }) {
+  /** Returns the milliseconds until native ads return; 0 if they are shown now. */
+  function getAdFreeRemainingMs({ adsFreeUntil }) {
+    return adsFreeUntil ? Math.max(0, Date.parse(adsFreeUntil) - getCurrentTime().getTime()) : 0;
+  }
+
+  /** Returns null if the provider has no ad, fails or exceeds `timeoutMs`. */
+  async function requestAd(methodName, { nonPersonalizedAds }, timeoutMs) {
+    try {
+      const request = adProvider[methodName]({ nonPersonalized: nonPersonalizedAds });
+      return await raceWithTimeout(request, timeoutMs, () => null);
+    } catch (error) {
+      logWarning(`adProvider.${methodName} failed`, error);
+      return null;
+    }
+  }
+
+  async function loadNativeAd() {
+    const settings = await settingsRepository.getSettings();
+    const isAdFree = getAdFreeRemainingMs(settings) > 0;
+    return isAdFree ? null : requestAd('loadNative', settings, NATIVE_LOAD_TIMEOUT_MS);
+  }
+
+  /** Returns `unavailable`, `dismissed` or `rewarded`. Only a completed view is rewarded. */
+  async function watchRewardedAd() {
+    const settings = await settingsRepository.getSettings();
+    const ad = await requestAd('loadRewarded', settings, REWARDED_LOAD_TIMEOUT_MS);
+    if (!ad) {
+      return 'unavailable';
+    }
+    const { isCompleted } = await adProvider.showRewarded(ad);
+    if (!isCompleted) {
+      return 'dismissed';
+    }
+    const adsFreeUntil = new Date(getCurrentTime().getTime() + AD_FREE_DURATION_MS).toISOString();
+    await settingsRepository.updateSettings({ adsFreeUntil });
+    return 'rewarded';
+  }
+
+  return { getAdFreeRemainingMs, loadNativeAd, watchRewardedAd };
+}

@@ -1,0 +1,46 @@
+import { createAdService } from './adService';
+import { createAttachmentService } from './attachments/attachmentService';
+import { createAttachmentStore } from './attachments/attachmentStore';
+import { createEditorDraftService } from './editorDraftService';
+import { createMaintenanceService } from './maintenanceService';
+import { createNoteService } from './noteService';
+import { createProfileService } from './profileService';
+import { createReminderService } from './reminderService';
+import { createBlockService } from './reports/blockService';
+import { createReportService } from './reports/reportService';
+import { createSuggestionService } from './reports/suggestionService';
+import { createSettingsService } from './settingsService';
+import { createTemporaryFileService } from './temporaryFileService';
+import { openRepositories } from '../database/openRepositories';
+
+// A factory receives the adapters, the repositories, the clock and the services above it.
+const SERVICE_FACTORIES = {
+  temporaryFileService: createTemporaryFileService,
+  attachmentStore: createAttachmentStore,
+  attachmentService: createAttachmentService,
+  maintenanceService: createMaintenanceService,
+  profileService: createProfileService,
+  settingsService: createSettingsService,
+  editorDraftService: createEditorDraftService,
+  reportService: createReportService,
+  blockService: createBlockService,
+  suggestionService: createSuggestionService,
+  noteService: createNoteService,
+  adService: createAdService,
+  reminderService: createReminderService,
+};
+
+/** Opens the database and builds every service. `database` is exposed for seeding and tests. */
+export async function createServices(adapters, { getCurrentTime = () => new Date() } = {}) {
+  const database = await openRepositories(adapters.openDatabase);
+  const services = {};
+  for (const [serviceName, createService] of Object.entries(SERVICE_FACTORIES)) {
+    services[serviceName] = createService({
+      ...adapters,
+      ...database,
+      ...services,
+      getCurrentTime,
+    });
+  }
+  return { ...services, adapters, database };
+}
