@@ -1,0 +1,22 @@
+import { createCacheUri } from './cacheFiles';
+import { AppError, ErrorCode } from '../../src/domain/errors';
+
+export function createPdfRasterizer({ fileSystem, renderPdfPage }) {
+  async function renderPage(pdfUri, pageIndex) {
+    try {
+      return await renderPdfPage(await fileSystem.readBytes(pdfUri), { pageIndex });
+    } catch (cause) {
+      const message = `cannot render pageIndex ${pageIndex} of ${pdfUri}`;
+      throw new AppError(ErrorCode.PDF_UNREADABLE, message, { cause });
+    }
+  }
+
+  async function rasterizePage(pdfUri, pageIndex) {
+    const { jpegBase64, width, height } = await renderPage(pdfUri, pageIndex);
+    const uri = createCacheUri(fileSystem, '.jpg');
+    await fileSystem.writeBase64(uri, jpegBase64);
+    return { uri, width, height };
+  }
+
+  return { rasterizePage };
+}

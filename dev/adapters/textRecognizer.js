@@ -1,0 +1,13 @@
+import { AppError, ErrorCode } from '../../src/domain/errors';
+
+export function createTextRecognizer({ fileSystem, recognizeImageText }) {
+  async function recognizeText(uri) {
+    try {
+      return await recognizeImageText(await fileSystem.readBytes(uri));
+    } catch (cause) {
+      throw new AppError(ErrorCode.RECOGNITION_FAILED, `cannot recognize ${uri}`, { cause });
+    }
+  }
+
+  return { recognizeText };
+}
