@@ -1,0 +1,36 @@
+import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { Linking, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import { fileSystem } from './fileSystem';
+
+const KEEP_AWAKE_TAG = 'dayfolio';
+
+export const device = {
+  appVersion: Constants.expoConfig.version,
+
+  // Not `languageCode`: before Android 15 it is the obsolete `in` for Indonesian.
+  getLanguageCodes() {
+    return getLocales().map(({ languageTag }) => languageTag.split('-')[0]);
+  },
+
+  setKeepAwake(isEnabled) {
+    return isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG);
+  },
+
+  openSystemSettings() {
+    return Linking.openSettings();
+  },
+
+  async excludeFromCloudBackup(directoryUri) {
+    if (Platform.OS !== 'ios') {
+      return;
+    }
+    // The flag is an attribute of the directory, which may not exist yet on the first launch.
+    await fileSystem.createDirectory(directoryUri);
+    // The library prepends the scheme and parses the result as a URL, so the path stays encoded.
+    await BlobUtil.ios.excludeFromBackupKey(directoryUri.replace('file://', ''));
+  },
+};

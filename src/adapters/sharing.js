@@ -1,0 +1,39 @@
+import { Directory } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { copyUnderUnusedName } from './copyUnderUnusedName';
+import { getExistingFile, runWriteOperation } from './fileErrors';
+
+// Android's code, then iOS's.
+const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+async function pickDirectory() {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLATION_CODES.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const sharing = {
+  async shareFile({ uri, mimeType }) {
+    // Android opens the share sheet for a missing file, and the receiving app then fails.
+    getExistingFile(uri);
+    await shareAsync(uri, { mimeType });
+  },
+
+  // A copy has no MIME type parameter: both platforms derive the type from the extension.
+  async saveFile({ uri }) {
+    const source = getExistingFile(uri);
+    const directory = await pickDirectory();
+    if (!directory) {
+      return null;
+    }
+    return runWriteOperation(() => copyUnderUnusedName(source, directory), {
+      requiredBytes: source.size,
+    });
+  },
+};

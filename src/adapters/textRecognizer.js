@@ -1,0 +1,16 @@
+import TextRecognition from '@react-native-ml-kit/text-recognition';
+
+import { getExistingFile } from './fileErrors';
+import { AppError, ErrorCode } from '../domain/errors';
+
+export const textRecognizer = {
+  async recognizeText(uri) {
+    try {
+      // iOS passes the image to ML Kit without a nil check, so a missing file is a crash.
+      getExistingFile(uri);
+      return await TextRecognition.recognize(uri);
+    } catch (error) {
+      throw new AppError(ErrorCode.RECOGNITION_FAILED, error.message, { cause: error });
+    }
+  },
+};
