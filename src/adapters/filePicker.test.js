@@ -1,0 +1,109 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { CodedError } from 'expo-modules-core';
+
+import { filePicker } from './filePicker';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+
+const CANCELLED_RESULT = { canceled: true, assets: null };
+const PHOTO = { uri: 'file:///cache/1.jpeg', fileName: 'IMG_1.heic', mimeType: 'image/heic' };
+const PHOTO_RESULT = { canceled: false, assets: [{ ...PHOTO, width: 4, height: 3, fileSize: 9 }] };
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
+});
+
+test.each([
+  [8, true],
+  [1, false],
+  [0, false],
+])(
+  'requests original photos with selectionLimit %d',
+  async (selectionLimit, allowsMultipleSelection) => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(PHOTO_RESULT);
+
+    expect(await filePicker.pickPhotos({ selectionLimit })).toEqual([PHOTO]);
+    expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+      mediaTypes: ['images'],
+      quality: 1,
+      preferredAssetRepresentationMode: 'current',
+      selectionLimit,
+      allowsMultipleSelection,
+    });
+  },
+);
+
+test('returns no files after a cancellation', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+  ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED_RESULT);
+  getDocumentAsync.mockResolvedValue(CANCELLED_RESULT);
+
+  expect(await filePicker.pickPhotos({ selectionLimit: 2 })).toEqual([]);
+  expect(await filePicker.takePhoto()).toEqual([]);
+  expect(await filePicker.pickDocuments({ mimeType: '*/*', allowsMultiple: false })).toEqual([]);
+});
+
+test('uses null for a missing name or type', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: PHOTO.uri }],
+  });
+
+  expect(await filePicker.takePhoto()).toEqual([
+    { uri: PHOTO.uri, fileName: null, mimeType: null },
+  ]);
+});
+
+test('does not launch the camera without permission', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
+
+  await expect(filePicker.takePhoto()).rejects.toHaveProperty('code', 'CAMERA_PERMISSION_DENIED');
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['ERR_USER_REJECTED_PERMISSIONS', 'CAMERA_PERMISSION_DENIED'],
+  ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', 'CAMERA_UNAVAILABLE'],
+  ['ERR_FAILED_TO_PICK_MEDIA', 'UNEXPECTED'],
+])('maps the camera error %s to %s', async (libraryCode, expectedCode) => {
+  ImagePicker.launchCameraAsync.mockRejectedValue(new CodedError(libraryCode, 'rejected'));
+
+  await expect(filePicker.takePhoto()).rejects.toHaveProperty('code', expectedCode);
+});
+
+test('returns the pending result, or no files if there is none', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(PHOTO_RESULT).mockResolvedValue(null);
+
+  expect(await filePicker.getPendingPhotos()).toEqual([PHOTO]);
+  expect(await filePicker.getPendingPhotos()).toEqual([]);
+});
+
+test('returns a cached copy of each document with its original name', async () => {
+  const uri = 'file:///cache/DocumentPicker/1.pdf';
+  const mimeType = 'application/pdf';
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: 'SK.pdf', mimeType }],
+  });
+
+  expect(await filePicker.pickDocuments({ mimeType, allowsMultiple: true })).toEqual([
+    { uri, fileName: 'SK.pdf', mimeType },
+  ]);
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    type: mimeType,
+    multiple: true,
+    copyToCacheDirectory: true,
+  });
+});
+
+test('reports STORAGE_FULL if the cached copy does not fit', async () => {
+  getDocumentAsync.mockRejectedValue(new Error('sendfile failed: ENOSPC'));
+
+  await expect(filePicker.pickDocuments({ mimeType: '*/*' })).rejects.toHaveProperty(
+    'code',
+    'STORAGE_FULL',
+  );
+});
