@@ -1,0 +1,81 @@
+import { AppError, ErrorCode } from '../../src/domain/errors';
+
+const ROW_WRITE_PATTERN = /^\s*(INSERT|REPLACE|UPDATE)\b/i;
+const IDLE_POLL_INTERVAL_MS = 10;
+
+/**
+ * Wraps the storage adapters to apply `storage=full` and to count pending operations. Migrations,
+ * moves and deletions succeed on a full volume, so the app starts and can free space.
+ */
+export function createControlledStorage({ fileSystem, openDatabase, devState }) {
+  let pendingOperationCount = 0;
+  const isFull = () => devState.hasControl('storage', 'full');
+
+  function trackOperation(operation) {
+    return async (...parameters) => {
+      pendingOperationCount += 1;
+      try {
+        return await operation(...parameters);
+      } finally {
+        pendingOperationCount -= 1;
+      }
+    };
+  }
+
+  function trackMethods(adapter) {
+    return Object.fromEntries(
+      Object.entries(adapter).map(([name, member]) => [
+        name,
+        typeof member === 'function' ? trackOperation(member) : member,
+      ]),
+    );
+  }
+
+  function requireFreeSpace(writeData) {
+    return async (...parameters) => {
+      if (isFull()) {
+        throw new AppError(ErrorCode.STORAGE_FULL, 'the control storage=full is set');
+      }
+      return writeData(...parameters);
+    };
+  }
+
+  async function openWriter(uri) {
+    const { writeBytes, close } = await fileSystem.openWriter(uri);
+    return trackMethods({ writeBytes: requireFreeSpace(writeBytes), close });
+  }
+
+  async function openControlledDatabase() {
+    const database = await openDatabase();
+    return trackMethods({
+      execAsync: (sql) => database.execAsync(sql),
+      getAllAsync: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+      runAsync: (sql, parameters = []) => {
+        if (isFull() && ROW_WRITE_PATTERN.test(sql)) {
+          throw new Error('Error code 13: database or disk is full');
+        }
+        return database.runAsync(sql, parameters);
+      },
+      closeAsync: () => database.closeAsync(),
+    });
+  }
+
+  async function waitUntilIdle() {
+    do {
+      await new Promise((resolve) => setTimeout(resolve, IDLE_POLL_INTERVAL_MS));
+    } while (pendingOperationCount > 0);
+  }
+
+  return {
+    fileSystem: trackMethods({
+      ...fileSystem,
+      getAvailableBytes: () => (isFull() ? 0 : fileSystem.getAvailableBytes()),
+      copyFile: requireFreeSpace(fileSystem.copyFile),
+      writeBytes: requireFreeSpace(fileSystem.writeBytes),
+      writeBase64: requireFreeSpace(fileSystem.writeBase64),
+      openWriter,
+    }),
+    openDatabase: trackOperation(openControlledDatabase),
+    waitUntilIdle,
+  };
+}

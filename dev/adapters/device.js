@@ -1,0 +1,13 @@
+import packageManifest from '../../package.json';
+
+export function createDevice({ recordRequest }) {
+  return {
+    appVersion: packageManifest.version,
+    getLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.split('-')[0]),
+    setKeepAwake: async (isEnabled) =>
+      recordRequest('deviceRequests', { method: 'setKeepAwake', isEnabled }),
+    openSystemSettings: async () =>
+      recordRequest('deviceRequests', { method: 'openSystemSettings' }),
+    excludeFromCloudBackup: async () => {},
+  };
+}

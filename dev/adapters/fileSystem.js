@@ -1,0 +1,136 @@
+import { decodeBase64, readBlobAsBase64 } from './base64';
+import {
+  CACHE_DIRECTORY,
+  DOCUMENT_DIRECTORY,
+  getDirectoryHandle,
+  getEntryName,
+  getFileHandle,
+  getParentHandle,
+} from './opfs';
+import { AppError, convertToAppError, ErrorCode } from '../../src/domain/errors';
+
+const displayUrisByVersion = new Map();
+
+function catchMissingEntry(error) {
+  if (error.name === 'NotFoundError') {
+    return null;
+  }
+  throw error;
+}
+
+function throwWriteError(error) {
+  const isStorageFull = error.name === 'QuotaExceededError';
+  throw convertToAppError(error, isStorageFull ? ErrorCode.STORAGE_FULL : ErrorCode.UNEXPECTED);
+}
+
+const findFileHandle = (uri) => getFileHandle(uri).catch(catchMissingEntry);
+
+async function requireFileHandle(uri) {
+  const fileHandle = await findFileHandle(uri);
+  if (!fileHandle) {
+    throw new AppError(ErrorCode.FILE_NOT_FOUND, `file does not exist: ${uri}`);
+  }
+  return fileHandle;
+}
+
+async function assertUnusedUri(destinationUri) {
+  if (await findFileHandle(destinationUri)) {
+    throw new AppError(ErrorCode.UNEXPECTED, `destinationUri exists: ${destinationUri}`);
+  }
+}
+
+const readFile = async (uri) => (await requireFileHandle(uri)).getFile();
+const readBlobAsBytes = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+async function getFileSize(uri) {
+  const fileHandle = await findFileHandle(uri);
+  return fileHandle && (await fileHandle.getFile()).size;
+}
+
+async function getAvailableBytes() {
+  const { quota, usage } = await navigator.storage.estimate();
+  return quota - usage;
+}
+
+async function getDisplayUri(uri) {
+  const file = await readFile(uri);
+  const version = `${uri} ${file.lastModified}`;
+  if (!displayUrisByVersion.has(version)) {
+    // A copy in memory still loads if the file is deleted while an image is mounting.
+    displayUrisByVersion.set(version, URL.createObjectURL(new Blob([await file.arrayBuffer()])));
+  }
+  return displayUrisByVersion.get(version);
+}
+
+async function createDirectory(uri) {
+  await getDirectoryHandle(uri, { create: true }).catch(throwWriteError);
+}
+
+async function listDirectory(uri) {
+  const directory = await getDirectoryHandle(uri).catch(catchMissingEntry);
+  return directory ? Array.fromAsync(directory.keys()) : [];
+}
+
+async function deleteEntry(uri, options) {
+  await getParentHandle(uri)
+    .then((directory) => directory.removeEntry(getEntryName(uri), options))
+    .catch(catchMissingEntry);
+}
+
+async function openWriter(uri) {
+  const stream = await getFileHandle(uri, { create: true })
+    .then((fileHandle) => fileHandle.createWritable())
+    .catch(throwWriteError);
+  return {
+    writeBytes: (bytes) => stream.write(bytes).catch(throwWriteError),
+    close: () => stream.close().catch(throwWriteError),
+  };
+}
+
+async function openReader(uri) {
+  const file = await readFile(uri);
+  return {
+    readBytes: (offset, length) => readBlobAsBytes(file.slice(offset, offset + length)),
+    close: async () => {},
+  };
+}
+
+async function writeBytes(uri, bytes) {
+  const writer = await openWriter(uri);
+  await writer.writeBytes(bytes);
+  await writer.close();
+}
+
+async function copyFile(sourceUri, destinationUri) {
+  const file = await readFile(sourceUri);
+  await assertUnusedUri(destinationUri);
+  await writeBytes(destinationUri, file);
+}
+
+async function moveFile(sourceUri, destinationUri) {
+  const fileHandle = await requireFileHandle(sourceUri);
+  await assertUnusedUri(destinationUri);
+  await getParentHandle(destinationUri)
+    .then((directory) => fileHandle.move(directory, getEntryName(destinationUri)))
+    .catch(throwWriteError);
+}
+
+export const fileSystem = {
+  documentDirectory: DOCUMENT_DIRECTORY,
+  cacheDirectory: CACHE_DIRECTORY,
+  getFileSize,
+  getAvailableBytes,
+  getDisplayUri,
+  createDirectory,
+  listDirectory,
+  deleteFile: (uri) => deleteEntry(uri),
+  deleteDirectory: (uri) => deleteEntry(uri, { recursive: true }),
+  copyFile,
+  moveFile,
+  readBytes: async (uri) => readBlobAsBytes(await readFile(uri)),
+  readBase64: async (uri) => readBlobAsBase64(await readFile(uri)),
+  writeBytes,
+  writeBase64: async (uri, base64) => writeBytes(uri, decodeBase64(base64)),
+  openReader,
+  openWriter,
+};

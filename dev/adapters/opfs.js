@@ -1,0 +1,58 @@
+// Maps `file://` URIs to handles of the origin-private file system.
+
+export const DOCUMENT_DIRECTORY = 'file:///documents/';
+export const CACHE_DIRECTORY = 'file:///cache/';
+
+const ROOT_URI = 'file:///';
+
+function parsePathSegments(uri) {
+  if (!uri.startsWith(ROOT_URI)) {
+    throw new TypeError(`uri must start with ${ROOT_URI}, received ${uri}`);
+  }
+  return new URL(uri).pathname.split('/').filter(Boolean).map(decodeURIComponent);
+}
+
+async function resolveDirectory(segments, options) {
+  let directory = await navigator.storage.getDirectory();
+  for (const [depth, name] of segments.entries()) {
+    // As on a phone, the top-level directories always exist.
+    directory = await directory.getDirectoryHandle(name, depth === 0 ? { create: true } : options);
+  }
+  return directory;
+}
+
+export function getEntryName(uri) {
+  return parsePathSegments(uri).at(-1);
+}
+
+export async function getDirectoryHandle(uri, options) {
+  return resolveDirectory(parsePathSegments(uri), options);
+}
+
+export async function getParentHandle(uri) {
+  return resolveDirectory(parsePathSegments(uri).slice(0, -1));
+}
+
+export async function getFileHandle(uri, options) {
+  const directory = await getParentHandle(uri);
+  return directory.getFileHandle(getEntryName(uri), options);
+}
+
+async function listFilesRecursively(directoryUri) {
+  const files = [];
+  for await (const [name, handle] of await getDirectoryHandle(directoryUri)) {
+    const uri = directoryUri + encodeURIComponent(name);
+    if (handle.kind === 'directory') {
+      files.push(...(await listFilesRecursively(`${uri}/`)));
+    } else {
+      files.push(parsePathSegments(uri).join('/'));
+    }
+  }
+  return files;
+}
+
+/** Resolves to the sorted paths of all files, such as `documents/attachments/<id>.jpg`. */
+export async function listStoredFiles() {
+  const paths = await Promise.all([DOCUMENT_DIRECTORY, CACHE_DIRECTORY].map(listFilesRecursively));
+  return paths.flat().sort();
+}

@@ -1,0 +1,33 @@
+import { FullScreenNotice } from './FullScreenNotice';
+import { RewardedAd } from './RewardedAd';
+import { App } from '../../App';
+import { useDevState } from '../controls/devState';
+
+export function AppHost({ adapters, devState }) {
+  const phase = useDevState(devState, 'phase');
+  const errorMessage = useDevState(devState, 'errorMessage');
+  const onRewardedAdClose = useDevState(devState, 'onRewardedAdClose');
+
+  switch (phase) {
+    case 'starting':
+      return null;
+    case 'blocked':
+      return (
+        <FullScreenNotice
+          title="Another tab is open"
+          message="Dayfolio runs in one tab at a time. Close the other tab to continue here."
+        />
+      );
+    case 'seeding':
+      return <FullScreenNotice title="Adding sample data" message="This takes a few seconds." />;
+    case 'failed':
+      return <FullScreenNotice title="Dayfolio did not start" message={errorMessage} />;
+    default:
+      return (
+        <>
+          <App adapters={adapters} />
+          {onRewardedAdClose && <RewardedAd onClose={onRewardedAdClose} />}
+        </>
+      );
+  }
+}

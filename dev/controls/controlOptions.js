@@ -1,0 +1,15 @@
+/** Each option is a switch in the control panel and the query parameter `name=value`. */
+export const CONTROL_OPTIONS = [
+  { name: 'sample', value: 'month', label: 'Add a sample month' },
+  { name: 'microphone', value: 'denied', label: 'Microphone denied' },
+  { name: 'speech', value: 'unavailable', label: 'No speech recognizer' },
+  { name: 'speech', value: 'network-error', label: 'Speech loses its connection' },
+  { name: 'ads', value: 'none', label: 'No ads to show' },
+  { name: 'ads', value: 'slow', label: 'Ads load too slowly' },
+  { name: 'storage', value: 'full', label: 'Storage full' },
+  { name: 'notifications', value: 'denied', label: 'Notifications denied' },
+];
+
+export function isControlOption(name, value) {
+  return CONTROL_OPTIONS.some((option) => option.name === name && option.value === value);
+}
