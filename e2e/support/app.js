@@ -1,0 +1,28 @@
+/** Calls a function of `window.devControls` and resolves to its result. */
+export function callDevControl(page, functionName, ...parameters) {
+  return page.evaluate(
+    ([name, values]) => window.devControls[name](...values),
+    [functionName, parameters],
+  );
+}
+
+/**
+ * Opens the app. `query` holds controls, as `{ ads: 'none' }` or `'ads=none'`. `dataset` is in the
+ * format of `seedDataset`: `{}` adds only a profile, and none leaves a fresh install. `now` sets the
+ * clock, which keeps running; give a string an offset if the test sets `timezoneId`.
+ */
+export async function openApp(page, { query = {}, dataset, now } = {}) {
+  if (now !== undefined) {
+    await page.clock.install({ time: now });
+  }
+  await page.goto(`/?${new URLSearchParams(query)}`);
+  await page.waitForFunction(() => window.devControls);
+  if (dataset) {
+    // Playwright serializes one string much faster than a large object graph.
+    await page.evaluate(
+      (json) => window.devControls.loadDataset(JSON.parse(json)),
+      JSON.stringify(dataset),
+    );
+  }
+  await page.waitForFunction(() => window.devControls.getState().phase === 'running');
+}

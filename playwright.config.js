@@ -1,0 +1,33 @@
+const { defineConfig } = require('@playwright/test');
+
+const { findChromium } = require('./dev/server/findChromium');
+
+const port = process.env.E2E_PORT ?? '8089';
+const baseURL = `http://localhost:${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  globalSetup: './e2e/support/warmBundle.js',
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  reporter: 'list',
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 30000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    url: `${baseURL}/status`,
+    reuseExistingServer: process.env.E2E_PORT !== undefined,
+    timeout: 180000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
+  },
+});
