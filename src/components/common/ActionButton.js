@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+
+const ICON_SIZE = 20;
+
+function getButtonColors(colors, { mode, isDestructive, disabled }) {
+  const accentColor = isDestructive ? colors.error : colors.primary;
+  const { containerColor, contentColor = accentColor } = {
+    contained: {
+      containerColor: accentColor,
+      contentColor: isDestructive ? colors.onError : colors.onPrimary,
+    },
+    tonal: { containerColor: colors.primaryContainer, contentColor: colors.onPrimaryContainer },
+    outlined: {},
+    text: {},
+  }[mode];
+  return disabled
+    ? {
+        containerColor: containerColor && colors.surfaceDisabled,
+        contentColor: colors.onSurfaceDisabled,
+        borderColor: colors.surfaceDisabled,
+      }
+    : { containerColor, contentColor, borderColor: colors.outline };
+}
+
+/**
+ * A Material button whose label wraps; Paper's Button truncates it at large text sizes. `mode` is
+ * `contained`, `tonal`, `outlined` or `text`. `isStacked` puts the icon above the label.
+ */
+export function ActionButton({
+  label,
+  icon,
+  onPress,
+  mode = 'contained',
+  isDestructive,
+  isLoading,
+  isStacked,
+  disabled,
+  style,
+}) {
+  const { colors } = useTheme();
+  const { containerColor, contentColor, borderColor } = getButtonColors(colors, {
+    mode,
+    isDestructive,
+    disabled,
+  });
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: containerColor, borderColor, borderWidth: mode === 'outlined' ? 1 : 0 },
+        isStacked && styles.stackedButton,
+        style,
+      ]}
+    >
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden size={ICON_SIZE} color={contentColor} />
+        ) : (
+          icon && <Icon source={icon} size={ICON_SIZE} color={contentColor} />
+        )}
+        <Text variant="labelLarge" style={[styles.label, { color: contentColor }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    borderRadius: RADIUS.control,
+    justifyContent: 'center',
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  stackedButton: { flexGrow: 1 },
+  stackedContent: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import { IconAction } from './IconAction';
+import { ListRow } from './ListRow';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+
+/** A menu item is `{ icon, label, onPress }`. */
+export function OverflowMenu({ label, menuItems }) {
+  const { translateMessage } = useLocalizer();
+  const [isOpen, setIsOpen] = useState(false);
+  const anchor = <IconAction icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
+
+  if (!isOpen) {
+    return anchor;
+  }
+  return (
+    <Menu
+      visible
+      anchor={anchor}
+      anchorPosition="bottom"
+      onDismiss={() => setIsOpen(false)}
+      overlayAccessibilityLabel={translateMessage('common.dismiss')}
+    >
+      <View role="menu" style={styles.menu}>
+        {menuItems.map((menuItem) => (
+          <ListRow
+            key={menuItem.label}
+            role="menuitem"
+            icon={menuItem.icon}
+            title={menuItem.label}
+            trailing={null}
+            onPress={() => {
+              setIsOpen(false);
+              menuItem.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { width: 240 },
+});

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { IconAction } from './IconAction';
+import { layoutStyles } from './layoutStyles';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { shiftPeriod } from '../../domain/periods';
+
+/** The name of `period` between the arrows that call `onChange` with the adjacent period. */
+export function PeriodNavigator({ period, onChange, disabled }) {
+  const { translateMessage, formatPeriod } = useLocalizer();
+  return (
+    <View style={layoutStyles.row}>
+      <IconAction
+        icon="chevron-left"
+        label={translateMessage('periods.previous')}
+        disabled={disabled}
+        onPress={() => onChange(shiftPeriod(period, -1))}
+      />
+      <Text
+        variant="titleMedium"
+        aria-live="polite"
+        style={[layoutStyles.fill, layoutStyles.bold, layoutStyles.centeredText]}
+      >
+        {formatPeriod(period)}
+      </Text>
+      <IconAction
+        icon="chevron-right"
+        label={translateMessage('periods.next')}
+        disabled={disabled}
+        onPress={() => onChange(shiftPeriod(period, 1))}
+      />
+    </View>
+  );
+}

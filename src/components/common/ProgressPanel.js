@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ProgressBar, Text, useTheme } from 'react-native-paper';
+
+import { ActionButton } from './ActionButton';
+import { layoutStyles } from './layoutStyles';
+import { SPACE } from '../../constants/tokens';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+
+/** A spinner, `label` and bar for running work. `fraction` is 0 to 1. */
+export function ProgressPanel({ label, fraction = 0, onCancel }) {
+  const { colors } = useTheme();
+  const { translateMessage } = useLocalizer();
+  return (
+    <View style={styles.panel}>
+      <View style={layoutStyles.row}>
+        <ActivityIndicator aria-hidden size={20} />
+        <Text variant="bodyMedium" aria-live="polite" style={layoutStyles.fill}>
+          {label}
+        </Text>
+        {onCancel && (
+          <ActionButton mode="text" label={translateMessage('common.cancel')} onPress={onCancel} />
+        )}
+      </View>
+      <View style={styles.bar}>
+        <ProgressBar
+          aria-label={label}
+          aria-valuenow={Math.round(fraction * 100)}
+          progress={fraction}
+          style={[styles.bar, { backgroundColor: colors.outlineVariant }]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  bar: { height: 6, borderRadius: 3 },
+});

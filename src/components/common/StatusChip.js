@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { STATUS_APPEARANCES } from '../../constants/theme';
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+
+export function StatusChip({ status }) {
+  const { colors } = useTheme();
+  const { translateMessage } = useLocalizer();
+  const { containerRole, contentRole, icon } = STATUS_APPEARANCES[status];
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[containerRole] }]}>
+      <Icon source={icon} size={14} color={colors[contentRole]} />
+      <Text variant="labelMedium" style={{ color: colors[contentRole] }}>
+        {translateMessage(`statuses.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,104 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { id as indonesianDateLocale } from 'date-fns/locale/id';
+
+import { ENGLISH_MESSAGES } from './en';
+import { INDONESIAN_MESSAGES } from './id';
+import { parseIsoDate } from '../domain/dates';
+import { convertToAppError } from '../domain/errors';
+
+const LOCALES = {
+  en: { messages: ENGLISH_MESSAGES, dateLocale: enGB, speechLocale: 'en-US' },
+  id: { messages: INDONESIAN_MESSAGES, dateLocale: indonesianDateLocale, speechLocale: 'id-ID' },
+};
+
+/** Resolves the `system` setting to the first supported language of the device. */
+export function resolveLanguage(languageSetting, deviceLanguageCodes) {
+  // Android 14 and lower report Indonesian under its obsolete code, `in`.
+  const candidates = [languageSetting, ...deviceLanguageCodes].map((code) =>
+    code === 'in' ? 'id' : code,
+  );
+  return candidates.find((code) => code in LOCALES) ?? 'en';
+}
+
+/** Returns the messages and formatters of `language`. */
+export function createLocalizer(language) {
+  const { messages, dateLocale, speechLocale } = LOCALES[language];
+  const { decimalSeparator, groupSeparator } = messages.numberFormat;
+
+  /** `key` is a dotted path. A `{ one, other }` entry is selected by `values.count`. */
+  function translateMessage(key, values = {}) {
+    const entry = key.split('.').reduce((table, name) => table?.[name], messages);
+    const message = entry?.other ? entry[values.count === 1 ? 'one' : 'other'] : entry;
+    if (typeof message !== 'string') {
+      throw new RangeError(`key ${key} has no message in language ${language}`);
+    }
+    return message.replace(/\{(\w+)\}/g, (_, name) =>
+      name === 'count' ? formatNumber(values.count) : values[name],
+    );
+  }
+
+  function formatNumber(value) {
+    const [integerDigits, decimalDigits] = String(value).split('.');
+    const groupedDigits = integerDigits.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+    return decimalDigits ? groupedDigits + decimalSeparator + decimalDigits : groupedDigits;
+  }
+
+  /** `date` is an ISO date or date-time. `style` is a key of `dateFormats`. */
+  function formatDate(date, style) {
+    return format(parseIsoDate(date), messages.dateFormats[style], { locale: dateLocale });
+  }
+
+  function formatPeriod({ type, startDate, endDate }) {
+    return type === 'week'
+      ? `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'medium')}`
+      : formatDate(startDate, type);
+  }
+
+  function formatDuration(totalMinutes) {
+    const hours = formatNumber(Math.floor(totalMinutes / 60));
+    return translateMessage('common.duration', { hours, minutes: totalMinutes % 60 });
+  }
+
+  /** Uses decimal units, as upload portals and file managers do. */
+  function formatFileSize(sizeBytes) {
+    const kilobytes = Math.ceil(sizeBytes / 1000);
+    return kilobytes < 1000
+      ? `${kilobytes} KB`
+      : `${formatNumber(Math.round(kilobytes / 100) / 10)} MB`;
+  }
+
+  /** Returns the quantity with its unit, either of them alone, or an empty string. */
+  function formatQuantity({ outputQty, outputUnit }) {
+    return `${outputQty === null ? '' : formatNumber(outputQty)} ${outputUnit ?? ''}`.trim();
+  }
+
+  function getErrorMessage(error) {
+    const { code, details } = convertToAppError(error);
+    return translateMessage(`errors.${code}`, details);
+  }
+
+  function getValidationMessage(validationError) {
+    return (
+      validationError &&
+      translateMessage(`validation.${validationError.code}`, validationError.details)
+    );
+  }
+
+  return {
+    language,
+    speechLocale,
+    decimalSeparator,
+    translateMessage,
+    formatNumber,
+    formatDate,
+    formatPeriod,
+    formatDuration,
+    formatFileSize,
+    formatQuantity,
+    formatTimeRange: ({ startTime, endTime }) => `${startTime}–${endTime}`,
+    formatWeekday: (isoWeekday, width) => dateLocale.localize.day(isoWeekday % 7, { width }),
+    getErrorMessage,
+    getValidationMessage,
+  };
+}
