@@ -6,9 +6,8 @@ const REWARDED_LOAD_TIMEOUT_MS = 5000;
 const AD_FREE_DURATION_MS = 24 * 60 * 60 * 1000;
 
 export function createAdService({ adProvider, settingsRepository, getCurrentTime }) {
-  /** Returns the milliseconds until native ads return; 0 if they are shown now. */
-  function getAdFreeRemainingMs({ adsFreeUntil }) {
-    return adsFreeUntil ? Math.max(0, Date.parse(adsFreeUntil) - getCurrentTime().getTime()) : 0;
+  function isAdFree({ adsFreeUntil }) {
+    return adsFreeUntil !== null && new Date(adsFreeUntil) > getCurrentTime();
   }
 
   /** Returns null if the provider has no ad, fails or exceeds `timeoutMs`. */
@@ -24,8 +23,7 @@ export function createAdService({ adProvider, settingsRepository, getCurrentTime
 
   async function loadNativeAd() {
     const settings = await settingsRepository.getSettings();
-    const isAdFree = getAdFreeRemainingMs(settings) > 0;
-    return isAdFree ? null : requestAd('loadNative', settings, NATIVE_LOAD_TIMEOUT_MS);
+    return isAdFree(settings) ? null : requestAd('loadNative', settings, NATIVE_LOAD_TIMEOUT_MS);
   }
 
   /** Returns `unavailable`, `dismissed` or `rewarded`. Only a completed view is rewarded. */
@@ -44,5 +42,5 @@ export function createAdService({ adProvider, settingsRepository, getCurrentTime
     return 'rewarded';
   }
 
-  return { getAdFreeRemainingMs, loadNativeAd, watchRewardedAd };
+  return { isAdFree, loadNativeAd, watchRewardedAd };
 }

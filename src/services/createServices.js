@@ -1,14 +1,19 @@
 import { createAdService } from './adService';
 import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
+import { createBackupService } from './backup/backupService';
+import { createRestoreService } from './backup/restoreService';
+import { createDictationService } from './dictation/dictationService';
 import { createEditorDraftService } from './editorDraftService';
 import { createMaintenanceService } from './maintenanceService';
 import { createNoteService } from './noteService';
+import { createPdfService } from './pdf/pdfService';
 import { createProfileService } from './profileService';
 import { createReminderService } from './reminderService';
 import { createBlockService } from './reports/blockService';
 import { createReportService } from './reports/reportService';
 import { createSuggestionService } from './reports/suggestionService';
+import { createScanService } from './scan/scanService';
 import { createSettingsService } from './settingsService';
 import { createTemporaryFileService } from './temporaryFileService';
 import { openRepositories } from '../database/openRepositories';
@@ -26,6 +31,11 @@ const SERVICE_FACTORIES = {
   blockService: createBlockService,
   suggestionService: createSuggestionService,
   noteService: createNoteService,
+  dictationService: createDictationService,
+  scanService: createScanService,
+  pdfService: createPdfService,
+  backupService: createBackupService,
+  restoreService: createRestoreService,
   adService: createAdService,
   reminderService: createReminderService,
 };

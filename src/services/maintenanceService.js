@@ -3,6 +3,11 @@ import { logWarning } from '../utils/logging';
 // expo-sqlite's default directory, relative to the document directory.
 const DATABASE_PATH = 'SQLite/';
 
+/** Never rejects: a failed task runs again at the next launch. */
+function runBackgroundTask(task) {
+  return task().catch((error) => logWarning(`Background task ${task.name} failed`, error));
+}
+
 export function createMaintenanceService({
   attachmentStore,
   temporaryFileService,
@@ -17,16 +22,11 @@ export function createMaintenanceService({
     }
   }
 
-  /** Runs after the first render. Never rejects: a failed task runs again at the next launch. */
+  /** Runs after the first render. */
   async function runStartupTasks() {
-    const tasks = [
-      temporaryFileService.deleteStaleDirectories,
-      attachmentStore.deleteOrphanedFiles,
-      excludeDataFromCloudBackup,
-    ];
-    for (const task of tasks) {
-      await task().catch((error) => logWarning(`Startup task ${task.name} failed`, error));
-    }
+    await runBackgroundTask(excludeDataFromCloudBackup);
+    await runBackgroundTask(temporaryFileService.deleteStaleDirectories);
+    await runBackgroundTask(attachmentStore.deleteOrphanedFiles);
   }
 
   return { runStartupTasks };

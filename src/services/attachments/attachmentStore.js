@@ -92,6 +92,16 @@ export function createAttachmentStore({
     });
   }
 
+  /** Deletes the files of those `attachments` that nothing references. Never rejects. */
+  async function deleteUnreferencedFiles(attachments) {
+    try {
+      const referencedIds = await listReferencedIds();
+      await deleteFiles(attachments.filter(({ id }) => !referencedIds.has(id)));
+    } catch (error) {
+      logWarning('Listing the referenced attachment ids failed', error);
+    }
+  }
+
   /** Deletes the files whose id no row and no editor draft references. */
   function deleteOrphanedFiles() {
     return runExclusively(async () => {
@@ -114,6 +124,7 @@ export function createAttachmentStore({
     requireFile,
     ensureThumbnail,
     deleteFiles,
+    deleteUnreferencedFiles,
     deleteOrphanedFiles,
   };
 }
