@@ -1,0 +1,45 @@
+import { memo } from 'react';
+
+import { AttachmentStrip } from './AttachmentStrip';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { MAX_ATTACHMENTS_PER_BLOCK } from '../../domain/limits';
+import { ActionTiles } from '../common/ActionTiles';
+import { ProgressPanel } from '../common/ProgressPanel';
+import { SecondaryText } from '../common/SecondaryText';
+import { SectionCard } from '../common/SectionCard';
+
+const SOURCES = [
+  { source: 'library', icon: 'image-plus', labelKey: 'attachments.addPhoto' },
+  { source: 'camera', icon: 'camera-outline', labelKey: 'attachments.takePhoto' },
+  { source: 'documents', icon: 'file-pdf-box', labelKey: 'attachments.addPdf' },
+];
+
+/** `attachmentEditor` is the result of `useAttachmentEditor`. */
+export const EvidenceCard = memo(function EvidenceCard({ attachmentEditor }) {
+  const { translateMessage } = useLocalizer();
+  const { attachments, isImporting, progress, addAttachments, removeAttachment } = attachmentEditor;
+  const counts = { count: attachments.length, limit: MAX_ATTACHMENTS_PER_BLOCK };
+
+  return (
+    <SectionCard title={translateMessage('attachments.title')}>
+      <SecondaryText>
+        {translateMessage(counts.count > 0 ? 'attachments.count' : 'attachments.hint', counts)}
+      </SecondaryText>
+      <ActionTiles
+        actions={SOURCES.map(({ source, icon, labelKey }) => ({
+          icon,
+          label: translateMessage(labelKey),
+          disabled: isImporting || counts.count >= counts.limit,
+          onPress: () => addAttachments(source),
+        }))}
+      />
+      {isImporting && (
+        <ProgressPanel
+          label={translateMessage('attachments.importing')}
+          fraction={progress.fraction}
+        />
+      )}
+      <AttachmentStrip attachments={attachments} onRemove={removeAttachment} />
+    </SectionCard>
+  );
+});

@@ -1,0 +1,108 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { calculateDurationMinutes, hasOverlap } from '../../domain/blocks';
+import { addMinutesToTime, END_OF_DAY, parseTimeRangeInput, START_OF_DAY } from '../../domain/time';
+import { ActionChip } from '../common/ActionChip';
+import { DateTimeDialog } from '../common/DateTimeDialog';
+import { FlexibleRow } from '../common/FlexibleRow';
+import { layoutStyles } from '../common/layoutStyles';
+import { Notice } from '../common/Notice';
+import { SecondaryText } from '../common/SecondaryText';
+import { SectionCard } from '../common/SectionCard';
+import { TextField } from '../common/TextField';
+
+const DEFAULT_PICKER_TIME = '08:00';
+const DURATION_CHIPS = [
+  { minutes: 30, labelKey: 'block.minutesChip', count: 30 },
+  { minutes: 60, labelKey: 'block.hoursChip', count: 1 },
+  { minutes: 120, labelKey: 'block.hoursChip', count: 2 },
+];
+
+/** `startText` and `endText` are the typed text; each error is a message. */
+export const TimeRangeCard = memo(function TimeRangeCard({
+  startText,
+  endText,
+  startError,
+  endError,
+  otherBlocks,
+  updateInput,
+}) {
+  const { translateMessage, formatDuration, formatTimeRange } = useLocalizer();
+  const [pickerField, setPickerField] = useState(null);
+  const range = parseTimeRangeInput({ startTime: startText, endTime: endText });
+  const durationMinutes = range.startTime && range.endTime ? calculateDurationMinutes(range) : 0;
+  const overlappingBlocks =
+    durationMinutes > 0 ? otherBlocks.filter((block) => hasOverlap(block, range)) : [];
+  const pickerTime = range[pickerField] ?? range.startTime ?? DEFAULT_PICKER_TIME;
+
+  /** Sets the field to `text`, or by default to its own text, in the stored `HH:mm` form. */
+  const commitTime = (fieldName, text) =>
+    updateInput((input) => {
+      const nextInput = { ...input, [fieldName]: text ?? input[fieldName] };
+      return { [fieldName]: parseTimeRangeInput(nextInput)[fieldName] ?? nextInput[fieldName] };
+    });
+
+  const renderField = (fieldName, value, errorMessage) => (
+    <TextField
+      label={translateMessage(`block.${fieldName}`)}
+      value={value}
+      errorMessage={errorMessage}
+      inputMode="decimal"
+      selectTextOnFocus
+      onChangeText={(text) => updateInput(() => ({ [fieldName]: text }))}
+      onBlur={() => commitTime(fieldName)}
+      action={{
+        icon: 'clock-outline',
+        label: translateMessage(`block.${fieldName}Picker`),
+        onPress: () => setPickerField(fieldName),
+      }}
+    />
+  );
+
+  return (
+    <SectionCard>
+      <FlexibleRow minItemWidth={142}>
+        {renderField('startTime', startText, startError)}
+        {renderField('endTime', endText, endError)}
+      </FlexibleRow>
+      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+        {DURATION_CHIPS.map(({ minutes, labelKey, count }) => (
+          <ActionChip
+            key={minutes}
+            label={translateMessage(labelKey, { count })}
+            isSelected={minutes === durationMinutes}
+            disabled={!range.startTime}
+            onPress={() => commitTime('endTime', addMinutesToTime(range.startTime, minutes))}
+          />
+        ))}
+        {durationMinutes > 0 && (
+          <SecondaryText style={styles.duration}>{formatDuration(durationMinutes)}</SecondaryText>
+        )}
+      </View>
+      {overlappingBlocks.length > 0 && (
+        <Notice
+          tone="warning"
+          message={translateMessage('block.overlapWarning', {
+            timeRanges: overlappingBlocks.map(formatTimeRange).join(', '),
+          })}
+        />
+      )}
+      {pickerField && (
+        <DateTimeDialog
+          mode="time"
+          title={translateMessage(`block.${pickerField}`)}
+          value={pickerTime === END_OF_DAY ? START_OF_DAY : pickerTime}
+          onConfirm={(time) => commitTime(pickerField, time)}
+          onClose={() => setPickerField(null)}
+        />
+      )}
+    </SectionCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  duration: { flexGrow: 1, textAlign: 'right' },
+});

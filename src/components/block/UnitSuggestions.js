@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUnitSuggestions } from '../../hooks/useSuggestions';
+import { ActionChip } from '../common/ActionChip';
+import { layoutStyles } from '../common/layoutStyles';
+
+export const UnitSuggestions = memo(function UnitSuggestions({ typedUnit, onChangeField }) {
+  const units = useUnitSuggestions(typedUnit);
+  return (
+    units.length > 0 && (
+      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+        {units.map((unit) => (
+          <ActionChip key={unit} label={unit} onPress={() => onChangeField('outputUnit', unit)} />
+        ))}
+      </View>
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACE } from '../../constants/tokens';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { sumValues } from '../../utils/collections';
+import { layoutStyles } from '../common/layoutStyles';
+
+export function PeriodSummary({ summaries }) {
+  const { colors } = useTheme();
+  const { translateMessage, formatDuration, formatNumber } = useLocalizer();
+  const figures = {
+    reports: formatNumber(summaries.length),
+    hours: formatDuration(sumValues(summaries, (summary) => summary.totalMinutes)),
+    blocks: formatNumber(sumValues(summaries, (summary) => summary.blockCount)),
+  };
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.brand }]}>
+      {Object.entries(figures).map(([figureName, text]) => (
+        <View key={figureName} accessible style={styles.figure}>
+          <Text
+            variant="titleLarge"
+            style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.onBrand }]}
+          >
+            {text}
+          </Text>
+          <Text variant="labelMedium" style={{ color: colors.onBrand }}>
+            {translateMessage(`history.${figureName}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.raisedCard,
+  },
+  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+});

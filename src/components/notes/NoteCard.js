@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { layoutStyles } from '../common/layoutStyles';
+import { PressableCard } from '../common/PressableCard';
+import { SecondaryText } from '../common/SecondaryText';
+
+const SOURCE_ICONS = {
+  typed: 'keyboard-outline',
+  voice: 'microphone-outline',
+  scan: 'text-recognition',
+};
+
+export const NoteCard = memo(function NoteCard({
+  id,
+  title,
+  preview,
+  source,
+  updatedAt,
+  onSelect,
+}) {
+  const { colors } = useTheme();
+  const { translateMessage, formatDate } = useLocalizer();
+  // A default title is the body's first line, which the preview need not repeat.
+  const [firstLine, ...otherLines] = preview.trim().split('\n');
+  const previewText = (firstLine === title ? otherLines.join(' ') : preview)
+    .replace(/\s+/g, ' ')
+    .trim();
+
+  return (
+    <PressableCard onPress={() => onSelect(id)}>
+      <Text variant="titleMedium" numberOfLines={2} style={layoutStyles.bold}>
+        {title}
+      </Text>
+      {previewText !== '' && (
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {previewText}
+        </Text>
+      )}
+      <View style={layoutStyles.row}>
+        <Icon source={SOURCE_ICONS[source]} size={18} color={colors.primary} />
+        <SecondaryText variant="bodySmall" style={layoutStyles.fill}>
+          {translateMessage(`notes.sources.${source}`)} · {formatDate(updatedAt, 'medium')}
+        </SecondaryText>
+      </View>
+    </PressableCard>
+  );
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { SPACE } from '../../constants/tokens';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { calculateDurationMinutes } from '../../domain/blocks';
+import { AttachmentStrip } from '../attachments/AttachmentStrip';
+import { layoutStyles } from '../common/layoutStyles';
+import { OverflowMenu } from '../common/OverflowMenu';
+import { PressableCard } from '../common/PressableCard';
+import { SecondaryText } from '../common/SecondaryText';
+
+export function BlockCard({ block, isOverlapping, onOpen, onDuplicate, onDelete }) {
+  const { colors } = useTheme();
+  const { translateMessage, formatDuration, formatQuantity, formatTimeRange } = useLocalizer();
+  const outputText = [block.output, formatQuantity(block)].filter(Boolean).join(' · ');
+  const menuItems = [
+    {
+      icon: 'content-duplicate',
+      label: translateMessage('report.duplicate'),
+      onPress: onDuplicate,
+    },
+    { icon: 'delete-outline', label: translateMessage('block.deleteBlock'), onPress: onDelete },
+  ];
+
+  return (
+    <PressableCard
+      onPress={onOpen}
+      accessories={
+        <>
+          <View style={styles.menu}>
+            <OverflowMenu label={translateMessage('report.blockActions')} menuItems={menuItems} />
+          </View>
+          <AttachmentStrip attachments={block.attachments} style={styles.attachments} />
+        </>
+      }
+    >
+      <View style={[layoutStyles.wrappingRow, styles.timeRow]}>
+        <Text variant="titleMedium" style={[layoutStyles.bold, { color: colors.primary }]}>
+          {formatTimeRange(block)}
+        </Text>
+        <SecondaryText>{formatDuration(calculateDurationMinutes(block))}</SecondaryText>
+      </View>
+      <Text variant="bodyLarge" numberOfLines={3}>
+        {block.description}
+      </Text>
+      {outputText !== '' && (
+        <DetailLine icon="flag-checkered" color={colors.onSurfaceVariant} text={outputText} />
+      )}
+      {isOverlapping && (
+        <DetailLine
+          icon="alert-outline"
+          color={colors.tertiary}
+          text={translateMessage('report.overlap')}
+        />
+      )}
+    </PressableCard>
+  );
+}
+
+function DetailLine({ icon, color, text }) {
+  return (
+    <View style={layoutStyles.row}>
+      <Icon source={icon} size={16} color={color} />
+      <Text variant="bodyMedium" numberOfLines={3} style={[layoutStyles.fill, { color }]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { position: 'absolute', top: 0, right: 0 },
+  timeRow: { paddingRight: SPACE.xl, rowGap: 0 },
+  attachments: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+});

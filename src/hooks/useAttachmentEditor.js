@@ -1,0 +1,92 @@
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+
+import { useFeedback } from './useFeedback';
+import { useTask } from './useTask';
+import { useLocalizer } from '../contexts/LocalizerContext';
+import { useServices } from '../contexts/ServicesContext';
+
+const getNoChanges = () => ({});
+
+/** Adds and removes the `attachments` of an editor draft through its `updateContent`. */
+export function useAttachmentEditor({ attachments, updateContent, isRestored }) {
+  const { attachmentService, attachmentStore } = useServices();
+  const { translateMessage, getErrorMessage } = useLocalizer();
+  const { showAlert } = useFeedback();
+  const { runTask, progress } = useTask();
+  const attachmentCount = attachments.length;
+
+  const addAttachments = useCallback(
+    (source) =>
+      runTask(async ({ onProgress }) => {
+        // Android can end the process while a picker is open; the draft reopens this editor.
+        await updateContent(getNoChanges, { isForced: true });
+        const { kind, pickedFiles } = await attachmentService
+          .pickFiles(source, attachmentCount)
+          .finally(() => updateContent(getNoChanges));
+
+        let importedCount = 0;
+        onProgress({ fraction: 0 });
+        const { refusals } = await attachmentService.importFiles({
+          kind,
+          pickedFiles,
+          attachmentCount,
+          onImported(attachment) {
+            importedCount += 1;
+            onProgress({ fraction: importedCount / pickedFiles.length });
+            return updateContent((content) => ({
+              attachments: [...content.attachments, attachment],
+            }));
+          },
+        });
+
+        if (refusals.length > 0) {
+          showAlert({
+            title: translateMessage('attachments.refusedTitle', { count: refusals.length }),
+            message: refusals
+              .map(({ fileName, error }) => `${fileName}: ${getErrorMessage(error)}`)
+              .join('\n\n'),
+          });
+        }
+      }),
+    [
+      attachmentCount,
+      attachmentService,
+      getErrorMessage,
+      runTask,
+      showAlert,
+      translateMessage,
+      updateContent,
+    ],
+  );
+
+  const addPendingPhotos = useEffectEvent(() => addAttachments('pending'));
+  useEffect(() => {
+    if (isRestored) {
+      addPendingPhotos();
+    }
+  }, [isRestored]);
+
+  // A saved attachment's file is deleted on Save, so that discarding the changes keeps it.
+  const removeAttachment = useCallback(
+    async (attachment) => {
+      await updateContent((content) => ({
+        attachments: content.attachments.filter(({ id }) => id !== attachment.id),
+      }));
+      if (attachment.blockId === undefined) {
+        await attachmentStore.deleteUnreferencedFiles([attachment]);
+      }
+    },
+    [attachmentStore, updateContent],
+  );
+
+  return useMemo(
+    () => ({
+      attachments,
+      progress,
+      isImporting: progress !== null,
+      addAttachments,
+      removeAttachment,
+    }),
+    [attachments, progress, addAttachments, removeAttachment],
+  );
+}

@@ -1,0 +1,26 @@
+import { useFeedback } from './useFeedback';
+import { useTask } from './useTask';
+import { useLocalizer } from '../contexts/LocalizerContext';
+import { useServices } from '../contexts/ServicesContext';
+
+/** Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. */
+export function useFileActions(file) {
+  const { sharing } = useServices().adapters;
+  const { translateMessage } = useLocalizer();
+  const { showMessage } = useFeedback();
+  const shareTask = useTask();
+  const saveTask = useTask();
+
+  const saveFile = () =>
+    saveTask.runTask(async () => {
+      const fileName = await sharing.saveFile(file);
+      if (fileName !== null) {
+        showMessage(translateMessage('common.savedAs', { fileName }));
+      }
+    });
+
+  // The share sheet does not report its outcome, so no message follows it.
+  const shareFile = () => shareTask.runTask(() => sharing.shareFile(file));
+
+  return { shareFile, saveFile, isSaving: saveTask.isRunning };
+}

@@ -1,0 +1,52 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { useDeleteReport } from './useDeleteReport';
+import { useNativeAd } from './useNativeAd';
+import { useOpenReport } from './useOpenReport';
+import { useQuery } from './useQuery';
+import { useToday } from './useToday';
+import { useServices } from '../contexts/ServicesContext';
+import { getPeriod, isDateInPeriod } from '../domain/periods';
+
+export function useHistory() {
+  const { reportService } = useServices();
+  const today = useToday();
+  const [periodType, setPeriodType] = useState('month');
+  // null follows today, so that the current period advances when the date changes.
+  const [anchorDate, setAnchorDate] = useState(null);
+  const period = useMemo(
+    () => getPeriod(periodType, anchorDate ?? today),
+    [periodType, anchorDate, today],
+  );
+  const query = useQuery(
+    useCallback(
+      async () => ({ period, summaries: await reportService.listSummaries(period) }),
+      [reportService, period],
+    ),
+  );
+  const openReport = useOpenReport();
+
+  function selectPeriod(nextPeriod) {
+    setAnchorDate(isDateInPeriod(today, nextPeriod) ? null : nextPeriod.startDate);
+  }
+
+  /** Also moves to the period of `date`, so that the report is listed after going back. */
+  async function openPickedDate(date) {
+    await openReport(date);
+    selectPeriod(getPeriod(periodType, date));
+  }
+
+  return {
+    today,
+    period,
+    // Differs from `period` until that period's summaries have loaded.
+    loadedPeriod: query.data?.period,
+    query: { ...query, data: query.data?.summaries },
+    nativeAd: useNativeAd(),
+    setPeriodType,
+    selectPeriod,
+    openReport,
+    openPickedDate,
+    deleteReport: useDeleteReport(query.reloadData),
+  };
+}

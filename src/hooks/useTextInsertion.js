@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+
+import { useRouteResult } from './useRouteResult';
+import { insertAtSelection } from '../utils/textInsertion';
+
+const SINGLE_LINE_FIELDS = ['outputUnit'];
+
+/**
+ * Inserts the text that the note picker or Scan text returns into the Block editor's target field:
+ * the one whose button was pressed, or else the one that had the focus last.
+ */
+export function useTextInsertion(updateInput) {
+  const navigation = useNavigation();
+  const stateRef = useRef({ targetField: 'description', focusedField: null, selections: {} });
+
+  useRouteResult('insertedText', (insertedText) => {
+    const { targetField, selections } = stateRef.current;
+    const fieldText = SINGLE_LINE_FIELDS.includes(targetField)
+      ? insertedText.replace(/\s*\n\s*/g, ' ')
+      : insertedText;
+    updateInput((input) => {
+      const { text, cursorIndex } = insertAtSelection(
+        input[targetField],
+        selections[targetField],
+        fieldText,
+      );
+      selections[targetField] &&= { start: cursorIndex, end: cursorIndex };
+      return { [targetField]: text };
+    });
+  });
+
+  return useMemo(
+    () => ({
+      handleFocus(fieldName) {
+        stateRef.current.targetField = fieldName;
+        stateRef.current.focusedField = fieldName;
+      },
+      handleBlur(fieldName) {
+        if (stateRef.current.focusedField === fieldName) {
+          stateRef.current.focusedField = null;
+        }
+      },
+      // A field without the focus also reports selections, when its text is set or it is blurred.
+      handleSelectionChange(fieldName, selection) {
+        if (stateRef.current.focusedField === fieldName) {
+          stateRef.current.selections[fieldName] = selection;
+        }
+      },
+      insertFromNote(fieldName) {
+        stateRef.current.targetField = fieldName;
+        navigation.navigate('NotePicker');
+      },
+      insertFromScan: () => navigation.navigate('ScanText', { canInsertIntoBlock: true }),
+    }),
+    [navigation],
+  );
+}

@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { createInitialRoutes } from './initialRoutes';
+import { TabNavigator } from './TabNavigator';
+import { useProfile } from '../contexts/ProfileContext';
+import { AboutScreen } from '../screens/AboutScreen';
+import { AttachmentViewerScreen } from '../screens/AttachmentViewerScreen';
+import { BackupScreen } from '../screens/BackupScreen';
+import { BlockEditorScreen } from '../screens/BlockEditorScreen';
+import { MonthlyPdfScreen } from '../screens/MonthlyPdfScreen';
+import { NoteEditorScreen } from '../screens/NoteEditorScreen';
+import { NotePickerScreen } from '../screens/NotePickerScreen';
+import { PdfPreviewScreen } from '../screens/PdfPreviewScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { ReportEditorScreen } from '../screens/ReportEditorScreen';
+import { ReportSearchScreen } from '../screens/ReportSearchScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
+import { ScanTextScreen } from '../screens/ScanTextScreen';
+import { VoiceRecorderScreen } from '../screens/VoiceRecorderScreen';
+
+const Stack = createStackNavigator();
+
+const SCREENS = {
+  Tabs: TabNavigator,
+  ProfileSetup: ProfileSetupScreen,
+  ProfileEditor: ProfileEditorScreen,
+  ReportEditor: ReportEditorScreen,
+  ReportSearch: ReportSearchScreen,
+  BlockEditor: BlockEditorScreen,
+  AttachmentViewer: AttachmentViewerScreen,
+  MonthlyPdf: MonthlyPdfScreen,
+  PdfPreview: PdfPreviewScreen,
+  NoteEditor: NoteEditorScreen,
+  NotePicker: NotePickerScreen,
+  VoiceRecorder: VoiceRecorderScreen,
+  ScanText: ScanTextScreen,
+  Backup: BackupScreen,
+  Restore: RestoreScreen,
+  About: AboutScreen,
+};
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE_OPTIONS = { enabled: false };
+
+export function RootNavigator({ editorDrafts }) {
+  const { colors, dark } = useTheme();
+  const { profile } = useProfile();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, dark],
+  );
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={{ routes: createInitialRoutes(profile, editorDrafts) }}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import { useCallback, useState } from 'react';
+
+import { ZoomableImage } from '../components/attachments/ZoomableImage';
+import { EmptyState } from '../components/common/EmptyState';
+import { layoutStyles } from '../components/common/layoutStyles';
+import { QueryView } from '../components/common/QueryView';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { SecondaryText } from '../components/common/SecondaryText';
+import { useLocalizer } from '../contexts/LocalizerContext';
+import { useServices } from '../contexts/ServicesContext';
+import { useQuery } from '../hooks/useQuery';
+
+export function AttachmentViewerScreen({ route }) {
+  const { attachment } = route.params;
+  const {
+    attachmentService,
+    adapters: { PdfViewer },
+  } = useServices();
+  const { translateMessage, formatFileSize } = useLocalizer();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const query = useQuery(
+    useCallback(() => attachmentService.getViewerUri(attachment), [attachmentService, attachment]),
+  );
+  const handleError = useCallback(() => setIsUnreadable(true), []);
+  const isPhoto = attachment.kind === 'photo';
+
+  function renderFile(uri) {
+    if (isUnreadable) {
+      const title = translateMessage(
+        isPhoto ? 'errors.IMAGE_UNDECODABLE' : 'errors.PDF_UNREADABLE',
+      );
+      return (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="error"
+          title={title}
+          message={translateMessage('attachments.unreadable')}
+        />
+      );
+    }
+    return isPhoto ? (
+      <ZoomableImage uri={uri} label={attachment.fileName} onError={handleError} />
+    ) : (
+      <PdfViewer uri={uri} onError={handleError} style={layoutStyles.fill} />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={translateMessage('attachments.title')}
+      footer={
+        <SecondaryText numberOfLines={3} style={layoutStyles.centeredText}>
+          {attachment.fileName} · {formatFileSize(attachment.sizeBytes)}
+        </SecondaryText>
+      }
+    >
+      <QueryView query={query}>{renderFile}</QueryView>
+    </ScreenLayout>
+  );
+}
