@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 
 import { PickerDialog } from './PickerDialog';
@@ -11,6 +12,9 @@ const YEAR_RANGE = 20;
 export function DatePickerDialog({ value, maximumDate, language, labels, onConfirm, onDismiss }) {
   const initialDate = parseIsoDate(value);
   const [selectedDate, setSelectedDate] = useState(initialDate);
+  const theme = useTheme();
+  // The calendar draws its labels at reduced opacity, so they need the darker text color.
+  const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
 
   return (
     <PickerDialog
@@ -19,16 +23,18 @@ export function DatePickerDialog({ value, maximumDate, language, labels, onConfi
       onDismiss={onDismiss}
     >
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={language}
-          date={selectedDate}
-          validRange={{ endDate: maximumDate && parseIsoDate(maximumDate) }}
-          startYear={initialDate.getFullYear() - YEAR_RANGE}
-          endYear={initialDate.getFullYear() + YEAR_RANGE}
-          startWeekOnMonday
-          onChange={({ date }) => setSelectedDate(date)}
-        />
+        <ThemeProvider theme={{ ...theme, colors }}>
+          <Calendar
+            mode="single"
+            locale={language}
+            date={selectedDate}
+            validRange={{ endDate: maximumDate && parseIsoDate(maximumDate) }}
+            startYear={initialDate.getFullYear() - YEAR_RANGE}
+            endYear={initialDate.getFullYear() + YEAR_RANGE}
+            startWeekOnMonday
+            onChange={({ date }) => setSelectedDate(date)}
+          />
+        </ThemeProvider>
       </View>
     </PickerDialog>
   );

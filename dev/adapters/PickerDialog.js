@@ -7,7 +7,8 @@ export function PickerDialog({ labels, onConfirm, onDismiss, children }) {
 
   return (
     <Modal transparent aria-label={labels.title} onRequestClose={() => onDismiss()}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      {/* tabIndex makes the modal focus this view instead of the first control. */}
+      <View tabIndex={-1} style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
           <Text variant="titleMedium" style={styles.title}>
             {labels.title}
@@ -28,7 +29,7 @@ export function PickerDialog({ labels, onConfirm, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, overflow: 'auto' },
+  backdrop: { flex: 1, overflow: 'auto', outlineStyle: 'none' },
   dialog: { margin: 'auto', maxWidth: '100%', borderRadius: 28, overflow: 'hidden' },
   title: { paddingHorizontal: 24, paddingTop: 20 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: 8, padding: 12 },

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     backgroundColor: DEV_COLORS.background,
   },
   column: { width: PHONE_WIDTH, height: '100%', maxHeight: PHONE_HEIGHT },
-  phone: { borderRadius: 16, overflow: 'hidden' },
+  phone: { borderRadius: 16, overflow: 'hidden', backgroundColor: 'white' },
   panel: { flexShrink: 1 },
 });
