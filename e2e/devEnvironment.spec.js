@@ -79,7 +79,7 @@ test.describe('wide window', () => {
     expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
   });
 
-  test('keeps the switches and the query in step', async ({ page }) => {
+  test('synchronizes the switches with the query', async ({ page }) => {
     await openApp(page, { query: { ads: 'none' } });
     await expect(page.getByRole('switch', { name: 'No ads to show' })).toBeChecked();
 
@@ -107,6 +107,7 @@ test('storage=full refuses a save until it is switched off', async ({ page }) =>
 
   await saveButton.click();
   await expect(page.getByText(/storage/i)).toBeVisible();
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
 
   await callDevControl(page, 'setControl', 'storage', null);
   await saveButton.click();

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { getTranslation, TimePicker } from 'react-native-paper-dates';
 
 import { PickerDialog } from './PickerDialog';
+import { splitTime } from '../../src/domain/time';
 
 const padNumber = (number) => String(number).padStart(2, '0');
 
 export function TimePickerDialog({ value, language, labels, onConfirm, onDismiss }) {
   const containerRef = useRef(null);
   const [selection, setSelection] = useState(() => {
-    const [hours, minutes] = value.split(':').map(Number);
-    return { hours, minutes, focused: 'hours' };
+    const { hour, minute } = splitTime(value);
+    return { hours: hour, minutes: minute, focused: 'hours' };
   });
 
   // TimePicker has no prop that names its two inputs.

@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib/cjs/index.js';
+import { loadPdfLib } from '../../src/utils/pdfLib';
 
 const BODY_LINES = [
   'General Affairs, Regional Education Office',
@@ -10,7 +10,7 @@ const BODY_LINES = [
 
 /** Resolves to the bytes of a one-page supporting document. */
 export async function createSamplePdf() {
-  const pdfDocument = await PDFDocument.create();
+  const pdfDocument = await loadPdfLib().PDFDocument.create();
   const page = pdfDocument.addPage();
   page.drawText('Minutes of the coordination meeting', { x: 60, y: 760, size: 18 });
   page.drawText(BODY_LINES.join('\n'), { x: 60, y: 730, size: 12, lineHeight: 20 });
