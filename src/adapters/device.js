@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { getNetworkStateAsync } from 'expo-network';
 import { Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -14,6 +15,11 @@ export const device = {
   // Not `languageCode`: before Android 15 it is the obsolete `in` for Indonesian.
   getLanguageCodes() {
     return getLocales().map(({ languageTag }) => languageTag.split('-')[0]);
+  },
+
+  async isOnline() {
+    const { isInternetReachable } = await getNetworkStateAsync();
+    return isInternetReachable;
   },
 
   setKeepAwake(isEnabled) {

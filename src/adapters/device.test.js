@@ -1,6 +1,7 @@
 import { Directory } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { getNetworkStateAsync } from 'expo-network';
 import { Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -9,6 +10,7 @@ import { device } from './device';
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-keep-awake');
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 test('takes the version from the app config', () => {
@@ -22,6 +24,12 @@ test('returns id for Indonesian where Android reports the code in', () => {
   ]);
 
   expect(device.getLanguageCodes()).toEqual(['id', 'en']);
+});
+
+test.each([true, false])('isOnline is %s by reachability, not by connection', async (expected) => {
+  getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: expected });
+
+  expect(await device.isOnline()).toBe(expected);
 });
 
 test('releases the keep-awake tag that it acquired', async () => {
