@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const COMMON_OPTIONS = {
+  setupFilesAfterEnv: ['<rootDir>/testing/silenceWarnings.js'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 

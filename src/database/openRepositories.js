@@ -7,7 +7,7 @@ import { createNoteRepository } from './noteRepository';
 import { createProfileRepository } from './profileRepository';
 import { createReportRepository } from './reportRepository';
 import { createSettingsRepository } from './settingsRepository';
-import { convertToAppError, ErrorCode } from '../domain/errors';
+import { AppError, ErrorCode, hasErrorCode } from '../domain/errors';
 
 function createRepositories(executor) {
   return {
@@ -36,6 +36,9 @@ export async function openRepositories(openDatabase) {
         connection.runInTransaction((executor) => callback(createRepositories(executor))),
     };
   } catch (error) {
-    throw convertToAppError(error, ErrorCode.DATABASE_UNAVAILABLE);
+    throw hasErrorCode(error, ErrorCode.DATABASE_TOO_NEW) ||
+      hasErrorCode(error, ErrorCode.STORAGE_FULL)
+      ? error
+      : new AppError(ErrorCode.DATABASE_UNAVAILABLE, error.message, { cause: error });
   }
 }

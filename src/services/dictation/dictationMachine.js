@@ -1,8 +1,8 @@
 import { applyResult, commitPartialText, EMPTY_TRANSCRIPT } from './transcript';
 import { logWarning } from '../../utils/logging';
 
-export const MAX_DURATION_MS = 10 * 60 * 1000;
-export const SILENCE_TIMEOUT_MS = 60 * 1000;
+const MAX_DURATION_MS = 10 * 60 * 1000;
+const SILENCE_TIMEOUT_MS = 60 * 1000;
 const TICK_INTERVAL_MS = 1000;
 // Android can emit `end` twice, and reports `busy` if it is restarted at once.
 const RESTART_DELAY_MS = 250;

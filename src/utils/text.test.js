@@ -1,0 +1,32 @@
+import { sanitizeFileNamePart } from './fileNames';
+import { parseSearchTerms } from './searchText';
+import { insertAtSelection } from './textInsertion';
+
+test('parseSearchTerms folds case, accents and typographic quotes', () => {
+  expect(parseSearchTerms('  NGUYỄN Đức  Jum’at Straße İzin ')).toEqual([
+    'nguyen',
+    'duc',
+    "jum'at",
+    'strasse',
+    'izin',
+  ]);
+});
+
+test.each([
+  ['Dr. Siti, S.Pd./M.M.', 'Dr Siti S Pd M M'],
+  ['../../etc', 'etc'],
+  ['Nguyễn 会议', 'Nguyễn 会议'],
+  ['x'.repeat(300), 'x'.repeat(48)],
+])('sanitizeFileNamePart converts %j', (text, expectedText) => {
+  expect(sanitizeFileNamePart(text)).toBe(expectedText);
+});
+
+test.each([
+  ['at the cursor', 'ac', { start: 1, end: 1 }, { text: 'aXc', cursorIndex: 2 }],
+  ['over a selection', 'abc', { start: 1, end: 2 }, { text: 'aXc', cursorIndex: 2 }],
+  ['over a reversed selection', 'abc', { start: 2, end: 1 }, { text: 'aXc', cursorIndex: 2 }],
+  ['on a new line without a cursor', 'a', undefined, { text: 'a\nX', cursorIndex: 3 }],
+  ['into an empty field', '', undefined, { text: 'X', cursorIndex: 1 }],
+])('insertAtSelection inserts %s', (_, text, selection, expectedResult) => {
+  expect(insertAtSelection(text, selection, 'X')).toEqual(expectedResult);
+});
