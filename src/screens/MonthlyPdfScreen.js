@@ -1,7 +1,72 @@
+import { RewardedAdCard } from '../components/ads/RewardedAdCard';
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { ExportOptionsCard } from '../components/pdf/ExportOptionsCard';
+import { ExportProgress } from '../components/pdf/ExportProgress';
+import { GenerateFooter } from '../components/pdf/GenerateFooter';
+import { MissingDaysCard } from '../components/pdf/MissingDaysCard';
+import { MonthSelector } from '../components/pdf/MonthSelector';
+import { ReportChecklist } from '../components/pdf/ReportChecklist';
 import { useLocalizer } from '../contexts/LocalizerContext';
+import { useMonthlyPdf } from '../hooks/useMonthlyPdf';
 
-export function MonthlyPdfScreen() {
+export function MonthlyPdfScreen({ route }) {
   const { translateMessage } = useLocalizer();
-  return <ScreenLayout title={translateMessage('history.monthlyPdf')} />;
+  const monthlyPdf = useMonthlyPdf(route.params.date);
+  const { query, exportTask } = monthlyPdf;
+  const hasReports = query.data?.summaries.length > 0;
+
+  const renderMonth = ({ summaries, missingDates }) => (
+    <>
+      {hasReports ? (
+        <ExportOptionsCard
+          templateBinding={monthlyPdf.templateBinding}
+          maxBytesBinding={monthlyPdf.maxBytesBinding}
+        />
+      ) : (
+        <EmptyState
+          icon="file-document-multiple-outline"
+          title={translateMessage('monthlyPdf.emptyTitle')}
+          message={translateMessage('monthlyPdf.emptyMessage')}
+        />
+      )}
+      {missingDates.length > 0 && (
+        <MissingDaysCard dates={missingDates} onSelect={monthlyPdf.openReport} />
+      )}
+      {hasReports && (
+        <ReportChecklist
+          summaries={summaries}
+          selectedIds={monthlyPdf.selectedIds}
+          onChange={monthlyPdf.setReportsSelected}
+        />
+      )}
+      <RewardedAdCard />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={translateMessage('history.monthlyPdf')}
+      footer={
+        hasReports && (
+          <GenerateFooter
+            summaries={monthlyPdf.selectedSummaries}
+            disabled={!monthlyPdf.canGenerate}
+            onGenerate={monthlyPdf.generatePdf}
+          />
+        )
+      }
+    >
+      {exportTask.isRunning ? (
+        <ExportProgress progress={exportTask.progress} onCancel={exportTask.cancelTask} />
+      ) : (
+        <ScrollContent>
+          <MonthSelector period={monthlyPdf.period} onChange={monthlyPdf.setPeriod} />
+          <QueryView query={query}>{renderMonth}</QueryView>
+        </ScrollContent>
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,27 @@
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { sumValues } from '../../utils/collections';
+import { ActionButton } from '../common/ActionButton';
+import { layoutStyles } from '../common/layoutStyles';
+import { SecondaryText } from '../common/SecondaryText';
+
+/** The totals of the selected `summaries`, above the Generate button. */
+export function GenerateFooter({ summaries, disabled, onGenerate }) {
+  const { translateMessage, formatDuration } = useLocalizer();
+  const totals = [
+    translateMessage('common.reportCount', { count: summaries.length }),
+    formatDuration(sumValues(summaries, (summary) => summary.totalMinutes)),
+  ];
+  return (
+    <>
+      <SecondaryText aria-live="polite" style={layoutStyles.centeredText}>
+        {summaries.length > 0 ? totals.join(' · ') : translateMessage('monthlyPdf.noSelection')}
+      </SecondaryText>
+      <ActionButton
+        icon="file-pdf-box"
+        label={translateMessage('monthlyPdf.generate')}
+        disabled={disabled}
+        onPress={onGenerate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { ActionChip } from '../common/ActionChip';
+import { layoutStyles } from '../common/layoutStyles';
+import { SecondaryText } from '../common/SecondaryText';
+import { SectionCard } from '../common/SectionCard';
+
+export function MissingDaysCard({ dates, onSelect }) {
+  const { translateMessage, formatDate } = useLocalizer();
+  return (
+    <SectionCard title={translateMessage('monthlyPdf.missingTitle', { count: dates.length })}>
+      <SecondaryText>{translateMessage('monthlyPdf.missingHint')}</SecondaryText>
+      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+        {dates.map((date) => (
+          <ActionChip
+            key={date}
+            label={formatDate(date, 'weekdayDayMonth')}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </View>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,57 @@
+import { useCallback, useState } from 'react';
+
+import { useMonthlyExport } from './useMonthlyExport';
+import { useOpenReport } from './useOpenReport';
+import { useQuery } from './useQuery';
+import { useSettingsEditor } from './useSettingsEditor';
+import { useToday } from './useToday';
+import { useServices } from '../contexts/ServicesContext';
+import { findMissingDates } from '../domain/dayStatus';
+import { getPeriod } from '../domain/periods';
+
+export function useMonthlyPdf(initialDate) {
+  const { reportService } = useServices();
+  const { settings, bindSetting } = useSettingsEditor();
+  const { workingDays, defaultTemplateId, maxPdfBytes } = settings;
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getPeriod('month', initialDate));
+  const [templateId, setTemplateId] = useState(defaultTemplateId);
+  // Exclusions are stored, so that a report created later is selected.
+  const [excludedIds, setExcludedIds] = useState([]);
+  const { exportMonth, ...exportTask } = useMonthlyExport();
+
+  const query = useQuery(
+    useCallback(async () => {
+      const summaries = (await reportService.listSummaries(period)).reverse();
+      const missingDates = findMissingDates({ period, summaries, workingDays, today });
+      return { period, summaries, missingDates };
+    }, [reportService, period, workingDays, today]),
+  );
+  const selectedSummaries = (query.data?.summaries ?? []).filter(
+    ({ id }) => !excludedIds.includes(id),
+  );
+  const selectedIds = selectedSummaries.map(({ id }) => id);
+
+  function setReportsSelected(reportIds, isSelected) {
+    setExcludedIds((currentIds) => [
+      ...currentIds.filter((id) => !reportIds.includes(id)),
+      ...(isSelected ? [] : reportIds),
+    ]);
+  }
+
+  return {
+    period,
+    setPeriod,
+    query,
+    selectedSummaries,
+    selectedIds,
+    setReportsSelected,
+    templateBinding: { value: templateId, onChange: setTemplateId },
+    maxBytesBinding: bindSetting('maxPdfBytes'),
+    openReport: useOpenReport(),
+    exportTask,
+    // The previous month's summaries remain until those of `period` have loaded.
+    canGenerate: selectedIds.length > 0 && query.data.period === period && !exportTask.isRunning,
+    generatePdf: () => exportMonth({ reportIds: selectedIds, templateId, maxBytes: maxPdfBytes }),
+  };
+}
