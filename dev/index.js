@@ -1,3 +1,5 @@
+import './global.css';
+
 import { registerRootComponent } from 'expo';
 
 import { createControlledStorage } from './adapters/controlledStorage';

@@ -8,6 +8,7 @@ export function createDevice({ recordRequest }) {
       recordRequest('deviceRequests', { method: 'setKeepAwake', isEnabled }),
     openSystemSettings: async () =>
       recordRequest('deviceRequests', { method: 'openSystemSettings' }),
+    isOnline: async () => navigator.onLine,
     excludeFromCloudBackup: async () => {},
   };
 }

@@ -51,5 +51,5 @@ export function createAppLifecycle({ devState, seedAdapters, waitUntilStorageIdl
     );
   }
 
-  return { startApp, loadDataset };
+  return { startApp, loadDataset, waitUntilStorageIdle };
 }

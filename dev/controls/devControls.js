@@ -35,5 +35,6 @@ export function createDevControls({ devState, appLifecycle, notificationClient }
     getReminderSchedule: () => devState.getState().reminderSchedule,
     pressReminder: notificationClient.simulatePress,
     listStoredFiles,
+    waitUntilStorageIdle: appLifecycle.waitUntilStorageIdle,
   };
 }

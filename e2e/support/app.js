@@ -26,3 +26,9 @@ export async function openApp(page, { query = {}, dataset, now } = {}) {
   }
   await page.waitForFunction(() => window.devControls.getState().phase === 'running');
 }
+
+/** Reloads without any lifecycle event that the app handles, once the running writes are done. */
+export async function terminateAndRelaunch(page) {
+  await callDevControl(page, 'waitUntilStorageIdle');
+  await page.reload();
+}

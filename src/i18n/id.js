@@ -172,8 +172,9 @@ export const INDONESIAN_MESSAGES = {
     record: 'Rekam',
     stop: 'Berhenti',
     editText: 'Jadikan catatan',
-    idleHint: 'Tekan Rekam lalu bicara. Ucapan Anda muncul di sini.',
-    limitHint: 'Berhenti setelah 10 menit, atau setelah hening 60 detik.',
+    idleHint: 'Tekan Rekam lalu bicara',
+    limitHint:
+      'Ucapan Anda muncul di sini. Perekaman berhenti setelah 10 menit, atau setelah hening 60 detik.',
     listening: 'Mendengarkan…',
     stopReasons: {
       user: {
@@ -252,7 +253,7 @@ export const INDONESIAN_MESSAGES = {
     lastBackup: 'Cadangan terakhir: {dateTime}',
     noBackup: 'Belum pernah dicadangkan',
     restore: 'Pulihkan dari JSON',
-    restoreHint: 'Ambil laporan dan catatan dari berkas cadangan',
+    restoreHint: 'Muat berkas cadangan',
     privacySection: 'Privasi',
     nonPersonalizedAds: 'Hanya iklan yang tidak dipersonalisasi',
   },

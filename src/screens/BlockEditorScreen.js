@@ -43,6 +43,12 @@ function BlockForm({ title, source }) {
     }
   }
 
+  function revealNewAttachments() {
+    if (attachmentEditor.isImporting) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   const actions = [
     {
       icon: 'text-recognition',
@@ -68,7 +74,7 @@ function BlockForm({ title, source }) {
         />
       }
     >
-      <ScrollContent ref={scrollViewRef}>
+      <ScrollContent ref={scrollViewRef} onContentSizeChange={revealNewAttachments}>
         {source.restoredContent && <Notice message={translateMessage('editor.restored')} />}
         <TimeRangeCard
           startText={input.startTime}

@@ -28,21 +28,20 @@ export function HistoryScreen({ navigation }) {
   const summaries = query.data ?? [];
   const latestDate = period.endDate < today ? period.endDate : today;
 
-  const actions = [
-    {
-      icon: 'magnify',
-      label: translateMessage('reportSearch.title'),
-      onPress: () => navigation.navigate('ReportSearch'),
-    },
-    {
-      icon: 'file-pdf-box',
-      label: translateMessage('history.monthlyPdf'),
-      onPress: () =>
-        navigation.navigate('MonthlyPdf', {
-          date: period.startDate > today ? period.startDate : latestDate,
-        }),
-    },
-  ];
+  const searchAction = {
+    icon: 'magnify',
+    label: translateMessage('reportSearch.title'),
+    onPress: () => navigation.navigate('ReportSearch'),
+  };
+  const monthlyPdfAction = {
+    icon: 'file-pdf-box',
+    showsLabel: true,
+    label: translateMessage('history.monthlyPdf'),
+    onPress: () =>
+      navigation.navigate('MonthlyPdf', {
+        date: period.startDate > today ? period.startDate : latestDate,
+      }),
+  };
 
   const header = (
     <View style={styles.header}>
@@ -65,7 +64,8 @@ export function HistoryScreen({ navigation }) {
   return (
     <ScreenLayout
       title={translateMessage('tabs.history')}
-      actions={actions}
+      leadingAction={searchAction}
+      actions={[monthlyPdfAction]}
       fab={{ icon: 'plus', label: translateMessage('history.newReport'), onPress: openDatePicker }}
     >
       <CardList

@@ -1,42 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { ActionButton } from './ActionButton';
 import { IconAction } from './IconAction';
 import { layoutStyles } from './layoutStyles';
 import { OverflowMenu } from './OverflowMenu';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-/** An action is `{ icon, label, onPress }`, or `{ label, menuItems }` for an overflow menu. */
-export function ScreenHeader({ title, actions = [], hasBackButton }) {
+const MIN_WIDTH_FOR_LABELS = 360;
+
+/**
+ * An action is `{ icon, label, onPress }`, or `{ label, menuItems }` for an overflow menu. With
+ * `showsLabel`, it is a text button where that fits.
+ */
+export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton }) {
   const navigation = useNavigation();
   const { translateMessage } = useLocalizer();
+  const backAction = {
+    icon: 'arrow-left',
+    label: translateMessage('common.back'),
+    onPress: () => navigation.isFocused() && navigation.goBack(),
+  };
+  const firstAction = hasBackButton ? backAction : leadingAction;
 
   return (
     <View style={[layoutStyles.centeredColumn, styles.header]}>
       <View style={[styles.side, { minWidth: MIN_TOUCH_SIZE }]}>
-        {hasBackButton && (
-          <IconAction
-            icon="arrow-left"
-            label={translateMessage('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
+        {firstAction && <HeaderAction {...firstAction} />}
       </View>
       <Text role="heading" variant="titleLarge" style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.actions, { minWidth: MIN_TOUCH_SIZE * actions.length }]}>
-        {actions.map((action) =>
-          action.menuItems ? (
-            <OverflowMenu key={action.label} {...action} />
-          ) : (
-            <IconAction key={action.label} {...action} />
-          ),
-        )}
+        {actions.map((action) => (
+          <HeaderAction key={action.label} {...action} />
+        ))}
       </View>
     </View>
+  );
+}
+
+function HeaderAction(action) {
+  const { width, fontScale } = useWindowDimensions();
+  if (action.menuItems) {
+    return <OverflowMenu {...action} />;
+  }
+  return action.showsLabel && width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
+    <ActionButton mode="text" label={action.label} onPress={action.onPress} />
+  ) : (
+    <IconAction {...action} />
   );
 }
 

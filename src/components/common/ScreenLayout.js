@@ -17,7 +17,15 @@ const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
  * The frame of every screen: background, header, insets and keyboard avoidance. `footer` stays
  * above the keyboard. `fab` is `{ icon, label, onPress }`.
  */
-export function ScreenLayout({ title, actions, footer, fab, hasBackButton = true, children }) {
+export function ScreenLayout({
+  title,
+  leadingAction,
+  actions,
+  footer,
+  fab,
+  hasBackButton = true,
+  children,
+}) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -48,6 +56,7 @@ export function ScreenLayout({ title, actions, footer, fab, hasBackButton = true
         <View style={[layoutStyles.fill, sideInsets, { paddingTop: insets.top }]}>
           <ScreenHeader
             title={title}
+            leadingAction={leadingAction}
             actions={actions}
             hasBackButton={hasBackButton && !isTabScreen}
           />

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACE.sm,
     fontSize: 16,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

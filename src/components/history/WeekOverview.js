@@ -14,7 +14,7 @@ const MAX_FONT_SCALE = 1.25;
 export function WeekOverview({ period, summaries, today, onSelectDate }) {
   const { workingDays } = useSettings().settings;
   return (
-    <View style={styles.row}>
+    <View testID="week-overview" style={styles.row}>
       {listDayStatuses({ period, summaries, workingDays, today }).map(({ date, status }) => (
         <DayCell
           key={date}

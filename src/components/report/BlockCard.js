@@ -44,6 +44,9 @@ export function BlockCard({ block, isOverlapping, onOpen, onDuplicate, onDelete 
       <Text variant="bodyLarge" numberOfLines={3}>
         {block.description}
       </Text>
+      {block.implementationPoints !== '' && (
+        <SecondaryText numberOfLines={2}>{block.implementationPoints}</SecondaryText>
+      )}
       {outputText !== '' && (
         <DetailLine icon="flag-checkered" color={colors.onSurfaceVariant} text={outputText} />
       )}
