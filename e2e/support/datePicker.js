@@ -20,3 +20,12 @@ export async function pickDate(page, date) {
   await (await revealDay(page, date)).click();
   await page.getByTestId('picker-confirm').click();
 }
+
+/** Sets the hour in the open time picker and confirms. */
+export async function pickHour(page, hour) {
+  const hourInput = page.getByRole('dialog').getByRole('textbox').first();
+  // Focusing removes a leading zero, which would undo the selection that `fill` makes.
+  await hourInput.focus();
+  await hourInput.fill(String(hour));
+  await page.getByTestId('picker-confirm').click();
+}

@@ -26,11 +26,7 @@ export function useReportEditor(reportId) {
   // Undo must not delete a block that is being edited on another screen.
   useFocusEffect(useCallback(() => hideMessage, [hideMessage]));
 
-  const runAndReload = (action) =>
-    runTask(async () => {
-      await action();
-      await query.reloadData();
-    });
+  const runAndReload = (action) => runTask(() => action().then(query.reloadData));
 
   const confirmReopening = () =>
     requestConfirmation({
@@ -39,9 +35,9 @@ export function useReportEditor(reportId) {
       confirmLabel: translateMessage('report.reopen'),
     });
 
-  /** Runs `edit`; for a Final report, only after the user has agreed to reopen it. */
-  const editReport = (edit) =>
-    runAndReload(async () => {
+  /** Runs `action`; for a Final report, only after the user has agreed to reopen it. */
+  const runAsDraft = (action) =>
+    runTask(async () => {
       if (query.data.status === 'final') {
         if (!(await confirmReopening())) {
           return;
@@ -49,8 +45,10 @@ export function useReportEditor(reportId) {
         await reportService.reopenReport(reportId);
         await query.reloadData();
       }
-      await edit();
+      await action();
     });
+
+  const editReport = (edit) => runAsDraft(() => edit().then(query.reloadData));
 
   const insertCopies = (createCopies) =>
     editReport(async () => {
@@ -75,15 +73,15 @@ export function useReportEditor(reportId) {
 
   return {
     query,
-    editReport,
+    runAsDraft,
     copyReport,
     deleteBlock,
     exportPdf,
     openBlock: (blockId) =>
-      editReport(() => navigation.navigate('BlockEditor', { reportId, blockId })),
+      runAsDraft(() => navigation.navigate('BlockEditor', { reportId, blockId })),
     duplicateBlock: (blockId) => insertCopies(() => blockService.duplicateBlock(reportId, blockId)),
     chooseSourceReport: () =>
-      editReport(() => navigation.navigate('ReportSearch', { isPicker: true })),
+      runAsDraft(() => navigation.navigate('ReportSearch', { isPicker: true })),
     setTemplate: (templateId) => editReport(() => reportService.setTemplate(reportId, templateId)),
     changeDate: (date) => editReport(() => reportService.changeDate(reportId, date)),
     refreshProfileSnapshot: () => editReport(() => reportService.refreshProfileSnapshot(reportId)),

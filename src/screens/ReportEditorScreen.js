@@ -29,7 +29,7 @@ export function ReportEditorScreen({ route }) {
     {
       icon: 'calendar-edit',
       label: translateMessage('report.changeDate'),
-      onPress: () => editor.editReport(() => setIsDatePickerOpen(true)),
+      onPress: () => editor.runAsDraft(() => setIsDatePickerOpen(true)),
     },
     {
       icon: 'delete-outline',
