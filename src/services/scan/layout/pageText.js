@@ -1,0 +1,83 @@
+import { calculateQuantile } from './geometry';
+import { formatParagraphs } from './paragraphs';
+import { splitIntoSections } from './sections';
+import { deskewLines } from './skew';
+import { formatTable, isTable } from './tables';
+import { hasLowercaseStart, isListItem, joinWrappedTexts, resolveHyphens } from './textPatterns';
+
+// A horizontal line of up to this many characters can be taller than it is wide.
+const MAX_NARROW_TEXT_LENGTH = 4;
+
+/** Returns the non-empty lines of `block`. A line without a frame gets a slice of the block's. */
+function extractLines(block) {
+  const lines = block.lines?.length
+    ? block.lines
+    : block.text.split('\n').map((text) => ({ text }));
+  function sliceBlockFrame(lineIndex) {
+    const height = block.frame.height / lines.length;
+    return { ...block.frame, top: block.frame.top + lineIndex * height, height };
+  }
+  return lines
+    .map(({ text, frame, cornerPoints }, lineIndex) => ({
+      text: text.trim(),
+      frame: frame ?? (block.frame && sliceBlockFrame(lineIndex)),
+      cornerPoints,
+      block,
+    }))
+    .filter(({ text }) => text !== '');
+}
+
+function hasHorizontalFrame({ text, frame }) {
+  return frame?.width > 0 && (frame.width > frame.height || text.length <= MAX_NARROW_TEXT_LENGTH);
+}
+
+/** Continues a sentence that runs from the bottom of one column to the top of the next. */
+function joinColumnTexts(leftText, rightText) {
+  const isMidSentence =
+    !/[.!?:]$/.test(leftText) && hasLowercaseStart(rightText) && !isListItem(rightText);
+  return isMidSentence ? joinWrappedTexts(leftText, rightText) : `${leftText}\n\n${rightText}`;
+}
+
+function formatSection(columns, lineHeight) {
+  if (columns.length === 1) {
+    return formatParagraphs(columns[0], lineHeight);
+  }
+  return isTable(columns, lineHeight)
+    ? formatTable(columns, lineHeight)
+    : columns.map((lines) => formatRegion(lines, lineHeight)).reduce(joinColumnTexts);
+}
+
+function formatRegion(lines, lineHeight) {
+  return splitIntoSections(lines, lineHeight)
+    .map((columns) => formatSection(columns, lineHeight))
+    .join('\n\n');
+}
+
+function formatPositionedLines(framedLines) {
+  if (framedLines.length === 0) {
+    return '';
+  }
+  // Later sorts are stable, so this one makes their ties independent of the input order.
+  const lines = deskewLines(framedLines).sort(
+    (first, second) => first.centerY - second.centerY || first.left - second.left,
+  );
+  const heights = lines.map(({ height }) => height);
+  return resolveHyphens(formatRegion(lines, calculateQuantile(heights, 0.5)));
+}
+
+/**
+ * Returns the text of one `textRecognizer` result in reading order. Blocks that are vertical or
+ * have no frame follow the others, in the recognizer's order.
+ */
+export function assemblePageText({ blocks }) {
+  const blockLines = blocks.map(extractLines);
+  const isPositioned = (lines) => lines.every(hasHorizontalFrame);
+  return [
+    formatPositionedLines(blockLines.filter(isPositioned).flat()),
+    ...blockLines
+      .filter((lines) => !isPositioned(lines))
+      .map((lines) => lines.map(({ text }) => text).join('\n')),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,78 @@
+import {
+  getLeftEdge,
+  getRightEdge,
+  splitAtBoundaries,
+  splitIntoColumns,
+  splitIntoRows,
+} from './geometry';
+import { MIN_CELL_GAP } from './paragraphs';
+import { isMarkerOnly } from './textPatterns';
+
+// In line heights. A larger distance between rows separates a header or a footer from the columns.
+const MAX_ROW_PITCH = 3.8;
+
+const getRowPitch = (upperRow, lowerRow) => lowerRow[0].centerY - upperRow.at(-1).centerY;
+
+/** A column of bullets, item numbers or colons belongs to the column on its right. */
+function findColumns(lines, lineHeight) {
+  return splitAtBoundaries(
+    splitIntoColumns(lines, lineHeight),
+    (_, group) => !group.at(-1).every(({ text }) => isMarkerOnly(text)),
+  ).map((group) => group.flat());
+}
+
+/** Returns the number of consecutive rows from `startIndex` that share a gutter. */
+function countRowsWithGutter(rows, startIndex, lineHeight) {
+  let extents = [];
+  let rowCount = 0;
+  for (let index = startIndex; index < rows.length; index += 1) {
+    extents = splitIntoColumns([...extents, ...rows[index]], lineHeight).map((lines) => ({
+      left: getLeftEdge(lines),
+      right: getRightEdge(lines),
+    }));
+    const hasGutter = extents.length > 1;
+    rowCount = hasGutter ? index - startIndex + 1 : rowCount;
+    // The first lines of two columns are separate rows if their baselines differ.
+    const maxPitch = lineHeight * (hasGutter ? MAX_ROW_PITCH : Number(index === startIndex));
+    if (index + 1 < rows.length && getRowPitch(rows[index], rows[index + 1]) > maxPitch) {
+      break;
+    }
+  }
+  return rowCount;
+}
+
+/** A narrow gap in a single row is a space between words, as in justified text. */
+function hasDistinctColumns(columns, lineHeight) {
+  const gutterWidths = columns
+    .slice(1)
+    .map((lines, index) => getLeftEdge(lines) - getRightEdge(columns[index]));
+  return (
+    columns.filter((lines) => lines.length > 1).length > 1 ||
+    gutterWidths.some((width) => width >= MIN_CELL_GAP * lineHeight)
+  );
+}
+
+/**
+ * Splits `lines` into sections from top to bottom. A section is an array of columns, and a column
+ * an array of lines. A title that crosses the gutter is a section with one column.
+ */
+export function splitIntoSections(lines, lineHeight) {
+  const rows = splitIntoRows(lines, lineHeight);
+  const sections = [];
+  let rowIndex = 0;
+  while (rowIndex < rows.length) {
+    const rowCount = countRowsWithGutter(rows, rowIndex, lineHeight);
+    const columns = findColumns(rows.slice(rowIndex, rowIndex + rowCount).flat(), lineHeight);
+    if (hasDistinctColumns(columns, lineHeight)) {
+      sections.push(columns);
+      rowIndex += rowCount;
+    } else {
+      if (sections.at(-1)?.length !== 1) {
+        sections.push([[]]);
+      }
+      sections.at(-1)[0].push(...rows[rowIndex]);
+      rowIndex += 1;
+    }
+  }
+  return sections;
+}
