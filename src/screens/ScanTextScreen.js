@@ -1,7 +1,53 @@
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ResultActions } from '../components/scan/ResultActions';
+import { ResultEditor } from '../components/scan/ResultEditor';
+import { ScanControls } from '../components/scan/ScanControls';
+import { ScanProgress } from '../components/scan/ScanProgress';
+import { SourceChooser } from '../components/scan/SourceChooser';
+import { SourcePreview } from '../components/scan/SourcePreview';
 import { useLocalizer } from '../contexts/LocalizerContext';
+import { useTextScan } from '../hooks/useTextScan';
 
-export function ScanTextScreen() {
-  const { translateMessage } = useLocalizer();
-  return <ScreenLayout title={translateMessage('notes.scanText')} />;
+export function ScanTextScreen({ route }) {
+  const canInsertIntoBlock = route.params?.canInsertIntoBlock ?? false;
+  const title = useLocalizer().translateMessage('notes.scanText');
+  const scan = useTextScan({ canInsertIntoBlock });
+
+  if (!scan.source) {
+    return (
+      <ScreenLayout title={title}>
+        <SourceChooser
+          isPicking={scan.isPicking}
+          isPdfUnreadable={scan.isPdfUnreadable}
+          onPick={scan.pickSource}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  if (scan.result?.text) {
+    return (
+      <ScreenLayout
+        title={title}
+        footer={<ResultActions scan={scan} canInsertIntoBlock={canInsertIntoBlock} />}
+      >
+        <ResultEditor scan={scan} />
+      </ScreenLayout>
+    );
+  }
+
+  const footer = scan.isScanning ? (
+    <ScanProgress
+      sourceKind={scan.source.kind}
+      progress={scan.progress}
+      onCancel={scan.cancelScan}
+    />
+  ) : (
+    <ScanControls scan={scan} />
+  );
+  return (
+    <ScreenLayout title={title} footer={footer}>
+      <SourcePreview scan={scan} />
+    </ScreenLayout>
+  );
 }

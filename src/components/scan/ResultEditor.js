@@ -1,0 +1,43 @@
+import { ScanNotices } from './ScanNotices';
+import { SourceSummary } from './SourceSummary';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { ActionButton } from '../common/ActionButton';
+import { ScrollContent } from '../common/ScrollContent';
+import { SectionCard } from '../common/SectionCard';
+import { TextField } from '../common/TextField';
+
+/** The recognized text below its source. `scan` is the result of `useTextScan`. */
+export function ResultEditor({ scan }) {
+  const { source, result } = scan;
+  const { translateMessage } = useLocalizer();
+  const isImage = source.kind === 'image';
+
+  return (
+    <ScrollContent>
+      <SectionCard>
+        <SourceSummary
+          source={source}
+          pageNumbers={result.pageNumbers}
+          hasThumbnail={isImage}
+          onClose={scan.closeSource}
+        />
+        <ActionButton
+          mode="outlined"
+          icon={isImage ? 'rotate-right' : 'book-open-page-variant-outline'}
+          label={translateMessage(isImage ? 'scan.rotate' : 'scan.changePages')}
+          onPress={isImage ? scan.rotateImage : scan.changePages}
+        />
+      </SectionCard>
+      <ScanNotices result={result} sourceKind={source.kind} />
+      <SectionCard>
+        <TextField
+          multiline
+          minHeight={380}
+          label={translateMessage('scan.recognizedText')}
+          value={result.editedText}
+          onChangeText={scan.setText}
+        />
+      </SectionCard>
+    </ScrollContent>
+  );
+}

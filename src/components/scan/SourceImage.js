@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useLocalizer } from '../../contexts/LocalizerContext';
+
+/** Fits the image of `source`, turned by its `rotationDegrees`, in a view with `style`. */
+export function SourceImage({ source: { displayUri, rotationDegrees }, style }) {
+  const { translateMessage } = useLocalizer();
+  const [layout, setLayout] = useState(null);
+  const isSideways = rotationDegrees % 180 !== 0;
+
+  return (
+    <View
+      style={[styles.viewport, style]}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
+      {layout && (
+        <Image
+          accessible
+          accessibilityLabel={translateMessage('scan.imagePreview')}
+          source={{ uri: displayUri }}
+          resizeMode="contain"
+          style={[
+            styles.image,
+            {
+              width: isSideways ? layout.height : layout.width,
+              height: isSideways ? layout.width : layout.height,
+              transform: [{ rotate: `${rotationDegrees}deg` }],
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  image: { position: 'absolute' },
+});
