@@ -1,31 +1,20 @@
 import { calculateQuantile } from './geometry';
 import { formatParagraphs } from './paragraphs';
+import { extractLines } from './recognizedLines';
 import { splitIntoSections } from './sections';
 import { deskewLines } from './skew';
 import { formatTable, isTable } from './tables';
-import { hasLowercaseStart, isListItem, joinWrappedTexts, resolveHyphens } from './textPatterns';
+import {
+  hasLowercaseStart,
+  hasSentenceEnd,
+  isListItem,
+  isLongText,
+  joinWrappedTexts,
+  resolveHyphens,
+} from './textPatterns';
 
 // A horizontal line of up to this many characters can be taller than it is wide.
 const MAX_NARROW_TEXT_LENGTH = 4;
-
-/** Returns the non-empty lines of `block`. A line without a frame gets a slice of the block's. */
-function extractLines(block) {
-  const lines = block.lines?.length
-    ? block.lines
-    : block.text.split('\n').map((text) => ({ text }));
-  function sliceBlockFrame(lineIndex) {
-    const height = block.frame.height / lines.length;
-    return { ...block.frame, top: block.frame.top + lineIndex * height, height };
-  }
-  return lines
-    .map(({ text, frame, cornerPoints }, lineIndex) => ({
-      text: text.trim(),
-      frame: frame ?? (block.frame && sliceBlockFrame(lineIndex)),
-      cornerPoints,
-      block,
-    }))
-    .filter(({ text }) => text !== '');
-}
 
 function hasHorizontalFrame({ text, frame }) {
   return frame?.width > 0 && (frame.width > frame.height || text.length <= MAX_NARROW_TEXT_LENGTH);
@@ -33,9 +22,11 @@ function hasHorizontalFrame({ text, frame }) {
 
 /** Continues a sentence that runs from the bottom of one column to the top of the next. */
 function joinColumnTexts(leftText, rightText) {
-  const isMidSentence =
-    !/[.!?:]$/.test(leftText) && hasLowercaseStart(rightText) && !isListItem(rightText);
-  return isMidSentence ? joinWrappedTexts(leftText, rightText) : `${leftText}\n\n${rightText}`;
+  const adjacentParagraphs = [leftText.split('\n').at(-1), rightText.split('\n', 1)[0]];
+  const isRunningText = hasLowercaseStart(rightText) || adjacentParagraphs.every(isLongText);
+  return isRunningText && !hasSentenceEnd(leftText) && !isListItem(rightText)
+    ? joinWrappedTexts(leftText, rightText)
+    : `${leftText}\n\n${rightText}`;
 }
 
 function formatSection(columns, lineHeight) {

@@ -87,8 +87,8 @@ describe('columns', () => {
     );
   });
 
-  test('continue a sentence at the top of the next column', () => {
-    const [start, end] = [first.slice(0, -1), `and ${second}`];
+  test.each(['and', 'Friday'])('continue a sentence with %j in the next column', (word) => {
+    const [start, end] = [first.slice(0, -1), `${word} ${second}`];
     const blocks = [layOutText(start, LEFT_COLUMN), layOutText(end, RIGHT_COLUMN)];
     expect(assembleText(blocks)).toBe(`${start} ${end}`);
   });
@@ -115,6 +115,52 @@ describe('tables', () => {
     ];
     expect(assembleText(blocks)).toBe('Name: Budi Santoso\nWork unit: Finance\nDate: 3 March');
   });
+
+  test('split a recognized line that spans several cells', () => {
+    const { blocks, expectedText } = createTablePage();
+    const recognition = createRecognition(blocks);
+    const [time, activity] = recognition.blocks.slice(5);
+    const elements = [time.lines.pop(), activity.lines[0]];
+    activity.lines[0] = { text: elements.map(({ text }) => text).join(' '), elements };
+    const otherBlocks = recognition.blocks.filter((block) => block !== time);
+    expect(assemblePageText({ blocks: otherBlocks })).toBe(expectedText);
+  });
+
+  test('end before a line that spans their first columns', () => {
+    const rows = [
+      ['1', '08:00', 'Staff meeting'],
+      ['2', '10:00', 'Marked homework'],
+    ];
+    const cells = layOutTable(rows, { y: 100, columnWidths: [30, 80, 200] });
+    const total = layOutText('Total: six hours', { y: getBottomEdge(cells) + 5 });
+    expect(assembleText([...cells, total])).toBe(`${formatRows(rows)}\n\nTotal: six hours`);
+  });
+
+  test('keep sentences whole beside a column of short lines', () => {
+    const [names, paragraph] = [['Ahmad', 'Rina', 'Dewi'], generateParagraph(1, 40)];
+    const blocks = [
+      layOutColumn(names, { y: 100, gap: 0 }).flat(),
+      layOutText(paragraph, { x: 180, y: 100, width: 360 }),
+    ];
+    expect(assembleText(blocks)).toBe(`${names.join('\n')}\t${paragraph}`);
+  });
+
+  test.each(['Prepared', 'prepared'])(
+    'keep long cells that start with %j in their rows',
+    (verb) => {
+      const labels = ['Monday', 'Tuesday', 'Friday'];
+      const values = [7, 8, 9].map(
+        (grade) => `${verb} the lesson plans and the assessment sheets for grade ${grade}`,
+      );
+      const blocks = [
+        layOutColumn(labels, { y: 100 }).flat(),
+        layOutColumn(values, { x: 150, y: 100 }).flat(),
+      ];
+      expect(assembleText(blocks)).toBe(
+        formatRows(labels.map((label, index) => [label, values[index]])),
+      );
+    },
+  );
 
   test('join a label to its value across a column of colons', () => {
     const rows = [

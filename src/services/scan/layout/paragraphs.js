@@ -8,8 +8,10 @@ import {
 import {
   hasLabelPrefix,
   hasLowercaseStart,
+  hasSentenceEnd,
   hasTrailingHyphen,
   isListItem,
+  isLongText,
   joinCellTexts,
   joinWrappedLines,
 } from './textPatterns';
@@ -23,7 +25,6 @@ const PARAGRAPH_PITCH_RATIO = 1.3;
 const HEADING_SIZE_RATIO = 1.2;
 // In characters.
 const MIN_WRAPPED_LENGTH = 20;
-const LONG_LINE_LENGTH = 60;
 const WORD_WIDTH_TOLERANCE = 3;
 
 /** Returns one line per row of `lines`, from top to bottom. */
@@ -43,9 +44,11 @@ export function mergeRows(lines, lineHeight) {
   );
 }
 
-/** Returns the vertical distance between the lines of one paragraph. */
-export function estimateLinePitch(lines, lineHeight) {
-  const pitches = lines.slice(1).map((line, index) => line.centerY - lines[index].centerY);
+/** Returns the vertical distance between the lines of one paragraph in `columns`. */
+export function estimateLinePitch(columns, lineHeight) {
+  const pitches = columns.flatMap((lines) =>
+    lines.slice(1).map((line, index) => line.centerY - lines[index].centerY),
+  );
   const maxPitch = (MAX_LINE_PITCH * lineHeight) / PARAGRAPH_PITCH_RATIO;
   return Math.min(calculateQuantile(pitches, 0.25) ?? maxPitch, maxPitch);
 }
@@ -84,14 +87,12 @@ function hasParagraphLayout(paragraph, line, { lineHeight, hasWrappedLines }) {
     return indent > MIN_INDENT && previousLine.block === line.block;
   }
   const isAligned = indent < MIN_INDENT && (paragraph.length === 1 || indent > -MIN_INDENT);
-  const isLongUnfinishedLine =
-    previousLine.text.length >= LONG_LINE_LENGTH && !/[.!?]$/.test(previousLine.text);
-  return (
-    isAligned &&
-    previousLine.block === line.block &&
-    !hasLargerFont(previousLine, line) &&
-    (hasWrappedLines || isLongUnfinishedLine)
-  );
+  const evidenceCount = [
+    hasWrappedLines,
+    previousLine.block === line.block,
+    isLongText(previousLine.text) && !hasSentenceEnd(previousLine.text),
+  ].filter(Boolean).length;
+  return isAligned && !hasLargerFont(previousLine, line) && evidenceCount >= 2;
 }
 
 function splitIntoParagraphs(lines, options) {
@@ -123,7 +124,7 @@ export function splitIntoPassages(
   lines,
   {
     lineHeight,
-    linePitch = estimateLinePitch(lines, lineHeight),
+    linePitch = estimateLinePitch([lines], lineHeight),
     minWrappedLength = MIN_WRAPPED_LENGTH,
   },
 ) {

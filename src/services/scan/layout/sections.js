@@ -41,6 +41,19 @@ function countRowsWithGutter(rows, startIndex, lineHeight) {
   return rowCount;
 }
 
+/** Ends `rows` before a line below the table, such as a total, that would merge its first columns. */
+function trimSpanningRows(rows, lineHeight) {
+  const splitRows = (rowCount) => splitIntoColumns(rows.slice(0, rowCount).flat(), lineHeight);
+  const firstColumn = new Set(splitRows(rows.length)[0]);
+  let rowCount =
+    rows.map((row) => row.every((line) => firstColumn.has(line))).lastIndexOf(false) + 1;
+  const columnCount = splitRows(rowCount).length;
+  while (rowCount < rows.length && splitRows(rowCount + 1).length >= columnCount) {
+    rowCount += 1;
+  }
+  return rows.slice(0, rowCount);
+}
+
 /** A narrow gap in a single row is a space between words, as in justified text. */
 function hasDistinctColumns(columns, lineHeight) {
   const gutterWidths = columns
@@ -62,10 +75,11 @@ export function splitIntoSections(lines, lineHeight) {
   let rowIndex = 0;
   while (rowIndex < rows.length) {
     const rowCount = countRowsWithGutter(rows, rowIndex, lineHeight);
-    const columns = findColumns(rows.slice(rowIndex, rowIndex + rowCount).flat(), lineHeight);
+    const sectionRows = trimSpanningRows(rows.slice(rowIndex, rowIndex + rowCount), lineHeight);
+    const columns = findColumns(sectionRows.flat(), lineHeight);
     if (hasDistinctColumns(columns, lineHeight)) {
       sections.push(columns);
-      rowIndex += rowCount;
+      rowIndex += sectionRows.length;
     } else {
       if (sections.at(-1)?.length !== 1) {
         sections.push([[]]);

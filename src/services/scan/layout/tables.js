@@ -7,7 +7,13 @@ import {
   splitIntoRows,
 } from './geometry';
 import { estimateLinePitch, mergeRows, splitIntoPassages } from './paragraphs';
-import { isListItem, joinCellTexts, joinWrappedLines } from './textPatterns';
+import {
+  hasLowercaseStart,
+  isListItem,
+  isLongText,
+  joinCellTexts,
+  joinWrappedLines,
+} from './textPatterns';
 import { groupItems, sumValues } from '../../../utils/collections';
 
 const MIN_TABLE_ROW_COUNT = 3;
@@ -30,23 +36,28 @@ function findRowStarts(paragraphs, lineHeight) {
   return new Set(rows.flat());
 }
 
+function isSameSentence([firstLine], line) {
+  return (
+    isLongText(firstLine.text) && !hasLowercaseStart(firstLine.text) && hasLowercaseStart(line.text)
+  );
+}
+
 /** Returns the rows of a table. A row is an array of cells, and a cell an array of lines. */
 function splitIntoTableRows(columns, lineHeight) {
   const mergedColumns = columns.map((lines, columnIndex) =>
     mergeRows(lines, lineHeight).map((line) => ({ ...line, columnIndex })),
   );
-  const linePitch = Math.min(...mergedColumns.map((lines) => estimateLinePitch(lines, lineHeight)));
+  const linePitch = estimateLinePitch(mergedColumns, lineHeight);
   const paragraphs = mergedColumns.flatMap((lines) =>
     splitIntoPassages(lines, { lineHeight, linePitch, minWrappedLength: 0 }).flat(),
   );
   const rowStarts = findRowStarts(paragraphs, lineHeight);
   // A vertically centered label is beside a middle line, so one row start does not split a cell.
-  const cells = paragraphs.flatMap((lines) =>
-    splitAtBoundaries(
-      lines,
-      (line, cell) => rowStarts.has(line) && cell.some((cellLine) => rowStarts.has(cellLine)),
-    ),
-  );
+  const isNextCell = (line, cell) =>
+    rowStarts.has(line) &&
+    cell.some((cellLine) => rowStarts.has(cellLine)) &&
+    !isSameSentence(cell, line);
+  const cells = paragraphs.flatMap((lines) => splitAtBoundaries(lines, isNextCell));
   return groupByOverlap(cells, (cell) => getRowInterval(cell, lineHeight));
 }
 

@@ -6,7 +6,10 @@ const SOFT_HYPHEN = '\u00AD';
 const WORD_PATTERN = /[\p{L}\u00AD]+/gu;
 // English and Indonesian endings that are not words, and so cannot be half of a compound.
 const SUFFIX_PATTERN = /\u00AD(?:\p{L}{0,2}(?:[ts]ions?|ments?)|\p{L}?ing|ly|ness|kan|nya|an)$/u;
+const LONG_TEXT_LENGTH = 55;
 
+export const isLongText = (text) => text.length >= LONG_TEXT_LENGTH;
+export const hasSentenceEnd = (text) => '.!?:'.includes(text.at(-1));
 export const isListItem = (text) => LIST_ITEM_PATTERN.test(text);
 /** Whether `text` is only a list marker, or the colon between a label and its value. */
 export const isMarkerOnly = (text) => MARKER_ONLY_PATTERN.test(text);
