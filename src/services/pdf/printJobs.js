@@ -6,9 +6,9 @@ const MARKUP_LENGTH_PER_ITEM = 500;
 const BASE64_EXPANSION = 4 / 3;
 
 // Approximate costs in a PDF printed by Chromium.
-const PDF_FONT_BYTES = 50_000;
+const PDF_FONT_BYTES = 70_000;
 const PDF_BYTES_PER_DAY = 2_500;
-const PDF_BYTES_PER_CHARACTER = 1;
+const PDF_BYTES_PER_BLOCK = 500;
 
 function countCharacters({ description, implementationPoints, output }) {
   return description.length + implementationPoints.length + output.length;
@@ -16,10 +16,9 @@ function countCharacters({ description, implementationPoints, output }) {
 
 /** Estimates the size of the PDF of `reports`, excluding its photos. */
 export function estimateTextBytes(reports) {
-  const characterCount = sumValues(reports, ({ blocks }) => sumValues(blocks, countCharacters));
-  return (
-    PDF_FONT_BYTES + reports.length * PDF_BYTES_PER_DAY + characterCount * PDF_BYTES_PER_CHARACTER
-  );
+  const blocks = reports.flatMap((report) => report.blocks);
+  const blockBytes = sumValues(blocks, (block) => PDF_BYTES_PER_BLOCK + countCharacters(block));
+  return PDF_FONT_BYTES + reports.length * PDF_BYTES_PER_DAY + blockBytes;
 }
 
 function estimateHtmlLength({ report, photos, isDayStart }) {

@@ -14,6 +14,8 @@ export const BASE_STYLES = css`
     -webkit-text-size-adjust: 100%;
   }
   body {
+    /* The page margin clips a border at the edge of the content area. */
+    padding: 0 2px;
     color: #000;
     overflow-wrap: break-word;
     font-variant-ligatures: no-common-ligatures;
@@ -75,10 +77,6 @@ export const BASE_STYLES = css`
     padding-right: 0.3em;
   }
 
-  /* A collapsed border extends beyond the table, where the page margin would clip it. */
-  .grid {
-    width: calc(100% - 1px);
-  }
   .total,
   .day {
     font-weight: bold;
@@ -99,7 +97,11 @@ export const BASE_STYLES = css`
   .grid .duration {
     text-align: center;
   }
-  .recap.dense .grid td {
+  .recap tr:not(.footer) td {
+    padding-top: 2.25pt;
+    padding-bottom: 2.25pt;
+  }
+  .recap.dense tr:not(.footer) td {
     padding-top: 0.75pt;
     padding-bottom: 0.75pt;
     font-size: 8.5pt;
@@ -107,12 +109,15 @@ export const BASE_STYLES = css`
   }
 
   /* An inline box is never split across pages, even inside a table row in WebKit. */
-  .photos {
+  .photos,
+  .signatures {
     display: inline-flex;
-    justify-content: space-between;
     width: 100%;
-    padding: 3pt 0;
     vertical-align: top;
+  }
+  .photos {
+    justify-content: space-between;
+    padding: 3pt 0;
   }
   figure {
     width: 49.2%;
@@ -131,14 +136,21 @@ export const BASE_STYLES = css`
     padding: 1pt 0;
   }
 
+  .grid .footer td {
+    padding: 0;
+    border: 0;
+    font-size: inherit;
+  }
   .signatures {
+    flex-wrap: wrap;
     padding-top: 1.4em;
     text-align: center;
   }
-  .signatures td {
+  .signatures div {
+    width: 50%;
     padding: 0 4%;
   }
-  .signatories td {
+  .signatures .signatory {
     padding-top: 4.4em;
   }
   .name {

@@ -1,13 +1,7 @@
 import { html } from './html';
+import { countClosingBlocks, isShortBlock } from './pageBreaks';
 import { EMPTY_VALUE, renderParagraphs, renderPoints } from './text';
 import { calculateDurationMinutes } from '../../../domain/blocks';
-import { sumValues } from '../../../utils/collections';
-
-// A longer row may break across pages, because moving it whole would leave a large gap.
-const MAX_UNBROKEN_LINE_COUNT = 10;
-const CHARACTERS_PER_LINE = 28;
-// The number of final rows that move to a new page together, so that it is not nearly blank.
-const CLOSING_ROW_COUNT = 3;
 
 const CELL_RENDERERS = {
   number: ({ number }) => number,
@@ -20,21 +14,13 @@ const CELL_RENDERERS = {
     const quantity = 'quantity' in columnWidths ? '' : formatQuantity(block);
     return block.output && quantity
       ? html`${renderParagraphs(block.output)}
-          <p dir="auto" class="amount">(${quantity})</p>`
+          <p dir="auto">(${quantity})</p>`
       : renderParagraphs(block.output || quantity || EMPTY_VALUE);
   },
   quantity: ({ outputQty }, { formatNumber }) =>
     outputQty === null ? EMPTY_VALUE : formatNumber(outputQty),
   unit: (block) => renderParagraphs(block.outputUnit || EMPTY_VALUE),
 };
-
-function isShortBlock({ description, implementationPoints, output }) {
-  const estimateLineCount = (text) =>
-    sumValues(text.split('\n'), (line) => Math.ceil(line.length / CHARACTERS_PER_LINE));
-  return [description, implementationPoints, output].every(
-    (text) => estimateLineCount(text) <= MAX_UNBROKEN_LINE_COUNT,
-  );
-}
 
 export function renderFullWidthRow({ template }, className, content) {
   const columnCount = Object.keys(template.columnWidths).length;
@@ -49,6 +35,7 @@ export function renderBlockRows(context, blocks, { isClosing }) {
   if (blocks.length === 0) {
     return renderFullWidthRow(context, 'empty', localizer.translateMessage('pdf.noBlocks'));
   }
+  const closingIndex = blocks.length - (isClosing ? countClosingBlocks(blocks) : 0);
   return blocks.map((block, blockIndex) => {
     const numberedBlock = { ...block, number: blockIndex + 1 };
     const cells = Object.keys(template.columnWidths).map(
@@ -57,11 +44,9 @@ export function renderBlockRows(context, blocks, { isClosing }) {
           ${CELL_RENDERERS[column](numberedBlock, localizer, template)}
         </td>`,
     );
-    const followsClosingRow =
-      isClosing && blockIndex > Math.max(0, blocks.length - CLOSING_ROW_COUNT);
     const classNames = [
-      isShortBlock(block) && 'keep-together',
-      followsClosingRow && 'keep-with-previous',
+      (isShortBlock(block) || blockIndex >= closingIndex) && 'keep-together',
+      blockIndex > closingIndex && 'keep-with-previous',
     ];
     return html`<tr class="${classNames.filter(Boolean).join(' ')}">
       ${cells}

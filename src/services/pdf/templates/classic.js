@@ -22,16 +22,18 @@ export const CLASSIC_TEMPLATE = {
       margin-bottom: 9pt;
     }
     .profile dl:first-child {
-      width: 55%;
+      width: 52%;
       padding-right: 2%;
     }
     .profile dl:last-child {
-      width: 45%;
+      width: 48%;
     }
     .field {
       padding: 0.75pt 0;
     }
     dt {
+      display: flex;
+      justify-content: space-between;
       width: 7em;
     }
     dl:last-child dt {
@@ -39,7 +41,7 @@ export const CLASSIC_TEMPLATE = {
     }
     dt::after {
       content: ':';
-      float: right;
+
       padding-right: 0.4em;
     }
     .grid th,

@@ -2,6 +2,7 @@ import { BASE_STYLES } from './baseStyles';
 import { renderBlockRows, renderFullWidthRow, renderTable } from './blockTable';
 import { renderEvidenceItems } from './evidence';
 import { html } from './html';
+import { countClosingBlocks } from './pageBreaks';
 import { renderHeader, renderProfileDifferences, renderSignatures } from './profile';
 import { renderRecap } from './recap';
 import { calculateTotalMinutes } from '../../../domain/blocks';
@@ -13,43 +14,45 @@ function renderTotalLine({ formatDuration }, label, blocks) {
   </div>`;
 }
 
-function renderDailyTable(context, { blocks }) {
+function renderDailyTable(context, { blocks }, footer) {
   const { localizer, template } = context;
-  const totalLine = renderTotalLine(
-    localizer,
-    localizer.translateMessage('pdf.dailyTotal'),
-    blocks,
-  );
+  const totalLabel = localizer.translateMessage('pdf.dailyTotal');
+  const totalLine = renderTotalLine(localizer, totalLabel, blocks);
+  const totalClassName = countClosingBlocks(blocks) > 0 ? 'total keep-with-previous' : 'total';
   return renderTable(localizer, template.columnWidths, [
     renderBlockRows(context, blocks, { isClosing: true }),
-    renderFullWidthRow(context, 'total keep-with-previous', totalLine),
+    renderFullWidthRow(context, totalClassName, totalLine),
+    footer && renderFullWidthRow(context, 'footer keep-with-previous', footer),
   ]);
+}
+
+/** The heading and the `signatures` each share an unbreakable block with the adjacent item. */
+function renderDailyFooter(context, section, signatures) {
+  const { translateMessage } = context.localizer;
+  const title = translateMessage('pdf.evidence');
+  const heading = section.isDayStart ? title : translateMessage('pdf.continued', { title });
+  const groupContent = (...content) => html`<div class="keep-together">${content}</div>`;
+  const items = renderEvidenceItems(context, section).map((item, itemIndex) =>
+    itemIndex === 0 ? groupContent(html`<h2>${heading}</h2>`, item) : item,
+  );
+  return [items.slice(0, -1), groupContent(items.at(-1), signatures)];
 }
 
 /** Renders a day with its own header and signatures. */
 function renderSignedDay(context, section, sectionIndex) {
   const { localizer } = context;
-  const { report, isDayStart, isDayEnd } = section;
+  const { report, photos, isDayStart, isDayEnd } = section;
   const subject = { kind: 'daily', date: report.date, profile: report.profileSnapshot };
-  const title = localizer.translateMessage('pdf.evidence');
-  const heading = isDayStart ? title : localizer.translateMessage('pdf.continued', { title });
-  // WebKit ignores `break-before: avoid`, so the heading and the signatures each share an
-  // unbreakable block with the adjacent item.
-  const items = renderEvidenceItems(context, section).map((item, itemIndex) =>
-    itemIndex === 0
-      ? html`<div class="keep-together">
-          <h2>${heading}</h2>
-          ${item}
-        </div>`
-      : item,
-  );
-  const closingItem = items.pop();
+  const signatures = isDayEnd && renderSignatures(localizer, subject);
+  const footer = renderDailyFooter(context, section, signatures);
+  // A footer without photos must not be alone on a page. It becomes a borderless row, because
+  // Chromium avoids a break reliably between two rows, but not between a table and its sibling.
+  const isFooterRow = photos.length === 0;
 
   return html`<section class="${sectionIndex > 0 && 'new-page'}">
-    ${isDayStart && [renderHeader(localizer, subject), renderDailyTable(context, report)]} ${items}
-    <div class="keep-together ${section.photos.length === 0 && 'keep-with-previous'}">
-      ${closingItem}${isDayEnd && renderSignatures(localizer, subject)}
-    </div>
+    ${isDayStart && renderHeader(localizer, subject)}
+    ${isDayStart && renderDailyTable(context, report, isFooterRow && footer)}
+    ${!isFooterRow && footer}
   </section>`;
 }
 
@@ -71,7 +74,8 @@ function renderContinuousDays(context, { sections, isFirst }) {
   const rows = sections.map((section) => {
     const isClosing = section === sections.at(-1);
     const evidenceRows = renderEvidenceItems(context, section).map((item, itemIndex, items) => {
-      const isClosingItem = isClosing && itemIndex >= items.length - 2;
+      const isAfterLongRow = itemIndex === 0 && countClosingBlocks(section.report.blocks) === 0;
+      const isClosingItem = isClosing && itemIndex >= items.length - 2 && !isAfterLongRow;
       return renderFullWidthRow(
         context,
         isClosingItem ? 'evidence keep-with-previous' : 'evidence',

@@ -44,32 +44,26 @@ export function renderProfileDifferences({ localizer, profile }, snapshot) {
 }
 
 export function renderSignatures({ translateMessage, formatDate }, { date, profile }) {
+  const idLabel = translateMessage('pdf.fields.employeeId');
+  const supervisorTitle =
+    profile.supervisorPosition || translateMessage('pdf.fields.supervisorName');
+  const cityPrefix = profile.city && [renderInlineText(profile.city), ', '];
   const renderSignatory = (name, employeeId) =>
-    html`<td>
+    html`<div class="signatory">
       ${name ? html`<p class="name">${renderInlineText(name)}</p>` : html`<p>${DOTTED_LINE}</p>`}
-      ${employeeId && html`<p>${translateMessage('pdf.fields.employeeId')} ${renderInlineText(employeeId)}</p>`}
-    </td>`;
+      ${employeeId && html`<p>${idLabel} ${renderInlineText(employeeId)}</p>`}
+    </div>`;
 
-  return html`<div class="signatures keep-together keep-with-previous">
-    <table>
-      <tr>
-        <td>
-          <p>${translateMessage('pdf.acknowledgedBy')}</p>
-          <p>
-            ${renderInlineText(profile.supervisorPosition || translateMessage('pdf.fields.supervisorName'))}
-          </p>
-        </td>
-        <td>
-          <p>
-            ${profile.city && [renderInlineText(profile.city), ', ']}${formatDate(date, 'long')}
-          </p>
-          <p>${translateMessage('pdf.preparedBy')}</p>
-        </td>
-      </tr>
-      <tr class="signatories">
-        ${renderSignatory(profile.supervisorName, profile.supervisorEmployeeId)}
-        ${renderSignatory(profile.fullName, profile.employeeId)}
-      </tr>
-    </table>
+  return html`<div class="signatures">
+    <div>
+      <p>${translateMessage('pdf.acknowledgedBy')}</p>
+      <p>${renderInlineText(supervisorTitle)}</p>
+    </div>
+    <div>
+      <p>${cityPrefix}${formatDate(date, 'long')}</p>
+      <p>${translateMessage('pdf.preparedBy')}</p>
+    </div>
+    ${renderSignatory(profile.supervisorName, profile.supervisorEmployeeId)}
+    ${renderSignatory(profile.fullName, profile.employeeId)}
   </div>`;
 }
