@@ -1,0 +1,141 @@
+import { callDevControl, openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+import { downloadPreviewedPdf } from './support/pdfContent';
+import { TEMPLATE_IDS } from '../src/domain/options';
+
+const REPORTS = [
+  { date: '2026-03-05', blocks: [{ description: 'Third task', endTime: '20:15' }] },
+  { date: '2026-03-02', blocks: [{ description: 'First task', photoCount: 1 }, {}] },
+  {
+    date: '2026-03-03',
+    status: 'final',
+    blocks: [{ description: 'Second task', endTime: '18:30' }],
+  },
+];
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
+
+async function openMonthlyPdf(page, dataset = {}, now = '2026-03-06T12:00') {
+  await openApp(page, { now, dataset: { reports: REPORTS, ...dataset } });
+  await getButton(page, 'Monthly PDF').click();
+}
+
+async function selectOption(page, rowName, optionName) {
+  await getButton(page, rowName).click();
+  await page.getByRole('radio', { name: optionName }).click();
+}
+
+async function listCacheFiles(page) {
+  return (await callDevControl(page, 'listStoredFiles')).filter((path) =>
+    path.startsWith('cache/'),
+  );
+}
+
+test('acceptance check 6: each template has three days in order and a recap', async ({ page }) => {
+  await openMonthlyPdf(page);
+  for (const templateId of TEMPLATE_IDS) {
+    await test.step(templateId, async () => {
+      await selectOption(page, 'Template', templateId);
+      await getButton(page, 'Generate').dblclick();
+      const pdf = await downloadPreviewedPdf(page);
+
+      expect(pdf.text).toMatch(
+        /Monday, 2 March 2026.*First task.*Tuesday, 3 March 2026.*Second task.*Thursday, 5 March 2026.*Third task.*Recap/,
+      );
+      expect(pdf.pageCount).toBe(templateId === 'classic' ? 4 : 2);
+      expect(pdf.text.includes('Quantity')).toBe(templateId === 'table');
+      expect(pdf.images).toHaveLength(1);
+      expect(pdf.pages.at(-1).text).toContain(
+        [
+          '1 Monday, 2 March 2026 2 2 h 0 m',
+          '2 Tuesday, 3 March 2026 1 10 h 30 m',
+          '3 Thursday, 5 March 2026 1 12 h 15 m',
+          'Total (3 days) 4 24 h 45 m',
+          'Acknowledged by,',
+        ].join(' '),
+      );
+      await getButton(page, 'Back').click();
+    });
+  }
+  expect(await listCacheFiles(page)).toHaveLength(TEMPLATE_IDS.length);
+});
+
+test('a distant month is reachable, and only its selected reports are exported', async ({
+  page,
+}) => {
+  await openMonthlyPdf(page, {}, '2027-11-10T12:00');
+  await expect(page.getByText('Nothing to combine')).toBeVisible();
+  await expect(getButton(page, 'Watch ad')).toBeVisible();
+
+  await getButton(page, 'Choose month').click();
+  await getButton(page.getByRole('dialog'), 'Previous period').click();
+  await getButton(page, 'Mar').click();
+  await getCheckbox(page, 'Select all').click();
+  await expect(getButton(page, 'Generate')).toBeDisabled();
+  await getCheckbox(page, 'Tue, 3 Mar').click();
+  await getButton(page, 'Generate').click();
+
+  const { text } = await downloadPreviewedPdf(page);
+  expect(text.match(/\w+ task/g)).toEqual(['Second task']);
+});
+
+test('a missing day is created in one tap, and only the size limit is remembered', async ({
+  page,
+}) => {
+  await openMonthlyPdf(page);
+  await expect(page.getByText('1 working day is missing')).toBeVisible();
+  await getCheckbox(page, 'Mon, 2 Mar').click();
+  await getButton(page, 'Wed, 4 Mar').click();
+  await expect(getButton(page, 'Copy previous report')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getCheckbox(page, 'Wed, 4 Mar')).toContainText('No blocks');
+
+  await getButton(page, 'Wed, 4 Mar').click();
+  await getButton(page, 'Copy previous report').click();
+  await expect(page.getByText('1 block copied')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getCheckbox(page, 'Wed, 4 Mar')).toContainText('1 block · 10 h 30 m');
+  await expect(getCheckbox(page, 'Wed, 4 Mar')).toBeChecked();
+  await expect(getCheckbox(page, 'Mon, 2 Mar')).not.toBeChecked();
+  await expect(page.getByText('1 working day is missing')).toBeHidden();
+
+  await selectOption(page, 'Maximum file size', '2 MB');
+  await selectOption(page, 'Template', 'Compact');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Monthly PDF').click();
+  await expect(getButton(page, 'Maximum file size')).toContainText('2 MB');
+  await expect(getButton(page, 'Template')).toContainText('Classic');
+});
+
+test('an unreachable limit offers the larger file or one without photos', async ({ page }) => {
+  await openMonthlyPdf(page, { settings: { maxPdfBytes: 5000 } });
+  await getButton(page, 'Generate').click();
+  await expect(page.getByText('The photos do not fit in 5 KB')).toBeVisible();
+  await getButton(page, 'Keep larger file').click();
+  expect((await downloadPreviewedPdf(page)).images).toMatchObject([{ pixelWidth: 480 }]);
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Generate').click();
+  await getButton(page, 'Without photos').click();
+  const pdf = await downloadPreviewedPdf(page);
+  expect(pdf.images).toEqual([]);
+  expect(pdf.text).toContain('Photo not included (08:00–09:00): IMG_0001.jpg');
+  await expect(page.getByText(/^The text alone is over the limit/)).toBeVisible();
+  expect(await listCacheFiles(page)).toHaveLength(2);
+});
+
+test('Cancel returns to the checklist and lets the screen sleep', async ({ page }) => {
+  await openMonthlyPdf(page);
+  // The handler leaves the request pending.
+  await page.route('**/dev-api/print?*', () => {});
+  await getButton(page, 'Generate').click();
+  await expect(page.getByText('Creating pages…')).toBeVisible();
+  await getButton(page, 'Cancel').click();
+
+  await expect(getCheckbox(page, 'Select all')).toBeChecked();
+  await expect
+    .poll(() => callDevControl(page, 'getDeviceRequests'))
+    .toMatchObject([{ isEnabled: true }, { isEnabled: false }]);
+  expect(await listCacheFiles(page)).toEqual([]);
+});
