@@ -68,6 +68,7 @@ export function createBlockRepository(executor) {
 
   return {
     listBlocksByReportIds,
+    listBlockKeys: () => executor.selectRows('SELECT id, reportId, position FROM blocks'),
     listRankedTasks,
     listRankedUnits,
     insertBlocks: (blocks) =>

@@ -27,5 +27,11 @@ export function createEditorDraftRepository(executor) {
     return executor.executeStatement('DELETE FROM editorDrafts WHERE id = ?', [getDraftId(key)]);
   }
 
-  return { findDraft, listDrafts: () => selectDrafts('ORDER BY rowid'), replaceDraft, deleteDraft };
+  return {
+    findDraft,
+    listDrafts: () => selectDrafts('ORDER BY rowid'),
+    replaceDraft,
+    deleteDraft,
+    deleteAllDrafts: () => executor.executeStatement('DELETE FROM editorDrafts'),
+  };
 }

@@ -26,11 +26,19 @@ export function createNoteRepository(executor) {
     );
   }
 
+  async function listNoteIds() {
+    const rows = await executor.selectRows('SELECT id FROM notes');
+    return rows.map((row) => row.id);
+  }
+
   return {
     findNoteById,
+    listNotes: () => executor.selectRows(`SELECT ${COLUMNS} FROM notes ORDER BY rowid`),
+    listNoteIds,
     searchSummaries,
     insertNotes: (notes) => insertRows(executor, 'notes', STORED_COLUMNS, notes.map(encodeNote)),
     updateNote: (note) => updateRow(executor, 'notes', STORED_COLUMNS, encodeNote(note)),
     deleteNote: (id) => executor.executeStatement('DELETE FROM notes WHERE id = ?', [id]),
+    deleteAllNotes: () => executor.executeStatement('DELETE FROM notes'),
   };
 }

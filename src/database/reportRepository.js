@@ -1,6 +1,7 @@
 import { createPlaceholders, createSearchCondition, insertRows, updateRow } from './statements';
 
 const COLUMNS = ['id', 'date', 'templateId', 'status', 'profileSnapshot', 'createdAt', 'updatedAt'];
+const BLOCK_COUNT = '(SELECT count(*) FROM blocks WHERE reportId = reports.id)';
 
 const encodeReport = (report) => ({
   ...report,
@@ -11,7 +12,7 @@ const decodeReport = (row) => ({ ...row, profileSnapshot: JSON.parse(row.profile
 /** A summary's `preview` is the description of the first block that meets `previewCondition`. */
 const createSummarySelect = (previewCondition) => `
   SELECT id, date, status,
-    (SELECT count(*) FROM blocks WHERE reportId = reports.id) AS blockCount,
+    ${BLOCK_COUNT} AS blockCount,
     (SELECT total(durationMinutes) FROM blocks WHERE reportId = reports.id) AS totalMinutes,
     (SELECT description FROM blocks WHERE reportId = reports.id AND ${previewCondition}
       ORDER BY startTime, position LIMIT 1) AS preview
@@ -54,16 +55,25 @@ export function createReportRepository(executor) {
     );
   }
 
+  /** Returns `{ id, date, status, blockCount }` for every report, in date order. */
+  function listReportKeys() {
+    return executor.selectRows(
+      `SELECT id, date, status, ${BLOCK_COUNT} AS blockCount FROM reports ORDER BY date`,
+    );
+  }
+
   return {
     findReportById: (id) => selectReport('WHERE id = ?', [id]),
     findReportByDate: (date) => selectReport('WHERE date = ?', [date]),
     findPreviousReport,
     listReportsByIds: (ids) =>
       selectReports(`WHERE id IN (${createPlaceholders(ids)}) ORDER BY date`, ids),
+    listReportKeys,
     listSummaries,
     searchSummaries,
     insertReports: (reports) => insertRows(executor, 'reports', COLUMNS, reports.map(encodeReport)),
     updateReport: (changes) => updateRow(executor, 'reports', COLUMNS, encodeReport(changes)),
     deleteReport: (id) => executor.executeStatement('DELETE FROM reports WHERE id = ?', [id]),
+    deleteAllReports: () => executor.executeStatement('DELETE FROM reports'),
   };
 }

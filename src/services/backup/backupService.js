@@ -1,3 +1,151 @@
-export function createBackupService() {
-  return {};
+import { lightFormat } from 'date-fns/lightFormat';
+
+import {
+  countRecords,
+  createInvalidBackupError,
+  getBase64Length,
+  MAX_TEXT_BYTES,
+} from './backupFormat';
+import { serializeBackup } from './backupSerializer';
+import { createProgressReporter } from './progressReporter';
+import { requireFreeSpace, verifyFileSize } from './storageChecks';
+import { writeTextFile } from './textFileWriter';
+import { splitIntoChunks } from '../../utils/collections';
+import { joinFileUri } from '../../utils/fileNames';
+import { logWarning } from '../../utils/logging';
+import { loadReports } from '../reports/reportAggregate';
+
+const SIZE_WARNING_BYTES = 200_000_000;
+const REPORTS_PER_QUERY = 100;
+
+function createFileName(exportedAt, includesAttachments) {
+  const timestamp = lightFormat(new Date(exportedAt), 'yyyy-MM-dd-HHmm');
+  return `Dayfolio-backup-${timestamp}${includesAttachments ? '' : '-no-attachments'}.json`;
+}
+
+export function createBackupService({
+  runInTransaction,
+  settingsRepository,
+  attachmentStore,
+  temporaryFileService,
+  fileSystem,
+  getCurrentTime,
+}) {
+  function loadSnapshot(reportProgress) {
+    return runInTransaction(async (repositories) => {
+      const reportIds = (await repositories.reportRepository.listReportKeys()).map(({ id }) => id);
+      const reports = [];
+      for (const chunk of splitIntoChunks(reportIds, REPORTS_PER_QUERY)) {
+        await reportProgress('loading', reports.length / reportIds.length);
+        reports.push(...(await loadReports(repositories, chunk)));
+      }
+      return {
+        exportedAt: getCurrentTime().toISOString(),
+        profile: await repositories.profileRepository.findProfile(),
+        settings: await repositories.settingsRepository.getSettings(),
+        reports,
+        notes: await repositories.noteRepository.listNotes(),
+      };
+    });
+  }
+
+  /** Sets each attachment's measured size. Removes those without a file and returns their names. */
+  async function measureAttachments(reports, reportProgress) {
+    const missingFiles = [];
+    for (const [reportIndex, { date, blocks }] of reports.entries()) {
+      await reportProgress('measuring', reportIndex / reports.length);
+      for (const block of blocks) {
+        for (const attachment of block.attachments) {
+          attachment.sizeBytes = await fileSystem.getFileSize(
+            attachmentStore.getFileUri(attachment),
+          );
+          if (attachment.sizeBytes === null) {
+            missingFiles.push({ date, fileName: attachment.fileName });
+          }
+        }
+        block.attachments = block.attachments.filter(({ sizeBytes }) => sizeBytes !== null);
+      }
+    }
+    return missingFiles;
+  }
+
+  /** Returns the exact size of the file. Throws if a restore would refuse that much text. */
+  async function calculateFileSize(snapshot, includesAttachments, reportProgress) {
+    const encoder = new TextEncoder();
+    let textBytes = 0;
+    let base64Bytes = 0;
+    for (const { text, attachment } of serializeBackup(snapshot, includesAttachments)) {
+      await reportProgress('measuring', 1);
+      textBytes += encoder.encode(text).length;
+      base64Bytes += getBase64Length(attachment?.sizeBytes ?? 0);
+      if (textBytes > MAX_TEXT_BYTES) {
+        throw createInvalidBackupError('storedTextTooLarge');
+      }
+    }
+    return textBytes + base64Bytes;
+  }
+
+  /**
+   * Reads the records and measures the backup, without writing. Returns the plan for
+   * `writeBackup`. `isLarge` means that `sizeBytes` exceeds SIZE_WARNING_BYTES.
+   */
+  async function prepareBackup(taskOptions) {
+    const reportProgress = createProgressReporter(taskOptions);
+    const snapshot = await loadSnapshot(reportProgress);
+    const missingFiles = await measureAttachments(snapshot.reports, reportProgress);
+    const sizeBytes = await calculateFileSize(snapshot, true, reportProgress);
+    const isLarge = sizeBytes > SIZE_WARNING_BYTES;
+    const sizeWithoutAttachmentsBytes = await calculateFileSize(snapshot, false, reportProgress);
+    return { snapshot, missingFiles, sizeBytes, sizeWithoutAttachmentsBytes, isLarge };
+  }
+
+  async function writeSegments({ uri, segments, sizeBytes, reportProgress }) {
+    await reportProgress('writing', 0);
+    const onProgress = (writtenBytes) => reportProgress('writing', writtenBytes / sizeBytes);
+    await writeTextFile({ fileSystem, uri, onProgress }, async (writeText) => {
+      for (const { text, attachment } of segments) {
+        await writeText(text);
+        if (attachment) {
+          await writeText(await fileSystem.readBase64(attachmentStore.getFileUri(attachment)));
+        }
+      }
+    });
+    await verifyFileSize(fileSystem, uri, sizeBytes);
+  }
+
+  /** Writes the backup of `plan` to the cache and sets `lastBackupAt`. A failure leaves no file. */
+  async function writeBackup(plan, { includesAttachments = true, ...taskOptions } = {}) {
+    const { snapshot } = plan;
+    const sizeBytes = includesAttachments ? plan.sizeBytes : plan.sizeWithoutAttachmentsBytes;
+    await requireFreeSpace(fileSystem, sizeBytes);
+    const directoryUri = await temporaryFileService.createTemporaryDirectory();
+    const fileName = createFileName(snapshot.exportedAt, includesAttachments);
+    const uri = joinFileUri(directoryUri, fileName);
+    try {
+      await writeSegments({
+        uri,
+        segments: serializeBackup(snapshot, includesAttachments),
+        sizeBytes,
+        reportProgress: createProgressReporter(taskOptions),
+      });
+    } catch (error) {
+      await temporaryFileService.deleteTemporaryEntry(directoryUri);
+      throw error;
+    }
+    // A complete backup is kept even if it left no space for this write.
+    await settingsRepository
+      .updateSettings({ lastBackupAt: snapshot.exportedAt })
+      .catch((error) => logWarning('Storing lastBackupAt failed', error));
+    const counts = countRecords(snapshot);
+    return {
+      file: { uri, mimeType: 'application/json' },
+      fileName,
+      sizeBytes,
+      includesAttachments,
+      counts: includesAttachments ? counts : { ...counts, attachments: 0 },
+      missingFiles: includesAttachments ? plan.missingFiles : [],
+    };
+  }
+
+  return { prepareBackup, writeBackup };
 }

@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useBackupTask } from './useBackupTask';
+import { useFeedback } from './useFeedback';
+import { useFileActions } from './useFileActions';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useLocalizer } from '../contexts/LocalizerContext';
+import { useServices } from '../contexts/ServicesContext';
+import { useSettings } from '../contexts/SettingsContext';
+
+/** Starts a backup on mount. A `largePlan` waits for `continueBackup(includesAttachments)`. */
+export function useBackup() {
+  const { backupService } = useServices();
+  const { reloadSettings } = useSettings();
+  const { translateMessage } = useLocalizer();
+  const { requestConfirmation, showMessage } = useFeedback();
+  const { runTask, ...task } = useBackupTask();
+  const [largePlan, setLargePlan] = useState(null);
+  const [result, setResult] = useState(null);
+  const [hasUsedFile, setHasUsedFile] = useState(false);
+  const fileActions = useFileActions(result?.file);
+
+  async function writeBackup(plan, options) {
+    setResult(await backupService.writeBackup(plan, options));
+    await reloadSettings();
+  }
+
+  const startBackup = () =>
+    runTask(async (taskOptions) => {
+      const plan = await backupService.prepareBackup(taskOptions);
+      await (plan.isLarge ? setLargePlan(plan) : writeBackup(plan, taskOptions));
+    });
+
+  const continueBackup = (includesAttachments) =>
+    runTask((taskOptions) => {
+      setLargePlan(null);
+      return writeBackup(largePlan, { ...taskOptions, includesAttachments });
+    });
+
+  const handleMount = useEffectEvent(startBackup);
+  useEffect(() => {
+    handleMount();
+  }, []);
+
+  useLeaveGuard(task.isRunning || (result !== null && !hasUsedFile), () => {
+    if (task.isRunning) {
+      showMessage(translateMessage('backupProgress.leaveHint'));
+      return false;
+    }
+    return requestConfirmation({
+      title: translateMessage('backup.leaveTitle'),
+      message: translateMessage('backup.leaveMessage'),
+      confirmLabel: translateMessage('backup.leave'),
+    });
+  });
+
+  const trackFileAction = (runAction) => () => {
+    setHasUsedFile(true);
+    runAction();
+  };
+
+  return {
+    ...task,
+    largePlan,
+    result,
+    startBackup,
+    continueBackup,
+    shareFile: trackFileAction(fileActions.shareFile),
+    saveFile: trackFileAction(fileActions.saveFile),
+    isSaving: fileActions.isSaving,
+  };
+}

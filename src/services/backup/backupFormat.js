@@ -1,0 +1,34 @@
+import { AppError, ErrorCode } from '../../domain/errors';
+import { sumValues } from '../../utils/collections';
+
+export const FORMAT_MARKER = 'daily-journal-backup';
+export const SCHEMA_VERSION = 1;
+export const ATTACHMENT_DATA_KEY = 'dataBase64';
+
+/** The limit on the bytes of a backup outside its ATTACHMENT_DATA_KEY values. */
+export const MAX_TEXT_BYTES = 100_000_000;
+
+export const getBase64Length = (sizeBytes) => Math.ceil(sizeBytes / 3) * 4;
+
+/**
+ * `reason` has a message under `backupReasons` in the string tables, and `details` holds its
+ * placeholder values. `details.location` is the path to the record, as `{ type, number, name }`.
+ */
+export function createInvalidBackupError(reason, details = {}, cause) {
+  const message = `backup is invalid: reason ${reason}, details ${JSON.stringify(details)}`;
+  return new AppError(ErrorCode.BACKUP_INVALID, message, {
+    details: { reason, ...details },
+    cause,
+  });
+}
+
+/** Counts the records of a backup by type. */
+export function countRecords({ reports, notes }) {
+  const blocks = reports.flatMap((report) => report.blocks);
+  return {
+    reports: reports.length,
+    blocks: blocks.length,
+    attachments: sumValues(blocks, (block) => block.attachments.length),
+    notes: notes.length,
+  };
+}

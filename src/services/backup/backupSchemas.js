@@ -1,0 +1,115 @@
+import { z } from 'zod';
+
+import { MAX_ATTACHMENTS_PER_BLOCK, MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
+import {
+  ATTACHMENT_KINDS,
+  ISO_WEEKDAYS,
+  LANGUAGE_SETTINGS,
+  MAX_PDF_BYTES_OPTIONS,
+  NOTE_SOURCES,
+  PAPER_SIZE_IDS,
+  REPORT_STATUSES,
+  TEMPLATE_IDS,
+  THEME_MODES,
+} from '../../domain/options';
+import { normalizeProfileFields, PROFILE_FIELDS } from '../../domain/profile';
+import { END_OF_DAY, isValidTime } from '../../domain/time';
+
+// An `error` is a key of `backupReasons`. Nested records are validated separately, one at a time.
+
+const id = z.string().min(1);
+const optionalText = z
+  .string()
+  .nullish()
+  .transform((text) => text ?? '');
+// Stored times are compared as text, so they all get the spelling of `toISOString`.
+const dateTime = z.iso
+  .datetime({ offset: true, local: true })
+  .transform((text) => new Date(text).toISOString());
+const records = z.array(z.unknown());
+const employeeId = z
+  .string({ error: ({ input }) => (typeof input === 'number' ? 'employeeIdNumeric' : undefined) })
+  .nullish();
+
+const profileFields = z.object({
+  id,
+  ...Object.fromEntries(PROFILE_FIELDS.map((fieldName) => [fieldName, z.string().nullish()])),
+  employeeId,
+  supervisorEmployeeId: employeeId,
+  updatedAt: dateTime,
+});
+const normalizeProfile = (profile) => ({ ...profile, ...normalizeProfileFields(profile) });
+
+// A preference that this release does not offer must not prevent the restore of the records.
+const createSetting = (schema) => schema.optional().catch(undefined);
+
+const settings = z.object({
+  defaultTemplateId: createSetting(z.enum(TEMPLATE_IDS)),
+  nonPersonalizedAds: createSetting(z.boolean()),
+  themeMode: createSetting(z.enum(THEME_MODES)),
+  language: createSetting(z.enum(LANGUAGE_SETTINGS)),
+  paperSize: createSetting(z.enum(PAPER_SIZE_IDS)),
+  maxPdfBytes: createSetting(z.literal(MAX_PDF_BYTES_OPTIONS)),
+  workingDays: createSetting(
+    z
+      .array(z.literal(ISO_WEEKDAYS))
+      .transform((days) => ISO_WEEKDAYS.filter((day) => days.includes(day))),
+  ),
+  reminderEnabled: createSetting(z.boolean()),
+  reminderTime: createSetting(
+    z.string().refine((time) => isValidTime(time) && time !== END_OF_DAY),
+  ),
+});
+
+export const SCHEMAS = {
+  backup: z.object({
+    exportedAt: dateTime,
+    profile: z.looseObject({}),
+    settings: settings.catch({}),
+    reports: records,
+    notes: records,
+  }),
+  profile: profileFields.transform(normalizeProfile),
+  report: z.object({
+    id,
+    date: z.iso.date(),
+    templateId: z.enum(TEMPLATE_IDS),
+    status: z.enum(REPORT_STATUSES),
+    profileSnapshot: profileFields
+      .partial({ id: true, updatedAt: true })
+      .transform(normalizeProfile),
+    createdAt: dateTime,
+    updatedAt: dateTime,
+    blocks: records.max(MAX_BLOCKS_PER_REPORT, { error: 'tooManyBlocks' }),
+  }),
+  block: z.object({
+    id,
+    position: z.int(),
+    startTime: z.string(),
+    endTime: z.string(),
+    description: z.string(),
+    implementationPoints: optionalText,
+    output: optionalText,
+    outputQty: z.number().nullable().default(null),
+    outputUnit: z.string().nullable().default(null),
+    attachments: records
+      .max(MAX_ATTACHMENTS_PER_BLOCK, { error: 'tooManyAttachments' })
+      .default([]),
+  }),
+  attachment: z.object({
+    fileName: z.string(),
+    kind: z.enum(ATTACHMENT_KINDS),
+    mimeType: z.string(),
+    sizeBytes: z.int().nonnegative().nullish(),
+    addedAt: dateTime.nullish(),
+    dataBase64: z.string(),
+  }),
+  note: z.object({
+    id,
+    title: z.string(),
+    body: z.string(),
+    source: z.enum(NOTE_SOURCES),
+    createdAt: dateTime,
+    updatedAt: dateTime,
+  }),
+};

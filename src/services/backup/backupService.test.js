@@ -1,0 +1,244 @@
+import { truncateSync } from 'node:fs';
+
+import * as fc from 'fast-check';
+
+import { createBackupService } from './backupService';
+import {
+  exportBackup,
+  listFiles,
+  readStoredData,
+  restoreContent,
+} from '../../../testing/backupOperations';
+import {
+  createBackupDocument,
+  createBlockRecords,
+  createReportRecord,
+} from '../../../testing/fixtures/backups';
+import { createReportWithBlocks, TEST_PROFILE } from '../../../testing/fixtures/records';
+import { manageEnvironments } from '../../../testing/manageEnvironments';
+import { ErrorCode } from '../../domain/errors';
+import { NOTE_SOURCES, TEMPLATE_IDS, THEME_MODES } from '../../domain/options';
+
+const createEnvironment = manageEnvironments();
+
+async function createSeededEnvironment(options, content = createBackupDocument()) {
+  const environment = await createEnvironment(options);
+  await restoreContent(environment, content);
+  return environment;
+}
+
+const text = fc.string({
+  unit: fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 2 }),
+    fc.constantFrom('"', '\\', '\n', '\u2028', '"dataBase64":"'),
+  ),
+});
+const block = fc.record({
+  startTime: fc.constantFrom('00:00', '08:00'),
+  endTime: fc.constantFrom('08:01', '24:00'),
+  description: text.map((suffix) => `Task:${suffix}`),
+  implementationPoints: text,
+  output: text,
+  outputQty: fc.constantFrom(null, 0, 0.000001, 999999999999999),
+  outputUnit: fc.option(text),
+  files: fc.array(fc.record({ fileName: text, bytes: fc.uint8Array() }), { maxLength: 2 }),
+});
+const dataset = fc.record({
+  profile: fc.record({ unit: text, city: text }),
+  settings: fc.record({
+    defaultTemplateId: fc.constantFrom(...TEMPLATE_IDS),
+    themeMode: fc.constantFrom(...THEME_MODES),
+    nonPersonalizedAds: fc.boolean(),
+    maxPdfBytes: fc.constantFrom(null, 2_000_000),
+    workingDays: fc.subarray([1, 6, 7]),
+  }),
+  reports: fc.array(
+    fc.record({ isFinal: fc.boolean(), blocks: fc.array(block, { maxLength: 3 }) }),
+    { maxLength: 3 },
+  ),
+  notes: fc.array(
+    fc.record({ title: text, body: text, source: fc.constantFrom(...NOTE_SOURCES) }),
+    { maxLength: 3 },
+  ),
+});
+
+/** Enters a generated dataset through the services that the screens use. */
+async function enterDataset({ services, createPickedFile }, { profile, settings, reports, notes }) {
+  await services.profileService.saveProfile({ ...TEST_PROFILE, ...profile });
+  await services.settingsService.updateSettings(settings);
+  for (const [index, { isFinal, blocks }] of reports.entries()) {
+    const contents = [];
+    for (const { files, ...content } of blocks) {
+      const pickedFiles = await Promise.all(
+        files.map(({ fileName, bytes }) =>
+          createPickedFile(fileName, Buffer.concat([Buffer.from('%PDF-'), bytes])),
+        ),
+      );
+      const { attachments } = await services.attachmentService.importFiles({
+        pickedFiles,
+        kind: 'pdf',
+      });
+      contents.push({ ...content, attachments });
+    }
+    const reportId = await createReportWithBlocks(services, `2026-03-0${index + 1}`, contents);
+    if (isFinal && blocks.length > 0) {
+      await services.reportService.markFinal(reportId);
+    }
+  }
+  for (const note of notes) {
+    await services.noteService.saveNote(note);
+  }
+}
+
+test('backup then restore preserves all data, on another phone and on the same one', async () => {
+  const property = fc.asyncProperty(
+    dataset,
+    fc.constantFrom('replaceAllData', 'mergeBackup'),
+    async (input, methodName) => {
+      const source = await createEnvironment();
+      await enterDataset(source, input);
+      const expectedData = await readStoredData(source);
+      const backup = await exportBackup(source);
+
+      // The clock of this phone is before every report date.
+      const destination = await createEnvironment({ profile: null, now: new Date(2020, 0, 1) });
+      await restoreContent(destination, backup.text, methodName);
+      expect(await readStoredData(destination)).toEqual(expectedData);
+
+      await restoreContent(source, backup.text, methodName);
+      expectedData.settings.lastBackupAt = source.clock.now.toISOString();
+      expect(await readStoredData(source)).toEqual(expectedData);
+    },
+  );
+  await fc.assert(property, { seed: 3, numRuns: 20 });
+});
+
+test('the file has the documented fields and nothing that belongs to the phone', async () => {
+  const environment = await createSeededEnvironment();
+  await environment.services.settingsService.updateSettings({
+    adsFreeUntil: '2026-10-15T00:00:00.000Z',
+  });
+
+  const backup = await exportBackup(environment);
+
+  expect(JSON.parse(backup.text)).toMatchObject(
+    createBackupDocument({ exportedAt: environment.clock.now.toISOString() }),
+  );
+  expect(backup.text).toContain('"employeeId":"198703142010012023"');
+  expect(backup.text).not.toMatch(/adsFreeUntil|lastBackupAt|localPath/);
+  expect(backup).toMatchObject({
+    fileName: 'Dayfolio-backup-2026-10-14-1200.json',
+    sizeBytes: Buffer.byteLength(backup.text),
+    counts: { reports: 2, blocks: 2, attachments: 2, notes: 1 },
+  });
+});
+
+test.each(['', 'a'])(
+  'multi-byte text that spans buffers survives, after the prefix "%s"',
+  async (prefix) => {
+    const environment = await createEnvironment();
+    const body = prefix + '😀'.repeat(600_000);
+    await environment.services.noteService.saveNote({ title: 'Long', body, source: 'typed' });
+
+    const { notes } = JSON.parse((await exportBackup(environment)).text);
+
+    expect(notes[0].body === body).toBe(true);
+  },
+);
+
+test('an attachment whose file is missing is named, and the rest is exported', async () => {
+  const environment = await createSeededEnvironment();
+  const { reportService, attachmentStore } = environment.services;
+  await attachmentStore.deleteFiles(
+    (await reportService.getReport('report-1')).blocks[0].attachments,
+  );
+
+  const backup = await exportBackup(environment);
+
+  expect(backup.missingFiles).toEqual([{ date: '2026-03-02', fileName: 'minutes.pdf' }]);
+  const { added } = await restoreContent(environment, backup.text);
+  expect(added).toEqual({ reports: 2, blocks: 2, attachments: 1, notes: 1 });
+});
+
+test('44 attachments of 4 MB: the warning precedes any writing, and both choices restore in bounded reads', async () => {
+  const reports = [1, 2, 3, 4].map((day) =>
+    createReportRecord(`report-${day}`, `2026-03-0${day}`, { blocks: createBlockRecords(day, 11) }),
+  );
+  const environment = await createSeededEnvironment({}, createBackupDocument({ reports }));
+  const { backupService, restoreService } = environment.services;
+  const { fileSystem } = environment.adapters;
+  for (const path of listFiles(environment, 'documents')) {
+    truncateSync(new URL(fileSystem.documentDirectory + path), 4_000_000);
+  }
+  let maxReadBytes = 0;
+  const { openReader } = fileSystem;
+  fileSystem.openReader = async (uri) => {
+    const { readBytes, close } = await openReader(uri);
+    function recordRead(offset, length) {
+      maxReadBytes = Math.max(maxReadBytes, length);
+      return readBytes(offset, length);
+    }
+    return { readBytes: recordRead, close };
+  };
+
+  const plan = await backupService.prepareBackup();
+  expect(plan.isLarge).toBe(true);
+  expect(listFiles(environment, 'cache')).toEqual([]);
+
+  for (const includesAttachments of [true, false]) {
+    const { file } = await backupService.writeBackup(plan, { includesAttachments });
+    const { added } = await restoreService.replaceAllData(await restoreService.openBackup(file));
+    expect(added).toEqual({
+      reports: 4,
+      blocks: 44,
+      attachments: includesAttachments ? 44 : 0,
+      notes: 1,
+    });
+  }
+  expect(maxReadBytes).toBeLessThan(2_000_000);
+});
+
+test('a cancellation while writing leaves no file and no lastBackupAt', async () => {
+  const environment = await createSeededEnvironment();
+  const controller = new AbortController();
+  const { fileSystem } = environment.adapters;
+  const { readBase64 } = fileSystem;
+  fileSystem.readBase64 = (uri) => {
+    controller.abort();
+    return readBase64(uri);
+  };
+
+  await expect(exportBackup(environment, { signal: controller.signal })).rejects.toMatchObject({
+    code: ErrorCode.CANCELLED,
+  });
+
+  expect(listFiles(environment, 'cache')).toEqual([]);
+  expect((await readStoredData(environment)).settings.lastBackupAt).toBeNull();
+});
+
+test.each([
+  ['too little free space', { getAvailableBytes: async () => 100 }],
+  [
+    'an unreported short write',
+    { openWriter: async () => ({ writeBytes: async () => {}, close: async () => {} }) },
+  ],
+])('%s fails as a full disk', async (_, overrides) => {
+  const environment = await createSeededEnvironment();
+  Object.assign(environment.adapters.fileSystem, overrides);
+
+  await expect(exportBackup(environment)).rejects.toMatchObject({ code: ErrorCode.STORAGE_FULL });
+});
+
+test('more text than a restore accepts is refused before writing', async () => {
+  const { services, clock } = await createEnvironment();
+  const notes = Array(101).fill({ body: 'a'.repeat(1_000_000) });
+  const repositories = { ...services.database, noteRepository: { listNotes: async () => notes } };
+  const backupService = createBackupService({
+    runInTransaction: (callback) => callback(repositories),
+    getCurrentTime: () => clock.now,
+  });
+
+  await expect(backupService.prepareBackup()).rejects.toMatchObject({
+    details: { reason: 'storedTextTooLarge' },
+  });
+});

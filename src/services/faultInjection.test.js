@@ -1,0 +1,112 @@
+import { cpSync, rmSync } from 'node:fs';
+
+import { getBlockDraftKey } from './editorDraftService';
+import {
+  exportBackup,
+  listFiles,
+  readStoredData,
+  restoreContent,
+} from '../../testing/backupOperations';
+import { createFaultInjector } from '../../testing/createFaultInjector';
+import {
+  createBackupDocument,
+  createNoteRecord,
+  createReportRecord,
+} from '../../testing/fixtures/backups';
+import { createBlockContent } from '../../testing/fixtures/records';
+import { manageEnvironments } from '../../testing/manageEnvironments';
+import { ErrorCode } from '../domain/errors';
+
+const createEnvironment = manageEnvironments();
+
+const BLOCK_KEY = { reportId: 'report-1', blockId: 'report-1-block-0' };
+const DRAFT_KEY = getBlockDraftKey(BLOCK_KEY.reportId, BLOCK_KEY.blockId);
+const INCOMING_BACKUP = createBackupDocument({
+  settings: { themeMode: 'dark' },
+  reports: [
+    createReportRecord('report-1', '2026-03-02'),
+    createReportRecord('same-date', '2026-03-03'),
+    createReportRecord('new-date', '2026-03-04'),
+  ],
+  notes: [createNoteRecord('note-2')],
+});
+
+const OPERATIONS = {
+  'save block': ({ services }, attachments) =>
+    services.blockService.saveBlock({
+      ...BLOCK_KEY,
+      content: createBlockContent({ endTime: '11:00' }),
+      attachments,
+    }),
+  'delete report': ({ services }) => services.reportService.deleteReport(BLOCK_KEY.reportId),
+  backup: async (environment) => JSON.parse((await exportBackup(environment)).text),
+  'Replace all': (environment) => restoreContent(environment, INCOMING_BACKUP),
+  Merge: (environment) => restoreContent(environment, INCOMING_BACKUP, 'mergeBackup'),
+};
+
+/** Stores two reports, a note and an editor draft. Returns the draft's attachments. */
+async function seedData(environment) {
+  const { attachmentService, editorDraftService } = environment.services;
+  await restoreContent(environment, createBackupDocument());
+  const pickedFiles = [await environment.createPickedFile('new.pdf', Buffer.from('%PDF-1.7'))];
+  const { attachments } = await attachmentService.importFiles({ pickedFiles, kind: 'pdf' });
+  await editorDraftService.createDraftWriter(DRAFT_KEY)({ attachments });
+  return attachments;
+}
+
+/** Returns `runOperation(fault)`, which starts from the same stored data on every call. */
+async function prepareOperation(operation) {
+  const template = await createEnvironment();
+  const draftAttachments = await seedData(template);
+  const dataBefore = await readStoredData(template);
+  await template.closeDatabase();
+  const { overrideAdapters, runWithFault } = createFaultInjector();
+  const environment = await createEnvironment({ overrideAdapters });
+
+  async function runOperation(fault) {
+    await environment.closeDatabase();
+    rmSync(environment.rootDirectory, { recursive: true });
+    cpSync(template.rootDirectory, environment.rootDirectory, { recursive: true });
+    await environment.relaunchApp();
+    return runWithFault(fault, () => operation(environment, draftAttachments));
+  }
+
+  const { error, operationCount } = await runOperation(null);
+  await environment.relaunchApp();
+  const dataAfter = await readStoredData(environment);
+  expect(error).toBeUndefined();
+  expect(dataAfter).not.toEqual(dataBefore);
+  expect([...dataBefore.orphanedFiles, ...dataAfter.orphanedFiles]).toEqual([]);
+  return { environment, runOperation, operationCount, dataBefore, dataAfter };
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(Object.entries(OPERATIONS))('%s', (operationName, operation) => {
+  test.each(['storageFull', 'termination'])(
+    'is atomic under %s at every operation',
+    async (type) => {
+      const { environment, runOperation, operationCount, dataBefore, dataAfter } =
+        await prepareOperation(operation);
+
+      for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
+        const { error } = await runOperation({ type, operationIndex });
+        if (error && type === 'storageFull') {
+          expect(error.code).toBe(ErrorCode.STORAGE_FULL);
+          expect(await readStoredData(environment)).toEqual(dataBefore);
+          expect(listFiles(environment, 'cache')).toEqual([]);
+        }
+        await environment.relaunchApp();
+        // A complete backup succeeds even if lastBackupAt cannot be stored.
+        const successStates = operationName === 'backup' ? [dataBefore, dataAfter] : [dataAfter];
+        expect(error ? [dataBefore] : successStates).toContainEqual(
+          await readStoredData(environment),
+        );
+        expect(listFiles(environment, 'cache').join()).not.toContain('temporary/');
+      }
+    },
+  );
+});
