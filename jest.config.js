@@ -20,7 +20,7 @@ const createNativeProject = (platform) => ({
   ...COMMON_OPTIONS,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/testing/setUpNativeMocks.js'],
   testMatch: ['<rootDir>/src/{adapters,components,hooks,navigation,screens}/**/*.test.js'],
 });
 

@@ -1,6 +1,7 @@
 import './global.css';
 
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { createControlledStorage } from './adapters/controlledStorage';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
@@ -14,6 +15,8 @@ import { createDevState } from './controls/devState';
 import { openDatabase } from '../src/adapters/openDatabase';
 
 function registerApp() {
+  // Hides inactive tabs, which is the default only on a phone.
+  enableScreens();
   const devState = createDevState(readControlQuery());
   const storage = { fileSystem, openDatabase };
   const controlledStorage = createControlledStorage({ ...storage, devState });

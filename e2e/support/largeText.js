@@ -1,16 +1,21 @@
 function installTextScaling(fontScale) {
-  // The week cells and the tab labels set maxFontSizeMultiplier, and icons never scale.
-  const UNSCALED_SELECTOR =
-    '[data-testid=week-overview] *, [role=tab] *, [style*=material-community]';
+  // The maxFontSizeMultiplier values of the app and of Paper, which do not reach the DOM.
+  const MAX_SCALES = [
+    ['[role=tab] *, [style*=material-community]', 1],
+    ['[data-testid=week-overview] *', 1.25],
+    ['[data-testid=screen-title]', 1.4],
+    ['[data-testid^=text-input-outlined]', 1.5],
+  ];
   const scaledElements = new WeakSet();
 
   function scaleProperties(selector, propertyNames) {
-    for (const element of document.querySelectorAll(`:is(${selector}):not(${UNSCALED_SELECTOR})`)) {
+    for (const element of document.querySelectorAll(selector)) {
       if (!scaledElements.has(element)) {
         scaledElements.add(element);
-        const computedStyle = getComputedStyle(element);
+        const scale = MAX_SCALES.find(([limitedSelector]) => element.matches(limitedSelector))?.[1] ?? fontScale;
+const computedStyle = getComputedStyle(element);
         for (const name of propertyNames.filter((key) => computedStyle[key].endsWith('px'))) {
-          element.style[name] = `${parseFloat(computedStyle[name]) * fontScale}px`;
+          element.style[name] = `${parseFloat(computedStyle[name]) * scale}px`;
         }
       }
     }

@@ -80,6 +80,7 @@ async function visitReportScreens({ page, translateMessage, pressButton, goBack,
   await inspectScreen('block-errors', getButton(page, 'Register incoming letters'));
   await goBack();
   await answerDialog(page, translateMessage('editor.discard'));
+  await getHeading(page, translateMessage('report.title')).waitFor();
   await goBack();
   await goBack();
   await page.locator('[aria-current=date]').click();

@@ -83,7 +83,6 @@ export const ENGLISH_MESSAGES = {
   reportSearch: {
     title: 'Search reports',
     copyTitle: 'Copy from a report',
-    placeholder: 'Search tasks and output',
     emptyTitle: 'No reports found',
     emptyMessage: 'Search looks at the text of every block. Try fewer or shorter words.',
   },

@@ -83,7 +83,6 @@ export const INDONESIAN_MESSAGES = {
   reportSearch: {
     title: 'Cari laporan',
     copyTitle: 'Salin dari laporan',
-    placeholder: 'Cari kegiatan dan output',
     emptyTitle: 'Laporan tidak ditemukan',
     emptyMessage: 'Pencarian memeriksa teks setiap kegiatan. Coba kata yang lebih singkat.',
   },

@@ -30,7 +30,7 @@ export function ReportSearchScreen({ navigation, route }) {
     >
       <SearchField
         label={translateMessage('reportSearch.title')}
-        placeholder={translateMessage('reportSearch.placeholder')}
+        
         value={search.searchText}
         onChangeText={search.changeSearchText}
         autoFocus={!isPicker}

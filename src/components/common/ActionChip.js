@@ -34,7 +34,7 @@ export function ActionChip({ label, isSelected, disabled, onPress }) {
 const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
+    maxWidth: '100%', paddingVertical: SPACE.xs,
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },

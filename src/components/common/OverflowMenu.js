@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Menu } from 'react-native-paper';
+import { Menu, useTheme } from 'react-native-paper';
 
 import { IconAction } from './IconAction';
 import { ListRow } from './ListRow';
+import { RADIUS } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
 /** A menu item is `{ icon, label, onPress }`. */
 export function OverflowMenu({ label, menuItems }) {
-  const { translateMessage } = useLocalizer();
+  const { colors } = useTheme();
+const { translateMessage } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const anchor = <IconAction icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
 
@@ -19,7 +21,7 @@ export function OverflowMenu({ label, menuItems }) {
     <Menu
       visible
       anchor={anchor}
-      anchorPosition="bottom"
+      anchorPosition="bottom" contentStyle={[styles.surface, { borderColor: colors.outlineVariant }]}
       onDismiss={() => setIsOpen(false)}
       overlayAccessibilityLabel={translateMessage('common.dismiss')}
     >
@@ -43,5 +45,6 @@ export function OverflowMenu({ label, menuItems }) {
 }
 
 const styles = StyleSheet.create({
-  menu: { width: 240 },
+  surface: { borderWidth: 1, borderRadius: RADIUS.control },
+menu: { width: 240 },
 });

@@ -10,6 +10,8 @@ import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
 const MIN_WIDTH_FOR_LABELS = 360;
+// The header does not scroll, so its title stops at the size of doubled body text.
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 /**
  * An action is `{ icon, label, onPress }`, or `{ label, menuItems }` for an overflow menu. With
@@ -30,7 +32,7 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
       <View style={[styles.side, { minWidth: MIN_TOUCH_SIZE }]}>
         {firstAction && <HeaderAction {...firstAction} />}
       </View>
-      <Text role="heading" variant="titleLarge" style={styles.title}>
+      <Text role="heading" variant="titleLarge" testID="screen-title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.actions, { minWidth: MIN_TOUCH_SIZE * actions.length }]}>

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar, Divider, useTheme } from 'react-native-paper';
 
 import { ProfileSummary } from './ProfileSummary';
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useProfile } from '../../contexts/ProfileContext';
+import { FigureRow } from '../common/FigureRow';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 
@@ -14,15 +15,13 @@ export function ProfileCard({ onEdit }) {
   const { profile } = useProfile();
   return (
     <SectionCard isPadded={false}>
-      <View style={styles.identity}>
-        <Avatar.Icon
+      <FigureRow style={styles.identity} figure={<Avatar.Icon
           icon="account"
           size={56}
           color={colors.onBrand}
           style={{ backgroundColor: colors.brand }}
-        />
-        <ProfileSummary profile={profile} nameVariant="titleMedium" />
-      </View>
+        />}><ProfileSummary profile={profile} nameVariant="titleMedium" />
+      </FigureRow>
       <Divider />
       <ListRow
         icon="account-edit-outline"
@@ -34,5 +33,5 @@ export function ProfileCard({ onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  identity: {  padding: SPACE.md },
 });
