@@ -12,8 +12,10 @@ function installTextScaling(fontScale) {
     for (const element of document.querySelectorAll(selector)) {
       if (!scaledElements.has(element)) {
         scaledElements.add(element);
-        const scale = MAX_SCALES.find(([limitedSelector]) => element.matches(limitedSelector))?.[1] ?? fontScale;
-const computedStyle = getComputedStyle(element);
+        const scale =
+          MAX_SCALES.find(([limitedSelector]) => element.matches(limitedSelector))?.[1] ??
+          fontScale;
+        const computedStyle = getComputedStyle(element);
         for (const name of propertyNames.filter((key) => computedStyle[key].endsWith('px'))) {
           element.style[name] = `${parseFloat(computedStyle[name]) * scale}px`;
         }

@@ -30,7 +30,7 @@ export function ReportSearchScreen({ navigation, route }) {
     >
       <SearchField
         label={translateMessage('reportSearch.title')}
-        
+
         value={search.searchText}
         onChangeText={search.changeSearchText}
         autoFocus={!isPicker}

@@ -10,15 +10,14 @@ import { SecondaryText } from '../common/SecondaryText';
 export function AppIdentity({ title, message }) {
   return (
     <FigureRow figure={<Image source={appIcon} style={styles.icon} />}>
-        <Text variant="titleMedium" style={layoutStyles.bold}>
-          {title}
-        </Text>
-        <SecondaryText>{message}</SecondaryText>
-      </FigureRow>
+      <Text variant="titleMedium" style={layoutStyles.bold}>
+        {title}
+      </Text>
+      <SecondaryText>{message}</SecondaryText>
+    </FigureRow>
   );
 }
 
 const styles = StyleSheet.create({
-  
   icon: { width: 64, height: 64, borderRadius: RADIUS.raisedCard },
 });

@@ -34,7 +34,8 @@ export function ActionChip({ label, isSelected, disabled, onPress }) {
 const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '100%', paddingVertical: SPACE.xs,
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },

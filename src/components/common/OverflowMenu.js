@@ -10,7 +10,7 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 /** A menu item is `{ icon, label, onPress }`. */
 export function OverflowMenu({ label, menuItems }) {
   const { colors } = useTheme();
-const { translateMessage } = useLocalizer();
+  const { translateMessage } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const anchor = <IconAction icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
 
@@ -21,7 +21,8 @@ const { translateMessage } = useLocalizer();
     <Menu
       visible
       anchor={anchor}
-      anchorPosition="bottom" contentStyle={[styles.surface, { borderColor: colors.outlineVariant }]}
+      anchorPosition="bottom"
+      contentStyle={[styles.surface, { borderColor: colors.outlineVariant }]}
       onDismiss={() => setIsOpen(false)}
       overlayAccessibilityLabel={translateMessage('common.dismiss')}
     >
@@ -46,5 +47,5 @@ const { translateMessage } = useLocalizer();
 
 const styles = StyleSheet.create({
   surface: { borderWidth: 1, borderRadius: RADIUS.control },
-menu: { width: 240 },
+  menu: { width: 240 },
 });

@@ -32,7 +32,13 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
       <View style={[styles.side, { minWidth: MIN_TOUCH_SIZE }]}>
         {firstAction && <HeaderAction {...firstAction} />}
       </View>
-      <Text role="heading" variant="titleLarge" testID="screen-title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        testID="screen-title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.actions, { minWidth: MIN_TOUCH_SIZE * actions.length }]}>

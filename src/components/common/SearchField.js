@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
 /** A search bar without the inert buttons that Paper's Searchbar exposes to screen readers. */
-export function SearchField({ label,  value, onChangeText, autoFocus }) {
+export function SearchField({ label, value, onChangeText, autoFocus }) {
   const { colors, fonts } = useTheme();
   const { translateMessage } = useLocalizer();
   return (

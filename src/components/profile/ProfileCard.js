@@ -15,12 +15,18 @@ export function ProfileCard({ onEdit }) {
   const { profile } = useProfile();
   return (
     <SectionCard isPadded={false}>
-      <FigureRow style={styles.identity} figure={<Avatar.Icon
-          icon="account"
-          size={56}
-          color={colors.onBrand}
-          style={{ backgroundColor: colors.brand }}
-        />}><ProfileSummary profile={profile} nameVariant="titleMedium" />
+      <FigureRow
+        style={styles.identity}
+        figure={
+          <Avatar.Icon
+            icon="account"
+            size={56}
+            color={colors.onBrand}
+            style={{ backgroundColor: colors.brand }}
+          />
+        }
+      >
+        <ProfileSummary profile={profile} nameVariant="titleMedium" />
       </FigureRow>
       <Divider />
       <ListRow
@@ -33,5 +39,5 @@ export function ProfileCard({ onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  identity: {  padding: SPACE.md },
+  identity: { padding: SPACE.md },
 });

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-
 import { SecondaryText } from '../common/SecondaryText';
 
 export function ProfileSummary({ profile, nameVariant }) {
