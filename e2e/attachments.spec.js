@@ -1,4 +1,4 @@
-import { callDevControl } from './support/app';
+import { listStoredFiles } from './support/app';
 import { answerDialog, getButton, getText } from './support/controls';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -6,7 +6,7 @@ import { createPhotoFile, getBlockCards, getReportRows, openReportEditor } from 
 import { createSamplePdf } from '../dev/sampleData/samplePdf';
 import { findMarkerCorner } from '../testing/fixtures/photos';
 
-const countStoredFiles = async (page) => (await callDevControl(page, 'listStoredFiles')).length;
+const countStoredFiles = async (page) => (await listStoredFiles(page)).length;
 
 /** Returns the corner in which the browser draws the marker of the `<img>` at `locator`. */
 async function findDisplayedMarker(locator) {

@@ -1,4 +1,4 @@
-import { callDevControl, terminateAndRelaunch } from './support/app';
+import { callDevControl, listStoredFiles, terminateAndRelaunch } from './support/app';
 import { answerDialog, fillFields, getButton, getField, getTab, getText } from './support/controls';
 import { pickHour } from './support/datePicker';
 import { chooseFiles } from './support/files';
@@ -100,7 +100,7 @@ test('input survives termination with a picker open, and counts only once saved'
   await getButton(page, 'Back').click();
   await answerDialog(page, 'Discard');
   await expect(getDailyTotal(page)).toContainText('1 h 0 m');
-  await expect.poll(() => callDevControl(page, 'listStoredFiles')).toEqual([]);
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });
 
 test('with full storage, Save shows an error, keeps the input and can be retried', async ({

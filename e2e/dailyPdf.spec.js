@@ -1,4 +1,5 @@
 import { callDevControl, openApp } from './support/app';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { downloadPreviewedPdf } from './support/pdfContent';
 import { SAMPLE_PROFILE } from '../dev/sampleData/sampleProfile';
@@ -14,8 +15,6 @@ const BLOCK = {
   photoCount: 1,
   pdfFileNames: ['Register.pdf'],
 };
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openReport(page) {
   await openApp(page, {

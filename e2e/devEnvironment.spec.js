@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { readPdf } from '../testing/readPdf';
-import { callDevControl, openApp } from './support/app';
+import { callDevControl, listStoredFiles, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const PAGE_OPTIONS = {
@@ -12,11 +12,6 @@ const PAGE_OPTIONS = {
   height: 842,
   margins: { top: 0, right: 0, bottom: 0, left: 72 },
 };
-
-async function listAttachmentFiles(page) {
-  const paths = await callDevControl(page, 'listStoredFiles');
-  return paths.filter((path) => path.startsWith('documents/attachments/'));
-}
 
 test.describe('dev server', () => {
   const REFUSED_HEADERS = {
@@ -116,13 +111,13 @@ test('storage=full refuses a save until it is switched off', async ({ page }) =>
 
 test('a reload with sample=month keeps the stored data', async ({ page }) => {
   await openApp(page, { query: { sample: 'month' }, now: '2026-10-01T09:00' });
-  const expectedFiles = await listAttachmentFiles(page);
+  const expectedFiles = await listStoredFiles(page, 'documents/attachments');
   // 21 reports with two photos each, and the minutes of five Wednesday meetings.
   expect(expectedFiles).toHaveLength(47);
 
   await openApp(page, { query: { sample: 'month' } });
 
-  expect(await listAttachmentFiles(page)).toEqual(expectedFiles);
+  expect(await listStoredFiles(page, 'documents/attachments')).toEqual(expectedFiles);
 });
 
 test('a second tab waits until the first one closes', async ({ page, context }) => {

@@ -1,4 +1,5 @@
-import { callDevControl, openApp } from './support/app';
+import { callDevControl, listStoredFiles, openApp } from './support/app';
+import { chooseOption, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { downloadPreviewedPdf } from './support/pdfContent';
 import { TEMPLATE_IDS } from '../src/domain/options';
@@ -13,7 +14,6 @@ const REPORTS = [
   },
 ];
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
 
 async function openMonthlyPdf(page, dataset = {}, now = '2026-03-06T12:00') {
@@ -21,22 +21,11 @@ async function openMonthlyPdf(page, dataset = {}, now = '2026-03-06T12:00') {
   await getButton(page, 'Monthly PDF').click();
 }
 
-async function selectOption(page, rowName, optionName) {
-  await getButton(page, rowName).click();
-  await page.getByRole('radio', { name: optionName }).click();
-}
-
-async function listCacheFiles(page) {
-  return (await callDevControl(page, 'listStoredFiles')).filter((path) =>
-    path.startsWith('cache/'),
-  );
-}
-
 test('acceptance check 6: each template has three days in order and a recap', async ({ page }) => {
   await openMonthlyPdf(page);
   for (const templateId of TEMPLATE_IDS) {
     await test.step(templateId, async () => {
-      await selectOption(page, 'Template', templateId);
+      await chooseOption(page, 'Template', new RegExp(`^${templateId}`, 'i'));
       await getButton(page, 'Generate').dblclick();
       const pdf = await downloadPreviewedPdf(page);
 
@@ -58,7 +47,7 @@ test('acceptance check 6: each template has three days in order and a recap', as
       await getButton(page, 'Back').click();
     });
   }
-  expect(await listCacheFiles(page)).toHaveLength(TEMPLATE_IDS.length);
+  expect(await listStoredFiles(page, 'cache')).toHaveLength(TEMPLATE_IDS.length);
 });
 
 test('a distant month is reachable, and only its selected reports are exported', async ({
@@ -100,8 +89,8 @@ test('a missing day is created in one tap, and only the size limit is remembered
   await expect(getCheckbox(page, 'Mon, 2 Mar')).not.toBeChecked();
   await expect(page.getByText('1 working day is missing')).toBeHidden();
 
-  await selectOption(page, 'Maximum file size', '2 MB');
-  await selectOption(page, 'Template', 'Compact');
+  await chooseOption(page, 'Maximum file size', '2 MB');
+  await chooseOption(page, 'Template', 'Compact');
   await getButton(page, 'Back').click();
   await getButton(page, 'Monthly PDF').click();
   await expect(getButton(page, 'Maximum file size')).toContainText('2 MB');
@@ -122,7 +111,7 @@ test('an unreachable limit offers the larger file or one without photos', async 
   expect(pdf.images).toEqual([]);
   expect(pdf.text).toContain('Photo not included (08:00–09:00): IMG_0001.jpg');
   await expect(page.getByText(/^The text alone is over the limit/)).toBeVisible();
-  expect(await listCacheFiles(page)).toHaveLength(2);
+  expect(await listStoredFiles(page, 'cache')).toHaveLength(2);
 });
 
 test('Cancel returns to the checklist and lets the screen sleep', async ({ page }) => {
@@ -137,5 +126,5 @@ test('Cancel returns to the checklist and lets the screen sleep', async ({ page 
   await expect
     .poll(() => callDevControl(page, 'getDeviceRequests'))
     .toMatchObject([{ isEnabled: true }, { isEnabled: false }]);
-  expect(await listCacheFiles(page)).toEqual([]);
+  expect(await listStoredFiles(page, 'cache')).toEqual([]);
 });

@@ -77,11 +77,15 @@ for (const templateId of TEMPLATE_IDS) {
       );
     });
 
-    test('31 days of every length break cleanly and have a one-page recap', async ({
+    test('31 days of varying length break cleanly and have a one-page recap', async ({
       exporter,
     }) => {
+      // A last block of more than 25 lines is not moved to the page of the signatures.
       const reports = createMarchReports(31, (dayIndex) => ({
-        blocks: [...Array(9).fill({}), { implementationPoints: createLines(dayIndex).join('\n') }],
+        blocks: [
+          ...Array(9).fill({}),
+          { implementationPoints: createLines(dayIndex % 26).join('\n') },
+        ],
       }));
       await exporter.seedReports({ reports, settings: { paperSize: 'letter' } });
       const { pages, text, file } = await exporter.exportMonthly({ templateId });

@@ -1,6 +1,7 @@
 import { decodeBase64, readBlobAsBase64 } from './base64';
 import {
   CACHE_DIRECTORY,
+  catchMissingEntry,
   DOCUMENT_DIRECTORY,
   getDirectoryHandle,
   getEntryName,
@@ -10,13 +11,6 @@ import {
 import { AppError, convertToAppError, ErrorCode } from '../../src/domain/errors';
 
 const displayUrisByVersion = new Map();
-
-function catchMissingEntry(error) {
-  if (error.name === 'NotFoundError') {
-    return null;
-  }
-  throw error;
-}
 
 function throwWriteError(error) {
   const isStorageFull = error.name === 'QuotaExceededError';

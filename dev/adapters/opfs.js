@@ -21,6 +21,13 @@ async function resolveDirectory(segments, options) {
   return directory;
 }
 
+export function catchMissingEntry(error) {
+  if (error.name === 'NotFoundError') {
+    return null;
+  }
+  throw error;
+}
+
 export function getEntryName(uri) {
   return parsePathSegments(uri).at(-1);
 }
@@ -43,7 +50,8 @@ async function listFilesRecursively(directoryUri) {
   for await (const [name, handle] of await getDirectoryHandle(directoryUri)) {
     const uri = directoryUri + encodeURIComponent(name);
     if (handle.kind === 'directory') {
-      files.push(...(await listFilesRecursively(`${uri}/`)));
+      // The app can delete a directory while it is being listed.
+      files.push(...((await listFilesRecursively(`${uri}/`).catch(catchMissingEntry)) ?? []));
     } else {
       files.push(parsePathSegments(uri).join('/'));
     }

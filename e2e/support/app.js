@@ -32,3 +32,9 @@ export async function terminateAndRelaunch(page) {
   await callDevControl(page, 'waitUntilStorageIdle');
   await page.reload();
 }
+
+/** Resolves to the paths of the files in `directoryPath`, such as `cache` or `documents`. */
+export async function listStoredFiles(page, directoryPath = '') {
+  const paths = await callDevControl(page, 'listStoredFiles');
+  return paths.filter((path) => path.startsWith(directoryPath));
+}

@@ -19,3 +19,9 @@ export async function downloadFile(page, trigger) {
   const filePath = await download.path();
   return { fileName: download.suggestedFilename(), filePath, bytes: await readFile(filePath) };
 }
+
+/** `content` is the text of the file, or a value to serialize. */
+export function createJsonFile(content) {
+  const text = typeof content === 'string' ? content : JSON.stringify(content);
+  return { name: 'backup.json', mimeType: 'application/octet-stream', buffer: Buffer.from(text) };
+}

@@ -1,3 +1,4 @@
+import { getButton } from './controls';
 import { downloadFile } from './files';
 import { readPdf } from '../../testing/readPdf';
 
@@ -16,8 +17,7 @@ export async function readPdfContent(bytes) {
 
 /** Presses a button of the PDF preview and reads the downloaded file. */
 export async function downloadPreviewedPdf(page, buttonName = 'Save') {
-  const button = page.getByRole('button', { name: buttonName, exact: true });
-  const { fileName, bytes } = await downloadFile(page, button);
+  const { fileName, bytes } = await downloadFile(page, getButton(page, buttonName));
   return { fileName, ...(await readPdfContent(bytes)) };
 }
 

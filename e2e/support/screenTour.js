@@ -8,8 +8,12 @@ import {
   getTab,
   getText,
 } from './controls';
+import { chooseFiles, createJsonFile, downloadFile } from './files';
 import { createLocalizer } from '../../src/i18n/localizer';
+import { createProsePage } from '../../testing/fixtures/samplePages';
+import { createTextPdf } from '../../testing/fixtures/scanDocuments';
 
+const LONG_FILE_NAME = 'Attendance-list-of-the-quarterly-coordination-meeting-2026.pdf';
 const LONG_PROFILE = {
   fullName: 'Raden Ayu Kusumaningtyas Purbaningrum Wiryodiningrat, S.Pd., M.M.',
   employeeId: '199004122015032007',
@@ -32,7 +36,7 @@ const DATASET = {
           outputQty: 24,
           outputUnit: 'letters',
           photoCount: 2,
-          pdfFileNames: ['Attendance-list-of-the-quarterly-coordination-meeting-2026.pdf'],
+          pdfFileNames: [LONG_FILE_NAME],
         },
         { description: `Review https://example.org/${'regulation'.repeat(8)}` },
       ],
@@ -73,6 +77,9 @@ async function visitReportScreens({ page, translateMessage, pressButton, goBack,
 
   await getButton(page, /^08:00/).click();
   await inspectScreen('block-editor', getField(page, translateMessage('block.description')));
+  await getButton(page, translateMessage('block.insertFromNote')).first().click();
+  await inspectScreen('note-picker', getButton(page, /^Circular/));
+  await goBack();
   await goBack();
   await pressButton('report.addBlock');
   await getField(page, translateMessage('block.description')).fill('re');
@@ -86,6 +93,46 @@ async function visitReportScreens({ page, translateMessage, pressButton, goBack,
   await page.locator('[aria-current=date]').click();
   await inspectScreen('report-empty', getButton(page, translateMessage('report.copyPrevious')));
   await goBack();
+}
+
+async function visitPdfScreens({ page, translateMessage, pressButton, goBack, inspectScreen }) {
+  await pressButton('history.monthlyPdf');
+  await inspectScreen('monthly-pdf', page.getByRole('checkbox').first());
+  await pressButton('monthlyPdf.chooseMonth');
+  await inspectScreen('month-dialog', page.getByRole('dialog'));
+  await answerDialog(page, translateMessage('common.cancel'));
+  await pressButton('monthlyPdf.generate');
+  await inspectScreen('pdf-preview', page.getByLabel(/^Page 1 of/));
+  await goBack();
+  await goBack();
+}
+
+async function visitScanScreens({ page, translateMessage, pressButton, goBack, inspectScreen }) {
+  await getTab(page, translateMessage('tabs.notes')).click();
+  await pressButton('notes.scanText');
+  const pdfButton = getButton(page, translateMessage('scan.choosePdf'));
+  await inspectScreen('scan-source', pdfButton);
+  const buffer = await createTextPdf([createProsePage({ paragraphCount: 1 })]);
+  await chooseFiles(page, pdfButton, { name: LONG_FILE_NAME, mimeType: 'application/pdf', buffer });
+  await inspectScreen('scan-range', getField(page, translateMessage('scan.lastPage')));
+  await pressButton('scan.start');
+  await inspectScreen('scan-result', getField(page, translateMessage('scan.recognizedText')));
+  await goBack();
+  await answerDialog(page, translateMessage('editor.discard'));
+}
+
+async function visitBackupScreens({ page, translateMessage, pressButton, goBack, inspectScreen }) {
+  await pressButton('settings.backup');
+  const shareButton = getButton(page, translateMessage('common.share'));
+  await inspectScreen('backup', shareButton);
+  const { filePath } = await downloadFile(page, shareButton);
+  await goBack();
+  await chooseFiles(page, () => pressButton('settings.restore'), createJsonFile({}));
+  await inspectScreen('restore-invalid', getText(page, translateMessage('errors.BACKUP_INVALID')));
+  await chooseFiles(page, () => pressButton('restore.chooseAnotherFile'), filePath);
+  await inspectScreen('restore-preview', getButton(page, translateMessage('restore.merge')));
+  await pressButton('restore.merge');
+  await inspectScreen('restore-result', getButton(page, translateMessage('common.done')));
 }
 
 async function visitNoteScreens({ page, translateMessage, pressButton, goBack, inspectScreen }) {
@@ -140,6 +187,9 @@ export async function visitEveryScreen(page, language, onScreen) {
   await tour.inspectScreen('history-empty', getText(page, translateMessage('history.emptyTitle')));
   await callDevControl(page, 'loadDataset', DATASET);
   await visitReportScreens(tour);
+  await visitPdfScreens(tour);
+  await visitScanScreens(tour);
   await visitNoteScreens(tour);
   await visitProfileScreens(tour);
+  await visitBackupScreens(tour);
 }

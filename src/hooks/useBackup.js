@@ -17,7 +17,6 @@ export function useBackup() {
   const { runTask, ...task } = useBackupTask();
   const [largePlan, setLargePlan] = useState(null);
   const [result, setResult] = useState(null);
-  const [hasUsedFile, setHasUsedFile] = useState(false);
   const fileActions = useFileActions(result?.file);
 
   async function writeBackup(plan, options) {
@@ -42,7 +41,7 @@ export function useBackup() {
     handleMount();
   }, []);
 
-  useLeaveGuard(task.isRunning || (result !== null && !hasUsedFile), () => {
+  useLeaveGuard(task.isRunning || (result !== null && !fileActions.isDelivered), () => {
     if (task.isRunning) {
       showMessage(translateMessage('backupProgress.leaveHint'));
       return false;
@@ -54,19 +53,12 @@ export function useBackup() {
     });
   });
 
-  const trackFileAction = (runAction) => () => {
-    setHasUsedFile(true);
-    runAction();
-  };
-
   return {
     ...task,
+    ...fileActions,
     largePlan,
     result,
     startBackup,
     continueBackup,
-    shareFile: trackFileAction(fileActions.shareFile),
-    saveFile: trackFileAction(fileActions.saveFile),
-    isSaving: fileActions.isSaving,
   };
 }

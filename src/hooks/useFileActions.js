@@ -1,26 +1,37 @@
+import { useState } from 'react';
+
 import { useFeedback } from './useFeedback';
 import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 
-/** Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. */
+/**
+ * Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. `isDelivered`
+ * means that the file was saved or offered in the share sheet.
+ */
 export function useFileActions(file) {
   const { sharing } = useServices().adapters;
   const { translateMessage } = useLocalizer();
   const { showMessage } = useFeedback();
   const shareTask = useTask();
   const saveTask = useTask();
+  const [isDelivered, setIsDelivered] = useState(false);
 
   const saveFile = () =>
     saveTask.runTask(async () => {
       const fileName = await sharing.saveFile(file);
       if (fileName !== null) {
+        setIsDelivered(true);
         showMessage(translateMessage('common.savedAs', { fileName }));
       }
     });
 
   // The share sheet does not report its outcome, so no message follows it.
-  const shareFile = () => shareTask.runTask(() => sharing.shareFile(file));
+  const shareFile = () =>
+    shareTask.runTask(async () => {
+      await sharing.shareFile(file);
+      setIsDelivered(true);
+    });
 
-  return { shareFile, saveFile, isSaving: saveTask.isRunning };
+  return { shareFile, saveFile, isDelivered, isSaving: saveTask.isRunning };
 }

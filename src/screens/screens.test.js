@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { createFakeInterfaceAdapters } from '../../testing/adapters/fakeInterfaceAdapters';
 import { createPhotoJpeg } from '../../testing/fixtures/photos';
 import { createReportWithBlocks, TEST_PROFILE } from '../../testing/fixtures/records';
+import { createRecognition, layOutText } from '../../testing/fixtures/textLayouts';
 import { setUpEnvironment } from '../../testing/setUpEnvironment';
 import { createEmptyBlockInput } from '../domain/blockInput';
 import { getBlockDraftKey } from '../services/editorDraftService';
@@ -28,6 +29,14 @@ const expectLabel = async (label) => expect(await screen.findByLabelText(label))
 async function pressControl(label) {
   const control = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(control));
+}
+
+async function selectTab(label) {
+  // Paper's tab bar ignores touches until it has been measured.
+  fireEvent(await screen.findByTestId('bottom-navigation-bar'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 80 } },
+  });
+  await pressControl(label);
 }
 
 async function typeText(label, text) {
@@ -101,7 +110,7 @@ describe('with a profile', () => {
   test('Notes, Note editor and Voice recorder', async () => {
     render(<App adapters={adapters} />);
 
-    await pressControl('Notes');
+    await selectTab('Notes');
     await pressControl('New typed note');
     await typeText('Body', 'Agenda');
     await pressControl('Save');
@@ -111,10 +120,52 @@ describe('with a profile', () => {
     await expectLabel('Open settings');
   });
 
+  test('Scan text', async () => {
+    adapters.filePicker.pickPhotos.mockImplementation(createPickedPhotos);
+    adapters.textRecognizer.recognizeText.mockResolvedValue(
+      createRecognition([layOutText('Budget review', { y: 50 })]),
+    );
+    render(<App adapters={adapters} />);
+
+    await selectTab('Notes');
+    await pressControl('Scan text');
+    await pressControl('Choose image');
+
+    expect(await screen.findByLabelText('Recognized text')).toHaveDisplayValue('Budget review');
+  });
+
+  test('Backup and Restore', async () => {
+    await createTodaysReport();
+    const { filePicker, sharing } = adapters;
+    render(<App adapters={adapters} />);
+
+    await selectTab('Profile');
+    await pressControl('Backup to JSON');
+    await pressControl('Share');
+    await pressControl('Back');
+    filePicker.pickDocuments.mockResolvedValue(sharing.shareFile.mock.lastCall);
+    await pressControl('Restore from JSON');
+    await pressControl('Merge');
+
+    await expectText('Backup merged');
+  });
+
+  test('a backup whose Save was cancelled is not left without a confirmation', async () => {
+    adapters.sharing.saveFile.mockResolvedValue(null);
+    render(<App adapters={adapters} />);
+
+    await selectTab('Profile');
+    await pressControl('Backup to JSON');
+    await pressControl('Save');
+    await pressControl('Back');
+
+    await expectText('Leave without saving the backup?');
+  });
+
   test('Profile, Edit profile and About', async () => {
     render(<App adapters={adapters} />);
 
-    await pressControl('Profile');
+    await selectTab('Profile');
     await pressControl('Edit profile');
     await typeText('City', 'Bandung');
     await pressControl('Back');

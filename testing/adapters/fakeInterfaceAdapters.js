@@ -28,6 +28,7 @@ export function createFakeInterfaceAdapters({ fileSystem, device, createId }) {
     PdfViewer,
     adProvider,
     printer: { printToFile },
+    sharing: { shareFile: jest.fn(), saveFile: jest.fn() },
     filePicker: {
       pickPhotos: jest.fn(async () => []),
       pickDocuments: jest.fn(async () => []),
