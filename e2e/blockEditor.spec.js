@@ -93,6 +93,8 @@ test('input survives termination with a picker open, and counts only once saved'
 
   await terminateAndRelaunch(page);
 
+  await expect(page.getByRole('dialog')).toContainText('closed before your file was added');
+  await answerDialog(page, 'OK');
   await expect(getField(page, 'Task description')).toHaveValue('Unsaved work');
   await expect(getButton(page, 'site.jpg').locator('img')).toBeAttached();
   await getButton(page, 'Back').click();

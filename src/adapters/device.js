@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { fileSystem } from './fileSystem';
@@ -24,6 +24,10 @@ export const device = {
 
   setKeepAwake(isEnabled) {
     return isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG);
+  },
+
+  setThemeMode(themeMode) {
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
   },
 
   openSystemSettings() {

@@ -2,7 +2,7 @@ import { Directory } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { device } from './device';
@@ -57,4 +57,15 @@ test('creates and flags the directory on iOS only', async () => {
   expect(flaggedDirectories).toEqual(
     Platform.select({ ios: [{ path: '/My%20Documents/attachments/', exists: true }], android: [] }),
   );
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('theme mode %s sets the native color scheme to %s', (themeMode, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  device.setThemeMode(themeMode);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

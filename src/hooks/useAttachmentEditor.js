@@ -5,10 +5,11 @@ import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 
-const getNoChanges = () => ({});
-
-/** Adds and removes the `attachments` of an editor draft through its `updateContent`. */
-export function useAttachmentEditor({ attachments, updateContent, isRestored }) {
+/**
+ * Adds and removes the `attachments` of an editor draft through its `updateContent`.
+ * `isPickerInterrupted` means that the draft was restored with a `pickerSource`.
+ */
+export function useAttachmentEditor({ attachments, updateContent, isPickerInterrupted }) {
   const { attachmentService, attachmentStore } = useServices();
   const { translateMessage, getErrorMessage } = useLocalizer();
   const { showAlert } = useFeedback();
@@ -19,10 +20,14 @@ export function useAttachmentEditor({ attachments, updateContent, isRestored }) 
     (source) =>
       runTask(async ({ onProgress }) => {
         // Android can end the process while a picker is open; the draft reopens this editor.
-        await updateContent(getNoChanges, { isForced: true });
+        await updateContent(() => ({ pickerSource: source }));
         const { kind, pickedFiles } = await attachmentService
           .pickFiles(source, attachmentCount)
-          .finally(() => updateContent(getNoChanges));
+          .finally(() => updateContent(() => ({ pickerSource: undefined })));
+        // The picker's result outlives the activity, but not the process.
+        if (source === 'pending' && pickedFiles.length === 0) {
+          showAlert({ message: translateMessage('attachments.pickerInterrupted') });
+        }
 
         let importedCount = 0;
         onProgress({ fraction: 0 });
@@ -61,10 +66,10 @@ export function useAttachmentEditor({ attachments, updateContent, isRestored }) 
 
   const addPendingPhotos = useEffectEvent(() => addAttachments('pending'));
   useEffect(() => {
-    if (isRestored) {
+    if (isPickerInterrupted) {
       addPendingPhotos();
     }
-  }, [isRestored]);
+  }, [isPickerInterrupted]);
 
   // A saved attachment's file is deleted on Save, so that discarding the changes keeps it.
   const removeAttachment = useCallback(

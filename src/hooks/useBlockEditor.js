@@ -23,7 +23,7 @@ export function useBlockEditor(source) {
   const attachmentEditor = useAttachmentEditor({
     attachments,
     updateContent,
-    isRestored: source.restoredContent !== null,
+    isPickerInterrupted: source.restoredContent?.pickerSource !== undefined,
   });
 
   const leaveScreen = useDiscardGuard(hasChanges || attachmentEditor.isImporting, async () => {

@@ -17,16 +17,16 @@ export function useEditorDraft({ draftKey, savedContent, restoredContent }) {
   const draftRef = useRef({ content, isClosed: false, lastWrite: null });
 
   /**
-   * Merges `getChanges(content)` into the content. With `isForced`, the draft is stored even if
-   * nothing differs. A failed write loses nothing yet, and Save reports its own failure.
+   * Merges `getChanges(content)` into the content. A failed write loses nothing yet, and Save
+   * reports its own failure.
    */
   const updateContent = useCallback(
-    (getChanges, { isForced } = {}) => {
+    (getChanges) => {
       const draft = draftRef.current;
       draft.content = { ...draft.content, ...getChanges(draft.content) };
       setContent(draft.content);
       if (!draft.isClosed) {
-        const isNeeded = isForced || !isSameContent(draft.content, savedContent);
+        const isNeeded = !isSameContent(draft.content, savedContent);
         draft.lastWrite = writeDraft(isNeeded ? draft.content : null).catch((error) =>
           logWarning('Writing the editor draft failed', error),
         );

@@ -12,7 +12,12 @@ const SINGLE_LINE_FIELDS = ['outputUnit'];
  */
 export function useTextInsertion(updateInput) {
   const navigation = useNavigation();
-  const stateRef = useRef({ targetField: 'description', focusedField: null, selections: {} });
+  const stateRef = useRef({
+    targetField: 'description',
+    focusedField: null,
+    selections: {},
+    reportedSelections: {},
+  });
 
   useRouteResult('insertedText', (insertedText) => {
     const { targetField, selections } = stateRef.current;
@@ -35,6 +40,8 @@ export function useTextInsertion(updateInput) {
       handleFocus(fieldName) {
         stateRef.current.targetField = fieldName;
         stateRef.current.focusedField = fieldName;
+        // Android reports the tapped position before the focus.
+        stateRef.current.selections[fieldName] = stateRef.current.reportedSelections[fieldName];
       },
       handleBlur(fieldName) {
         if (stateRef.current.focusedField === fieldName) {
@@ -43,6 +50,7 @@ export function useTextInsertion(updateInput) {
       },
       // A field without the focus also reports selections, when its text is set or it is blurred.
       handleSelectionChange(fieldName, selection) {
+        stateRef.current.reportedSelections[fieldName] = selection;
         if (stateRef.current.focusedField === fieldName) {
           stateRef.current.selections[fieldName] = selection;
         }

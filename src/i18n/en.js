@@ -137,6 +137,7 @@ export const ENGLISH_MESSAGES = {
     takePhoto: 'Take photo',
     addPdf: 'Add PDF',
     importing: 'Adding files…',
+    pickerInterrupted: 'Dayfolio was closed before your file was added. Add it again.',
     unreadable: 'The file is damaged or protected by a password. It is still attached.',
     remove: 'Remove {fileName}',
     refusedTitle: { one: '{count} file was not added', other: '{count} files were not added' },

@@ -137,6 +137,7 @@ export const INDONESIAN_MESSAGES = {
     takePhoto: 'Ambil foto',
     addPdf: 'Tambah PDF',
     importing: 'Menambahkan berkas…',
+    pickerInterrupted: 'Dayfolio tertutup sebelum berkas Anda ditambahkan. Tambahkan lagi.',
     unreadable: 'Berkas rusak atau dilindungi kata sandi. Berkas tetap terlampir.',
     remove: 'Hapus {fileName}',
     refusedTitle: {

@@ -93,6 +93,24 @@ describe('with a profile', () => {
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
   });
 
+  test('a note is inserted at a cursor position that was reported before the focus', async () => {
+    await services.noteService.saveNote({ body: 'incoming', source: 'typed' });
+    await createTodaysReport([]);
+    render(<App adapters={adapters} />);
+    await pressControl('New report');
+    fireEvent.press(await screen.findByText('OK'));
+    await pressControl('Add block');
+    await typeText('Task description', 'Sort  letters');
+
+    const field = screen.getByLabelText('Task description');
+    fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 5, end: 5 } } });
+    fireEvent(field, 'focus');
+    fireEvent.press(screen.getAllByLabelText('Insert from note')[0]);
+    fireEvent.press(await screen.findByText('incoming'));
+
+    expect(await screen.findByDisplayValue('Sort incoming letters')).toBeOnTheScreen();
+  });
+
   test('the week cells, report search and Monthly PDF', async () => {
     await createTodaysReport();
     render(<App adapters={adapters} />);
@@ -181,6 +199,7 @@ describe('with a profile', () => {
     await writeDraft({
       input: { ...createEmptyBlockInput([]), output: 'Typed earlier' },
       attachments: [],
+      pickerSource: 'camera',
     });
     adapters.filePicker.getPendingPhotos.mockImplementationOnce(createPickedPhotos);
 

@@ -49,6 +49,7 @@ export function createFakeInterfaceAdapters({ fileSystem, device, createId }) {
       appVersion: '1.2.3',
       getLanguageCodes: () => ['en'],
       isOnline: async () => true,
+      setThemeMode: () => {},
       setKeepAwake: async () => {},
     },
   };

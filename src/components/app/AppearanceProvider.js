@@ -20,9 +20,14 @@ const PAPER_SETTINGS = {
 /** Provides the theme and the language. Without `settings`, both follow the device. */
 export function AppearanceProvider({ device, settings, children }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES_BY_SCHEME[settings?.themeMode] ?? THEMES_BY_SCHEME[systemScheme];
+  const themeMode = settings?.themeMode ?? 'system';
+  const theme = THEMES_BY_SCHEME[themeMode] ?? THEMES_BY_SCHEME[systemScheme];
   const language = resolveLanguage(settings?.language, device.getLanguageCodes());
   const localizer = useMemo(() => createLocalizer(language), [language]);
+
+  useEffect(() => {
+    device.setThemeMode(themeMode);
+  }, [device, themeMode]);
 
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.background).catch((error) =>

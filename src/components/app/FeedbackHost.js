@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar, Text } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, SPACE } from '../../constants/tokens';
@@ -13,6 +14,13 @@ export function FeedbackHost() {
   const { dialogs, snackbar, snackbarCount, snackbarOffset } = useFeedbackState();
   const { hideMessage } = useFeedbackActions();
   const [dialog] = dialogs;
+
+  useEffect(() => {
+    // The keyboard would cover the snackbar.
+    if (snackbar) {
+      Keyboard.dismiss();
+    }
+  }, [snackbar]);
 
   return (
     <>

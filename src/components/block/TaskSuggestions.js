@@ -19,6 +19,7 @@ const SuggestionRows = memo(function SuggestionRows({ suggestedBlocks, onSelect 
   const { colors } = useTheme();
   return (
     <View
+      testID="task-suggestions"
       style={[styles.list, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
       {suggestedBlocks.map((block) => (

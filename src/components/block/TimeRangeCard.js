@@ -5,13 +5,13 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateDurationMinutes, hasOverlap } from '../../domain/blocks';
 import { addMinutesToTime, END_OF_DAY, parseTimeRangeInput, START_OF_DAY } from '../../domain/time';
 import { ActionChip } from '../common/ActionChip';
+import { AutoSelectField } from '../common/AutoSelectField';
 import { DateTimeDialog } from '../common/DateTimeDialog';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { layoutStyles } from '../common/layoutStyles';
 import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
-import { TextField } from '../common/TextField';
 
 const DEFAULT_PICKER_TIME = '08:00';
 const DURATION_CHIPS = [
@@ -45,12 +45,11 @@ export const TimeRangeCard = memo(function TimeRangeCard({
     });
 
   const renderField = (fieldName, value, errorMessage) => (
-    <TextField
+    <AutoSelectField
       label={translateMessage(`block.${fieldName}`)}
       value={value}
       errorMessage={errorMessage}
       inputMode="decimal"
-      selectTextOnFocus
       onChangeText={(text) => updateInput(() => ({ [fieldName]: text }))}
       onBlur={() => commitTime(fieldName)}
       action={{

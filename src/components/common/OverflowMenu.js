@@ -22,6 +22,8 @@ export function OverflowMenu({ label, menuItems }) {
       visible
       anchor={anchor}
       anchorPosition="bottom"
+      // On edge-to-edge Android, the measured position of the anchor includes the status bar.
+      statusBarHeight={0}
       contentStyle={[styles.surface, { borderColor: colors.outlineVariant }]}
       onDismiss={() => setIsOpen(false)}
       overlayAccessibilityLabel={translateMessage('common.dismiss')}

@@ -26,12 +26,12 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
     onPress: () => navigation.isFocused() && navigation.goBack(),
   };
   const firstAction = hasBackButton ? backAction : leadingAction;
+  // Yoga adds minWidth to the flex basis, so the title is centered only if both sides have the same.
+  const sideStyle = [styles.side, { minWidth: MIN_TOUCH_SIZE * Math.max(1, actions.length) }];
 
   return (
     <View style={[layoutStyles.centeredColumn, styles.header]}>
-      <View style={[styles.side, { minWidth: MIN_TOUCH_SIZE }]}>
-        {firstAction && <HeaderAction {...firstAction} />}
-      </View>
+      <View style={sideStyle}>{firstAction && <HeaderAction {...firstAction} />}</View>
       <Text
         role="heading"
         variant="titleLarge"
@@ -41,7 +41,7 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions, { minWidth: MIN_TOUCH_SIZE * actions.length }]}>
+      <View style={[sideStyle, styles.actions]}>
         {actions.map((action) => (
           <HeaderAction key={action.label} {...action} />
         ))}

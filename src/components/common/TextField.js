@@ -14,6 +14,8 @@ export function TextField({ label, errorMessage, action, minHeight, ...inputProp
         accessibilityLabel={label}
         aria-invalid={Boolean(errorMessage)}
         error={Boolean(errorMessage)}
+        // iOS scrolls the screen to the cursor only if the field does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         outlineStyle={styles.outline}
         contentStyle={{ minHeight }}
         style={{ backgroundColor: colors.surfaceVariant }}

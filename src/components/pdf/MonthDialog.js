@@ -41,5 +41,5 @@ export function MonthDialog({ period, onSelect, onDismiss }) {
 
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
-  month: { flexGrow: 1, minWidth: '33%' },
+  month: { flexGrow: 1, minWidth: '30%' },
 });

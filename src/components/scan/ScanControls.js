@@ -1,8 +1,8 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { ActionButton } from '../common/ActionButton';
+import { AutoSelectField } from '../common/AutoSelectField';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { ProgressPanel } from '../common/ProgressPanel';
-import { TextField } from '../common/TextField';
 
 const MIN_FIELD_WIDTH = 90;
 
@@ -20,13 +20,12 @@ export function ScanControls({ scan: { source, pageRange, rotateImage, startScan
   function renderPageField(fieldName) {
     const error = pageRange.validationErrors?.[fieldName];
     return (
-      <TextField
+      <AutoSelectField
         label={translateMessage(`scan.${fieldName}`)}
         value={pageRange.input[fieldName]}
         errorMessage={error && translateMessage(`scan.rangeErrors.${error.code}`, error.details)}
         inputMode="numeric"
         enterKeyHint="done"
-        selectTextOnFocus
         onChangeText={(text) => pageRange.setField(fieldName, text)}
       />
     );
