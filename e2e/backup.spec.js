@@ -142,4 +142,6 @@ test('a backup can be retried after full storage, and asks before it is left uns
   await expect(getText(page, 'Your backup is ready')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(page.getByRole('dialog')).toContainText('Leave without saving the backup?');
+  await answerDialog(page, 'Leave');
+  await expect(getButton(page, 'Backup to JSON')).toContainText('No backup created yet');
 });

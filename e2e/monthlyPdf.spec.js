@@ -2,6 +2,7 @@ import { callDevControl, listStoredFiles, openApp } from './support/app';
 import { chooseOption, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { downloadPreviewedPdf } from './support/pdfContent';
+import { SAMPLE_PROFILE } from '../dev/sampleData/sampleProfile';
 import { TEMPLATE_IDS } from '../src/domain/options';
 
 const REPORTS = [
@@ -95,6 +96,28 @@ test('a missing day is created in one tap, and only the size limit is remembered
   await getButton(page, 'Monthly PDF').click();
   await expect(getButton(page, 'Maximum file size')).toContainText('2 MB');
   await expect(getButton(page, 'Template')).toContainText('Classic');
+});
+
+test('empty reports can be left out, and the current profile replaces older details', async ({
+  page,
+}) => {
+  const profileSnapshot = { ...SAMPLE_PROFILE, position: 'Trainee' };
+  const reports = [
+    { date: '2026-03-02', profileSnapshot },
+    { date: '2026-03-03', blocks: [] },
+  ];
+  await openMonthlyPdf(page, { reports }, '2026-03-20T12:00');
+  await getButton(page, 'Show all 13').click();
+  await expect(getButton(page, 'Thu, 19 Mar')).toBeVisible();
+
+  await getButton(page, 'Leave out').click();
+  await page.getByRole('switch', { name: 'Use current profile' }).click();
+  await getButton(page, 'Generate').click();
+
+  const { text } = await downloadPreviewedPdf(page);
+  expect(text).toContain('Total (1 day)');
+  expect(text).toContain(SAMPLE_PROFILE.position);
+  expect(text).not.toContain('Trainee');
 });
 
 test('an unreachable limit offers the larger file or one without photos', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { callDevControl, listStoredFiles, openApp } from './support/app';
+import { callDevControl, listStoredFiles, openApp, terminateAndRelaunch } from './support/app';
 import { getButton, getField, getTab } from './support/controls';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -142,6 +142,18 @@ test('a blank image has no text, and an upside-down one is read after Rotate', a
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
   await expectEmptyCache(page);
+  await terminateAndRelaunch(page);
+  await expect(getButton(page, 'New report')).toBeVisible();
+});
+
+test('a corrected result survives termination', async ({ page }) => {
+  await openScanText(page);
+  await chooseImage(page, MINUTES);
+  await getField(page, 'Recognized text').fill('Corrected minutes');
+
+  await terminateAndRelaunch(page);
+
+  await expect(getField(page, 'Body')).toHaveValue('Corrected minutes');
 });
 
 test('Insert into block inserts the edited text at the cursor', async ({ page }) => {

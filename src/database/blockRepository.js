@@ -1,6 +1,12 @@
-import { createPlaceholders, createSearchCondition, insertRows, updateRow } from './statements';
+import {
+  createPlaceholders,
+  createSearchCondition,
+  createSearchText,
+  insertRows,
+  updateRow,
+} from './statements';
 import { BLOCK_CONTENT_FIELDS, calculateDurationMinutes } from '../domain/blocks';
-import { normalizeSearchText, parseSearchTerms } from '../utils/searchText';
+import { parseSearchTerms } from '../utils/searchText';
 
 const COLUMNS = ['id', 'reportId', 'position', ...BLOCK_CONTENT_FIELDS];
 const STORED_COLUMNS = [...COLUMNS, 'durationMinutes', 'taskKey', 'searchText'];
@@ -8,9 +14,8 @@ const STORED_COLUMNS = [...COLUMNS, 'durationMinutes', 'taskKey', 'searchText'];
 // One use weighs 1 on the reference date, 1/2 after 14 days and 1/5 after 28. The weights of
 // all older uses have a finite sum, so a discontinued daily task ranks below a current one.
 const USAGE_SCORE = 'sum(1.0 / (1 + ageDays * ageDays / 196))';
-const BLOCK_USAGES = `(
-  SELECT blocks.*, date, julianday(?) - julianday(date) AS ageDays
-  FROM blocks JOIN reports ON reports.id = reportId)`;
+// Ranking only the latest uses keeps the cost of a short query independent of the history.
+const MAX_RANKED_USES = 1000;
 
 function encodeBlock(block) {
   const { description, implementationPoints, output, outputUnit } = block;
@@ -18,9 +23,7 @@ function encodeBlock(block) {
     ...block,
     durationMinutes: calculateDurationMinutes(block),
     taskKey: parseSearchTerms(description).join(' '),
-    searchText: normalizeSearchText(
-      [description, implementationPoints, output, outputUnit].join('\n'),
-    ),
+    searchText: createSearchText([description, implementationPoints, output, outputUnit]),
   };
 }
 
@@ -36,9 +39,13 @@ export function createBlockRepository(executor) {
 
   /** Groups the blocks that meet `condition`, and ranks the groups by frequency and recency. */
   function selectRankedGroups({ columnNames, groupKey, condition, referenceDate, limit }) {
-    // With max(), SQLite takes the other columns from the row that has the maximum.
+    // With max(), SQLite takes the other columns from the row that has the maximum. CROSS JOIN
+    // makes the date index the outer loop.
     return executor.selectRows(
-      `SELECT ${columnNames}, max(date) AS lastUsedDate FROM ${BLOCK_USAGES} WHERE ${condition.sql}
+      `SELECT ${columnNames}, max(date) AS lastUsedDate FROM (
+         SELECT blocks.*, date, julianday(?) - julianday(date) AS ageDays
+         FROM reports CROSS JOIN blocks ON reports.id = reportId
+         WHERE ${condition.sql} ORDER BY date DESC LIMIT ${MAX_RANKED_USES})
        GROUP BY ${groupKey} ORDER BY ${USAGE_SCORE} DESC LIMIT ?`,
       [referenceDate, ...condition.parameters, limit],
     );

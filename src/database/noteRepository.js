@@ -1,5 +1,4 @@
-import { createSearchCondition, insertRows, updateRow } from './statements';
-import { normalizeSearchText } from '../utils/searchText';
+import { createSearchCondition, createSearchText, insertRows, updateRow } from './statements';
 
 const COLUMNS = ['id', 'title', 'body', 'source', 'createdAt', 'updatedAt'];
 const STORED_COLUMNS = [...COLUMNS, 'searchText'];
@@ -7,7 +6,7 @@ const PREVIEW_LENGTH = 200;
 
 const encodeNote = (note) => ({
   ...note,
-  searchText: normalizeSearchText(`${note.title}\n${note.body}`),
+  searchText: createSearchText([note.title, note.body]),
 });
 
 export function createNoteRepository(executor) {

@@ -9,6 +9,12 @@ import { createReportRepository } from './reportRepository';
 import { createSettingsRepository } from './settingsRepository';
 import { AppError, ErrorCode, hasErrorCode } from '../domain/errors';
 
+// The page cache grows to at most 24 MB, which holds the searched text of about ten years.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -24000`;
+
 function createRepositories(executor) {
   return {
     attachmentRepository: createAttachmentRepository(executor),
@@ -28,7 +34,7 @@ function createRepositories(executor) {
 export async function openRepositories(openDatabase) {
   try {
     const connection = createConnection(await openDatabase());
-    await connection.executor.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+    await connection.executor.executeScript(CONNECTION_PRAGMAS);
     await runMigrations(connection);
     return {
       ...createRepositories(connection.executor),

@@ -55,6 +55,11 @@ export function createReportRepository(executor) {
     );
   }
 
+  async function listProfileSnapshots({ startDate, endDate }) {
+    const reports = await selectReports('WHERE date BETWEEN ? AND ?', [startDate, endDate]);
+    return reports.map((report) => report.profileSnapshot);
+  }
+
   /** Returns `{ id, date, status, blockCount }` for every report, in date order. */
   function listReportKeys() {
     return executor.selectRows(
@@ -68,6 +73,7 @@ export function createReportRepository(executor) {
     findPreviousReport,
     listReportsByIds: (ids) =>
       selectReports(`WHERE id IN (${createPlaceholders(ids)}) ORDER BY date`, ids),
+    listProfileSnapshots,
     listReportKeys,
     listSummaries,
     searchSummaries,

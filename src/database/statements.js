@@ -5,9 +5,8 @@ import { parseSearchTerms } from '../utils/searchText';
 
 // Keeps a statement far below SQLite's limit of 32,766 parameters.
 const MAX_ROWS_PER_INSERT = 200;
-// Keep pasted text below SQLite's limits on expression depth and LIKE pattern length.
+// Keeps pasted text below SQLite's limit on expression depth.
 const MAX_SEARCH_TERM_COUNT = 100;
-const MAX_SEARCH_TERM_LENGTH = 1000;
 
 export function createPlaceholders(values) {
   return values.map(() => '?').join(', ');
@@ -34,11 +33,14 @@ export function updateRow(executor, tableName, columnNames, row, keyColumn = 'id
   );
 }
 
+/** Returns the value of a search column. A term is one word, so each word is stored once. */
+export function createSearchText(texts) {
+  return [...new Set(parseSearchTerms(texts.join(' ')))].join(' ');
+}
+
 /** Matches rows whose normalized `columnName` contains every word of `query`. */
 export function createSearchCondition(columnName, query) {
-  const parameters = parseSearchTerms(query)
-    .slice(0, MAX_SEARCH_TERM_COUNT)
-    .map((term) => `%${term.slice(0, MAX_SEARCH_TERM_LENGTH).replace(/[\\%_]/g, '\\$&')}%`);
-  const conditions = parameters.map(() => `${columnName} LIKE ? ESCAPE '\\'`);
+  const parameters = parseSearchTerms(query).slice(0, MAX_SEARCH_TERM_COUNT);
+  const conditions = parameters.map(() => `instr(${columnName}, ?)`);
   return { sql: conditions.join(' AND ') || 'TRUE', parameters };
 }

@@ -1,9 +1,12 @@
 import { MIN_DESCRIPTION_LENGTH } from './limits';
-import { convertTimeToMinutes, isValidTime, END_OF_DAY } from './time';
+import { addMinutesToTime, convertTimeToMinutes, isValidTime, END_OF_DAY } from './time';
 import { sumValues } from '../utils/collections';
 
 // A reversed range that is at most this long across midnight is probably a night shift.
 const MAX_OVERNIGHT_MINUTES = 16 * 60;
+// An end that would be at most this late as p.m. was probably typed on a 12-hour clock.
+const LATEST_AFTERNOON_TIME = '18:00';
+const HALF_DAY_MINUTES = 12 * 60;
 
 /** The fields of a WorkBlock that the user enters. */
 export const BLOCK_CONTENT_FIELDS = [
@@ -40,6 +43,16 @@ export function getNextPosition(blocks) {
   return Math.max(-1, ...blocks.map((block) => block.position)) + 1;
 }
 
+function describeReversedRange(block) {
+  const time = addMinutesToTime(block.endTime, HALF_DAY_MINUTES);
+  if (block.endTime < block.startTime && block.startTime < time && time <= LATEST_AFTERNOON_TIME) {
+    return { code: 'endInAfternoon', details: { time } };
+  }
+  const isOvernight =
+    calculateDurationMinutes(block) + 2 * HALF_DAY_MINUTES <= MAX_OVERNIGHT_MINUTES;
+  return { code: isOvernight ? 'endAfterMidnight' : 'endNotAfterStart' };
+}
+
 /**
  * Checks a block in its stored form. Returns `{ code }` by field name; each code has a message
  * under `validation` in the string tables. The result is empty for a valid block.
@@ -52,10 +65,7 @@ export function validateBlock(block) {
   if (!isValidTime(block.endTime)) {
     validationErrors.endTime = { code: 'timeInvalid' };
   } else if (!validationErrors.startTime && block.endTime <= block.startTime) {
-    const overnightMinutes = calculateDurationMinutes(block) + convertTimeToMinutes(END_OF_DAY);
-    validationErrors.endTime = {
-      code: overnightMinutes <= MAX_OVERNIGHT_MINUTES ? 'endAfterMidnight' : 'endNotAfterStart',
-    };
+    validationErrors.endTime = describeReversedRange(block);
   }
   if (Array.from(block.description.trim()).length < MIN_DESCRIPTION_LENGTH) {
     validationErrors.description = { code: 'descriptionTooShort' };

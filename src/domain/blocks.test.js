@@ -17,6 +17,12 @@ describe('parseBlockInput', () => {
     expect(calculateTotalMinutes([content])).toBe(120);
   });
 
+  test('suggests 13:00 for an end typed as 1 after 10:30', () => {
+    expect(parseRange('10:30', '1').validationErrors).toEqual({
+      endTime: { code: 'endInAfternoon', details: { time: '13:00' } },
+    });
+  });
+
   test.each([
     ['19:00', '07:00', 'endAfterMidnight'],
     ['10:00', '09:00', 'endNotAfterStart'],

@@ -7,21 +7,29 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
+import { logWarning } from '../utils/logging';
 
 /** Starts a backup on mount. A `largePlan` waits for `continueBackup(includesAttachments)`. */
 export function useBackup() {
   const { backupService } = useServices();
-  const { reloadSettings } = useSettings();
+  const { updateSettings } = useSettings();
   const { translateMessage } = useLocalizer();
   const { requestConfirmation, showMessage } = useFeedback();
   const { runTask, ...task } = useBackupTask();
   const [largePlan, setLargePlan] = useState(null);
   const [result, setResult] = useState(null);
-  const fileActions = useFileActions(result?.file);
+  const [isDelivered, setIsDelivered] = useState(false);
+
+  // The file in the cache does not count as a backup, because the next launch deletes it.
+  const fileActions = useFileActions(result?.file, () => {
+    setIsDelivered(true);
+    updateSettings({ lastBackupAt: result.exportedAt }).catch((error) =>
+      logWarning('Storing lastBackupAt failed', error),
+    );
+  });
 
   async function writeBackup(plan, options) {
     setResult(await backupService.writeBackup(plan, options));
-    await reloadSettings();
   }
 
   const startBackup = () =>
@@ -41,7 +49,7 @@ export function useBackup() {
     handleMount();
   }, []);
 
-  useLeaveGuard(task.isRunning || (result !== null && !fileActions.isDelivered), () => {
+  useLeaveGuard(task.isRunning || (result !== null && !isDelivered), () => {
     if (task.isRunning) {
       showMessage(translateMessage('backupProgress.leaveHint'));
       return false;

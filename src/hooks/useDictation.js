@@ -4,25 +4,19 @@ import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore 
 import { useAppStateListener } from './useAppStateListener';
 import { useKeepAwake } from './useKeepAwake';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useNoteDraft } from './useNoteDraft';
 import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 import { getTranscriptText } from '../services/dictation/transcript';
-import { getNoteDraftKey } from '../services/editorDraftService';
-import { logWarning } from '../utils/logging';
-
-const createNoteContent = (body) => ({ title: '', body, source: 'voice' });
 
 /** Records into the editor draft of a new note, so that the text outlives the process. */
 export function useDictation() {
-  const { dictationService, editorDraftService, noteService, adapters } = useServices();
+  const { dictationService, noteService, adapters } = useServices();
   const { speechLocale } = useLocalizer();
   const { runTask } = useTask();
   const [noteId] = useState(noteService.createNoteId);
   const [machine] = useState(() => dictationService.createMachine(speechLocale));
-  const [writeDraft] = useState(() =>
-    editorDraftService.createDraftWriter(getNoteDraftKey(noteId)),
-  );
   const state = useSyncExternalStore(machine.addListener, machine.getState);
   const text = getTranscriptText(state);
   const hasText = text !== '';
@@ -36,13 +30,7 @@ export function useDictation() {
     }
   });
 
-  useEffect(() => {
-    if (text !== '') {
-      writeDraft(createNoteContent(text)).catch((error) =>
-        logWarning('Writing the dictation draft failed', error),
-      );
-    }
-  }, [text, writeDraft]);
+  useNoteDraft({ noteId, body: text, source: 'voice' });
 
   // Going back with text opens it in the editor, where it is saved or knowingly discarded.
   const leaveScreen = useLeaveGuard(hasText, () => {
@@ -51,7 +39,11 @@ export function useDictation() {
   });
 
   function editText() {
-    const initialContent = createNoteContent(getTranscriptText(machine.getState()));
+    const initialContent = {
+      title: '',
+      body: getTranscriptText(machine.getState()),
+      source: 'voice',
+    };
     leaveScreen(StackActions.replace('NoteEditor', { noteId, initialContent }));
   }
 

@@ -1,27 +1,24 @@
-import { useState } from 'react';
-
 import { useFeedback } from './useFeedback';
 import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 
 /**
- * Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. `isDelivered`
- * means that the file was saved or offered in the share sheet.
+ * Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. It calls
+ * `onDelivered` after the file was saved or offered in the share sheet.
  */
-export function useFileActions(file) {
+export function useFileActions(file, onDelivered) {
   const { sharing } = useServices().adapters;
   const { translateMessage } = useLocalizer();
   const { showMessage } = useFeedback();
   const shareTask = useTask();
   const saveTask = useTask();
-  const [isDelivered, setIsDelivered] = useState(false);
 
   const saveFile = () =>
     saveTask.runTask(async () => {
       const fileName = await sharing.saveFile(file);
       if (fileName !== null) {
-        setIsDelivered(true);
+        onDelivered?.();
         showMessage(translateMessage('common.savedAs', { fileName }));
       }
     });
@@ -30,8 +27,8 @@ export function useFileActions(file) {
   const shareFile = () =>
     shareTask.runTask(async () => {
       await sharing.shareFile(file);
-      setIsDelivered(true);
+      onDelivered?.();
     });
 
-  return { shareFile, saveFile, isDelivered, isSaving: saveTask.isRunning };
+  return { shareFile, saveFile, isSaving: saveTask.isRunning };
 }

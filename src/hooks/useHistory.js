@@ -33,7 +33,7 @@ export function useHistory() {
   /** Also moves to the period of `date`, so that the report is listed after going back. */
   async function openPickedDate(date) {
     await openReport(date);
-    selectPeriod(getPeriod(periodType, date));
+    setAnchorDate(date === today ? null : date);
   }
 
   return {

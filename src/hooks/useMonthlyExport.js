@@ -6,7 +6,7 @@ import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
 
-/** `exportMonth({ reportIds, templateId, maxBytes })` generates the PDF and opens its preview. */
+/** `exportMonth(options)` calls `exportMonthlyPdf` and opens the preview of its file. */
 export function useMonthlyExport() {
   const navigation = useNavigation();
   const { pdfService } = useServices();

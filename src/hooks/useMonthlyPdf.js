@@ -5,27 +5,35 @@ import { useOpenReport } from './useOpenReport';
 import { useQuery } from './useQuery';
 import { useSettingsEditor } from './useSettingsEditor';
 import { useToday } from './useToday';
+import { useProfile } from '../contexts/ProfileContext';
 import { useServices } from '../contexts/ServicesContext';
 import { findMissingDates } from '../domain/dayStatus';
 import { getPeriod } from '../domain/periods';
+import { findDifferingProfileFields } from '../domain/profile';
 
 export function useMonthlyPdf(initialDate) {
   const { reportService } = useServices();
   const { settings, bindSetting } = useSettingsEditor();
   const { workingDays, defaultTemplateId, maxPdfBytes } = settings;
+  const { profile } = useProfile();
   const today = useToday();
   const [period, setPeriod] = useState(() => getPeriod('month', initialDate));
   const [templateId, setTemplateId] = useState(defaultTemplateId);
   // Exclusions are stored, so that a report created later is selected.
   const [excludedIds, setExcludedIds] = useState([]);
+  const [usesCurrentProfile, setUsesCurrentProfile] = useState(false);
   const { exportMonth, ...exportTask } = useMonthlyExport();
 
   const query = useQuery(
     useCallback(async () => {
       const summaries = (await reportService.listSummaries(period)).reverse();
       const missingDates = findMissingDates({ period, summaries, workingDays, today });
-      return { period, summaries, missingDates };
-    }, [reportService, period, workingDays, today]),
+      const snapshots = await reportService.listProfileSnapshots(period);
+      const hasProfileChanged = snapshots.some(
+        (snapshot) => findDifferingProfileFields(snapshot, profile).length > 0,
+      );
+      return { period, summaries, missingDates, hasProfileChanged };
+    }, [reportService, period, workingDays, today, profile]),
   );
   const selectedSummaries = (query.data?.summaries ?? []).filter(
     ({ id }) => !excludedIds.includes(id),
@@ -48,10 +56,17 @@ export function useMonthlyPdf(initialDate) {
     setReportsSelected,
     templateBinding: { value: templateId, onChange: setTemplateId },
     maxBytesBinding: bindSetting('maxPdfBytes'),
+    profileBinding: { value: usesCurrentProfile, onChange: setUsesCurrentProfile },
     openReport: useOpenReport(),
     exportTask,
     // The previous month's summaries remain until those of `period` have loaded.
     canGenerate: selectedIds.length > 0 && query.data.period === period && !exportTask.isRunning,
-    generatePdf: () => exportMonth({ reportIds: selectedIds, templateId, maxBytes: maxPdfBytes }),
+    generatePdf: () =>
+      exportMonth({
+        reportIds: selectedIds,
+        templateId,
+        maxBytes: maxPdfBytes,
+        profile: usesCurrentProfile ? profile : undefined,
+      }),
   };
 }

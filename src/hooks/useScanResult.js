@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useFeedback } from './useFeedback';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useNoteDraft } from './useNoteDraft';
 import { useTask } from './useTask';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -20,6 +21,13 @@ export function useScanResult({ isScanning, canInsertIntoBlock }) {
   // `exportedText` is the text that was last copied or saved.
   const hasUnsavedText = hasText && text !== result.exportedText;
   const updateResult = (changes) => setResult((current) => current && { ...current, ...changes });
+
+  useNoteDraft({
+    noteId: result?.noteId,
+    body: hasUnsavedText ? text : '',
+    source: 'scan',
+    isDeletedOnCleanup: true,
+  });
 
   const confirmDiscard = async () =>
     !hasUnsavedText ||

@@ -4,7 +4,7 @@ import { useMemo, useRef } from 'react';
 import { useRouteResult } from './useRouteResult';
 import { insertAtSelection } from '../utils/textInsertion';
 
-const SINGLE_LINE_FIELDS = ['outputUnit'];
+const SINGLE_LINE_FIELD = 'outputUnit';
 
 /**
  * Inserts the text that the note picker or Scan text returns into the Block editor's target field:
@@ -21,17 +21,16 @@ export function useTextInsertion(updateInput) {
 
   useRouteResult('insertedText', (insertedText) => {
     const { targetField, selections } = stateRef.current;
-    const fieldText = SINGLE_LINE_FIELDS.includes(targetField)
-      ? insertedText.replace(/\s*\n\s*/g, ' ')
-      : insertedText;
     updateInput((input) => {
       const { text, cursorIndex } = insertAtSelection(
         input[targetField],
         selections[targetField],
-        fieldText,
+        insertedText,
       );
       selections[targetField] &&= { start: cursorIndex, end: cursorIndex };
-      return { [targetField]: text };
+      return {
+        [targetField]: targetField === SINGLE_LINE_FIELD ? text.replaceAll('\n', ' ') : text,
+      };
     });
   });
 
@@ -59,7 +58,13 @@ export function useTextInsertion(updateInput) {
         stateRef.current.targetField = fieldName;
         navigation.navigate('NotePicker');
       },
-      insertFromScan: () => navigation.navigate('ScanText', { canInsertIntoBlock: true }),
+      insertFromScan() {
+        // Unit is filled last, so it often has the focus, but a scanned page is not a unit.
+        if (stateRef.current.targetField === SINGLE_LINE_FIELD) {
+          stateRef.current.targetField = 'implementationPoints';
+        }
+        navigation.navigate('ScanText', { canInsertIntoBlock: true });
+      },
     }),
     [navigation],
   );

@@ -29,6 +29,7 @@ export const ENGLISH_MESSAGES = {
     save: 'Save',
     savedAs: 'Saved as {fileName}',
     share: 'Share',
+    showAll: 'Show all {count}',
     undo: 'Undo',
     errorTitle: 'Something went wrong',
     duration: '{hours} h {minutes} m',
@@ -71,9 +72,9 @@ export const ENGLISH_MESSAGES = {
     emptyTitle: 'No reports in this period',
     emptyMessage: 'Record a day’s work in time blocks, then export it as a PDF to sign.',
     createReport: 'Create report',
-    reports: 'Reports',
+    reports: { one: 'Report', other: 'Reports' },
     hours: 'Hours',
-    blocks: 'Blocks',
+    blocks: { one: 'Block', other: 'Blocks' },
     longPressHint: 'Long press to delete',
   },
   reportSearch: {
@@ -348,6 +349,12 @@ export const ENGLISH_MESSAGES = {
     noLimit: 'No limit',
     selectAll: 'Select all',
     noBlocks: 'No blocks',
+    emptyReports: {
+      one: '{count} selected report is empty and will print as “No work recorded”.',
+      other: '{count} selected reports are empty and will print as “No work recorded”.',
+    },
+    deselect: 'Leave out',
+    currentProfileHint: 'Some reports have older details. This changes only the PDF.',
     noSelection: 'Select at least one report',
     missingTitle: {
       one: '{count} working day is missing',
@@ -444,7 +451,6 @@ export const ENGLISH_MESSAGES = {
     leaveTitle: 'Leave without saving the backup?',
     leaveMessage: 'The file is only kept if you share or save it.',
     leave: 'Leave',
-    showAll: 'Show all {count}',
   },
   restore: {
     chooseFile: 'Choose file',
@@ -540,14 +546,15 @@ export const ENGLISH_MESSAGES = {
     endTimeRequired: 'Enter an end time',
     timeInvalid: 'Enter a time such as 08:30',
     endNotAfterStart: 'The end time must be later than the start time',
+    endInAfternoon:
+      'The end time must be later than the start time. For the afternoon, type {time}.',
     endAfterMidnight:
       'The end time must be later than the start time. For overnight work, split the block at midnight.',
     descriptionTooShort: 'Describe the task in at least 5 characters',
     quantityInvalid: 'Enter a number such as 12 or 1.5',
     quantityNegative: 'The quantity cannot be negative',
     quantityTooLong: 'Use at most 15 digits, with at most 6 decimals',
-    quantityAmbiguous:
-      '{text} can be read two ways. Type {integerText} for the whole number, or {decimalText} for the decimal.',
+    quantityAmbiguous: '{text} can be read two ways. Type either {integerText} or {decimalText}.',
     fullNameRequired: 'Enter your full name',
     employeeIdRequired: 'Enter your employee ID',
     noteEmpty: 'Enter a title or some text',

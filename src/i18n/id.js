@@ -29,6 +29,7 @@ export const INDONESIAN_MESSAGES = {
     save: 'Simpan',
     savedAs: 'Disimpan sebagai {fileName}',
     share: 'Bagikan',
+    showAll: 'Tampilkan semua ({count})',
     undo: 'Urungkan',
     errorTitle: 'Terjadi kesalahan',
     duration: '{hours} jam {minutes} mnt',
@@ -71,9 +72,9 @@ export const INDONESIAN_MESSAGES = {
     emptyTitle: 'Tidak ada laporan pada periode ini',
     emptyMessage: 'Catat kegiatan harian Anda, lalu ekspor sebagai PDF untuk ditandatangani.',
     createReport: 'Buat laporan',
-    reports: 'Laporan',
+    reports: { one: 'Laporan', other: 'Laporan' },
     hours: 'Jam kerja',
-    blocks: 'Kegiatan',
+    blocks: { one: 'Kegiatan', other: 'Kegiatan' },
     longPressHint: 'Tekan lama untuk menghapus',
   },
   reportSearch: {
@@ -353,6 +354,12 @@ export const INDONESIAN_MESSAGES = {
     noLimit: 'Tanpa batas',
     selectAll: 'Pilih semua',
     noBlocks: 'Belum ada kegiatan',
+    emptyReports: {
+      one: '{count} laporan yang dipilih masih kosong dan akan dicetak tanpa kegiatan.',
+      other: '{count} laporan yang dipilih masih kosong dan akan dicetak tanpa kegiatan.',
+    },
+    deselect: 'Jangan sertakan',
+    currentProfileHint: 'Ada laporan dengan data lama. Hanya PDF ini yang berubah.',
     noSelection: 'Pilih setidaknya satu laporan',
     missingTitle: {
       one: '{count} hari kerja belum diisi',
@@ -450,7 +457,6 @@ export const INDONESIAN_MESSAGES = {
     leaveTitle: 'Keluar tanpa menyimpan cadangan?',
     leaveMessage: 'Berkas hanya tersimpan jika Anda membagikan atau menyimpannya.',
     leave: 'Keluar',
-    showAll: 'Tampilkan semua ({count})',
   },
   restore: {
     chooseFile: 'Pilih berkas',
@@ -547,14 +553,14 @@ export const INDONESIAN_MESSAGES = {
     endTimeRequired: 'Isi jam selesai',
     timeInvalid: 'Isi waktu, misalnya 08:30',
     endNotAfterStart: 'Jam selesai harus setelah jam mulai',
+    endInAfternoon: 'Jam selesai harus setelah jam mulai. Untuk siang atau sore, ketik {time}.',
     endAfterMidnight:
       'Jam selesai harus setelah jam mulai. Untuk kerja lintas hari, pisahkan kegiatan pada tengah malam.',
     descriptionTooShort: 'Uraikan kegiatan minimal 5 karakter',
     quantityInvalid: 'Isi angka, misalnya 12 atau 1,5',
     quantityNegative: 'Volume tidak boleh negatif',
     quantityTooLong: 'Gunakan maksimal 15 digit, dengan maksimal 6 desimal',
-    quantityAmbiguous:
-      '{text} bermakna ganda. Ketik {integerText} untuk bilangan bulat, atau {decimalText} untuk desimal.',
+    quantityAmbiguous: '{text} bermakna ganda. Ketik {integerText} atau {decimalText}.',
     fullNameRequired: 'Isi nama lengkap Anda',
     employeeIdRequired: 'Isi NIP Anda',
     noteEmpty: 'Isi judul atau teks catatan',

@@ -3,6 +3,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { EmptyReportsNotice } from '../components/pdf/EmptyReportsNotice';
 import { ExportOptionsCard } from '../components/pdf/ExportOptionsCard';
 import { ExportProgress } from '../components/pdf/ExportProgress';
 import { GenerateFooter } from '../components/pdf/GenerateFooter';
@@ -18,12 +19,13 @@ export function MonthlyPdfScreen({ route }) {
   const { query, exportTask } = monthlyPdf;
   const hasReports = query.data?.summaries.length > 0;
 
-  const renderMonth = ({ summaries, missingDates }) => (
+  const renderMonth = ({ summaries, missingDates, hasProfileChanged }) => (
     <>
       {hasReports ? (
         <ExportOptionsCard
           templateBinding={monthlyPdf.templateBinding}
           maxBytesBinding={monthlyPdf.maxBytesBinding}
+          profileBinding={hasProfileChanged && monthlyPdf.profileBinding}
         />
       ) : (
         <EmptyState
@@ -32,6 +34,10 @@ export function MonthlyPdfScreen({ route }) {
           message={translateMessage('monthlyPdf.emptyMessage')}
         />
       )}
+      <EmptyReportsNotice
+        summaries={monthlyPdf.selectedSummaries}
+        onDeselect={(reportIds) => monthlyPdf.setReportsSelected(reportIds, false)}
+      />
       {missingDates.length > 0 && (
         <MissingDaysCard dates={missingDates} onSelect={monthlyPdf.openReport} />
       )}

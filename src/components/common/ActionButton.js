@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+import { createPressHandler } from '../../utils/doubleTap';
 
 const ICON_SIZE = 20;
 
@@ -54,7 +55,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={createPressHandler(label, onPress)}
       style={[
         styles.button,
         { backgroundColor: containerColor, borderColor, borderWidth: mode === 'outlined' ? 1 : 0 },

@@ -10,23 +10,23 @@ export function PeriodSummary({ summaries }) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatNumber } = useLocalizer();
   const figures = {
-    reports: formatNumber(summaries.length),
-    hours: formatDuration(sumValues(summaries, (summary) => summary.totalMinutes)),
-    blocks: formatNumber(sumValues(summaries, (summary) => summary.blockCount)),
+    reports: summaries.length,
+    hours: sumValues(summaries, (summary) => summary.totalMinutes),
+    blocks: sumValues(summaries, (summary) => summary.blockCount),
   };
 
   return (
     <View style={[styles.card, { backgroundColor: colors.brand }]}>
-      {Object.entries(figures).map(([figureName, text]) => (
+      {Object.entries(figures).map(([figureName, count]) => (
         <View key={figureName} accessible style={styles.figure}>
           <Text
             variant="titleLarge"
             style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.onBrand }]}
           >
-            {text}
+            {figureName === 'hours' ? formatDuration(count) : formatNumber(count)}
           </Text>
           <Text variant="labelMedium" style={{ color: colors.onBrand }}>
-            {translateMessage(`history.${figureName}`)}
+            {translateMessage(`history.${figureName}`, { count })}
           </Text>
         </View>
       ))}

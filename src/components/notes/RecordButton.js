@@ -3,6 +3,7 @@ import { Avatar, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { createPressHandler } from '../../utils/doubleTap';
 
 export function RecordButton({ isRecording, onPress }) {
   const { colors } = useTheme();
@@ -14,7 +15,7 @@ export function RecordButton({ isRecording, onPress }) {
       borderless
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={createPressHandler(label, onPress)}
       style={styles.button}
     >
       <View style={styles.content}>

@@ -2,10 +2,11 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { MAX_PDF_BYTES_OPTIONS } from '../../domain/options';
 import { OptionRow } from '../common/OptionRow';
 import { SectionCard } from '../common/SectionCard';
+import { SwitchRow } from '../common/SwitchRow';
 import { TemplateRow } from '../common/TemplateRow';
 
-/** A binding is the `value` and `onChange` props of its row. */
-export function ExportOptionsCard({ templateBinding, maxBytesBinding }) {
+/** A binding is the `value` and `onChange` props of its row. `profileBinding` is optional. */
+export function ExportOptionsCard({ templateBinding, maxBytesBinding, profileBinding }) {
   const { translateMessage, formatFileSize } = useLocalizer();
   const sizeOptions = MAX_PDF_BYTES_OPTIONS.map((value) => ({
     value,
@@ -20,6 +21,14 @@ export function ExportOptionsCard({ templateBinding, maxBytesBinding }) {
         options={sizeOptions}
         {...maxBytesBinding}
       />
+      {profileBinding && (
+        <SwitchRow
+          icon="account-sync-outline"
+          title={translateMessage('report.useCurrentProfile')}
+          description={translateMessage('monthlyPdf.currentProfileHint')}
+          {...profileBinding}
+        />
+      )}
     </SectionCard>
   );
 }

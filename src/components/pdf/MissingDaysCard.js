@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { useCollapsedList } from '../../hooks/useCollapsedList';
+import { ActionButton } from '../common/ActionButton';
 import { ActionChip } from '../common/ActionChip';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
@@ -8,17 +10,19 @@ import { SectionCard } from '../common/SectionCard';
 
 export function MissingDaysCard({ dates, onSelect }) {
   const { translateMessage, formatDate } = useLocalizer();
+  const { visibleItems, expandAction } = useCollapsedList(dates);
   return (
     <SectionCard title={translateMessage('monthlyPdf.missingTitle', { count: dates.length })}>
       <SecondaryText>{translateMessage('monthlyPdf.missingHint')}</SecondaryText>
       <View style={[layoutStyles.wrappingRow, styles.chips]}>
-        {dates.map((date) => (
+        {visibleItems.map((date) => (
           <ActionChip
             key={date}
             label={formatDate(date, 'weekdayDayMonth')}
             onPress={() => onSelect(date)}
           />
         ))}
+        {expandAction && <ActionButton mode="text" {...expandAction} />}
       </View>
     </SectionCard>
   );

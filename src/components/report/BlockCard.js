@@ -10,10 +10,14 @@ import { OverflowMenu } from '../common/OverflowMenu';
 import { PressableCard } from '../common/PressableCard';
 import { SecondaryText } from '../common/SecondaryText';
 
-export function BlockCard({ block, isOverlapping, onOpen, onDuplicate, onDelete }) {
+const PREVIEW_LINE_COUNT = 3;
+
+/** With `isFinal` no text is truncated, because the editor opens only for a Draft. */
+export function BlockCard({ block, isFinal, isOverlapping, onOpen, onDuplicate, onDelete }) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatQuantity, formatTimeRange } = useLocalizer();
   const outputText = [block.output, formatQuantity(block)].filter(Boolean).join(' · ');
+  const numberOfLines = isFinal ? undefined : PREVIEW_LINE_COUNT;
   const menuItems = [
     {
       icon: 'content-duplicate',
@@ -41,14 +45,19 @@ export function BlockCard({ block, isOverlapping, onOpen, onDuplicate, onDelete 
         </Text>
         <SecondaryText>{formatDuration(calculateDurationMinutes(block))}</SecondaryText>
       </View>
-      <Text variant="bodyLarge" numberOfLines={3}>
+      <Text variant="bodyLarge" numberOfLines={numberOfLines}>
         {block.description}
       </Text>
       {block.implementationPoints !== '' && (
-        <SecondaryText numberOfLines={2}>{block.implementationPoints}</SecondaryText>
+        <SecondaryText numberOfLines={numberOfLines}>{block.implementationPoints}</SecondaryText>
       )}
       {outputText !== '' && (
-        <DetailLine icon="flag-checkered" color={colors.onSurfaceVariant} text={outputText} />
+        <DetailLine
+          icon="flag-checkered"
+          color={colors.onSurfaceVariant}
+          text={outputText}
+          numberOfLines={numberOfLines}
+        />
       )}
       {isOverlapping && (
         <DetailLine
@@ -61,11 +70,15 @@ export function BlockCard({ block, isOverlapping, onOpen, onDuplicate, onDelete 
   );
 }
 
-function DetailLine({ icon, color, text }) {
+function DetailLine({ icon, color, text, numberOfLines }) {
   return (
     <View style={layoutStyles.row}>
       <Icon source={icon} size={16} color={color} />
-      <Text variant="bodyMedium" numberOfLines={3} style={[layoutStyles.fill, { color }]}>
+      <Text
+        variant="bodyMedium"
+        numberOfLines={numberOfLines}
+        style={[layoutStyles.fill, { color }]}
+      >
         {text}
       </Text>
     </View>

@@ -10,7 +10,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 
 /** `editor` is the result of `useReportEditor`. */
-export function BlockList({ report: { blocks, previousReport }, editor }) {
+export function BlockList({ report: { blocks, status, previousReport }, editor }) {
   const { translateMessage } = useLocalizer();
   const overlappingBlocks = findOverlappingBlocks(blocks);
   const isAtLimit = blocks.length >= MAX_BLOCKS_PER_REPORT;
@@ -48,6 +48,7 @@ export function BlockList({ report: { blocks, previousReport }, editor }) {
         <BlockCard
           key={block.id}
           block={block}
+          isFinal={status === 'final'}
           isOverlapping={overlappingBlocks.includes(block)}
           onOpen={() => editor.openBlock(block.id)}
           onDuplicate={() => editor.duplicateBlock(block.id)}

@@ -12,7 +12,6 @@ import { requireFreeSpace, verifyFileSize } from './storageChecks';
 import { writeTextFile } from './textFileWriter';
 import { splitIntoChunks } from '../../utils/collections';
 import { joinFileUri } from '../../utils/fileNames';
-import { logWarning } from '../../utils/logging';
 import { loadReports } from '../reports/reportAggregate';
 
 const SIZE_WARNING_BYTES = 200_000_000;
@@ -25,7 +24,6 @@ function createFileName(exportedAt, includesAttachments) {
 
 export function createBackupService({
   runInTransaction,
-  settingsRepository,
   attachmentStore,
   temporaryFileService,
   fileSystem,
@@ -113,7 +111,7 @@ export function createBackupService({
     await verifyFileSize(fileSystem, uri, sizeBytes);
   }
 
-  /** Writes the backup of `plan` to the cache and sets `lastBackupAt`. A failure leaves no file. */
+  /** Writes the backup of `plan` to the cache. A failure leaves no file. */
   async function writeBackup(plan, { includesAttachments = true, ...taskOptions } = {}) {
     const { snapshot } = plan;
     const sizeBytes = includesAttachments ? plan.sizeBytes : plan.sizeWithoutAttachmentsBytes;
@@ -132,14 +130,11 @@ export function createBackupService({
       await temporaryFileService.deleteTemporaryEntry(directoryUri);
       throw error;
     }
-    // A complete backup is kept even if it left no space for this write.
-    await settingsRepository
-      .updateSettings({ lastBackupAt: snapshot.exportedAt })
-      .catch((error) => logWarning('Storing lastBackupAt failed', error));
     const counts = countRecords(snapshot);
     return {
       file: { uri, mimeType: 'application/json' },
       fileName,
+      exportedAt: snapshot.exportedAt,
       sizeBytes,
       includesAttachments,
       counts: includesAttachments ? counts : { ...counts, attachments: 0 },

@@ -6,6 +6,7 @@ const NAME_FIELDS = { report: 'date', attachment: 'fileName', note: 'title' };
 const MAX_NAME_LENGTH = 60;
 const REASONS_BY_VALIDATION_CODE = {
   endAfterMidnight: 'endNotAfterStart',
+  endInAfternoon: 'endNotAfterStart',
   endNotAfterStart: 'endNotAfterStart',
   descriptionTooShort: 'descriptionTooShort',
 };

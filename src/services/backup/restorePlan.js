@@ -1,6 +1,8 @@
 import { getNextPosition } from '../../domain/blocks';
 import { MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
-import { groupItems } from '../../utils/collections';
+import { groupItems, pickFields } from '../../utils/collections';
+
+const REPORT_HEADER_FIELDS = ['status', 'templateId', 'profileSnapshot'];
 
 /** Replace all plans against these keys, because it deletes every local record first. */
 export const EMPTY_KEYS = { reports: [], blocks: [], noteIds: [] };
@@ -26,7 +28,7 @@ function findRefusalReason(localReport, report, blockCount) {
 
 /**
  * Applies the merge rules. Returns the `reports`, `blocks` and `notes` to insert, the
- * `extendedReportIds` of local reports that gain blocks, and `omissions` as
+ * `reportChanges` of the local reports that gain blocks, and `omissions` as
  * `{ date, reason, count }` for the blocks that the report of that date will not have.
  */
 export function planRestore(backup, localKeys) {
@@ -39,7 +41,7 @@ export function planRestore(backup, localKeys) {
     reports: [],
     blocks: [],
     notes: backup.notes.filter(({ id }) => !noteIds.has(id)),
-    extendedReportIds: [],
+    reportChanges: [],
     omissions: [],
   };
 
@@ -56,7 +58,9 @@ export function planRestore(backup, localKeys) {
     } else if (newBlocks.length > 0) {
       const reportId = localReport.id;
       const firstPosition = getNextPosition(blocksByReportId.get(reportId) ?? []);
-      plan.extendedReportIds.push(reportId);
+      // Opening a date creates an empty report, which must not replace the header of a signed one.
+      const headerFields = localReport.blockCount === 0 ? REPORT_HEADER_FIELDS : [];
+      plan.reportChanges.push({ ...pickFields(report, headerFields), id: reportId });
       plan.blocks.push(
         ...newBlocks.map((block, index) => ({
           ...block,

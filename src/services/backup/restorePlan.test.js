@@ -48,6 +48,23 @@ test('reports on one date with different ids become one report with both sets of
   });
 });
 
+test('an empty local report takes the status, template and snapshot of the backup', async () => {
+  const incomingReport = createReportRecord('incoming', DATE, {
+    status: 'final',
+    templateId: 'table',
+  });
+  incomingReport.profileSnapshot.position = 'Trainee';
+
+  const { reports } = await mergeIntoLocalReport(
+    createReportRecord('local', DATE, { blocks: [] }),
+    incomingReport,
+  );
+
+  expect(reports).toMatchObject([
+    { id: 'local', status: 'final', templateId: 'table', profileSnapshot: { position: 'Trainee' } },
+  ]);
+});
+
 test.each([
   ['reportExists', { id: 'incoming' }],
   ['reportExists', { id: 'incoming', date: OTHER_DATE }],

@@ -28,7 +28,7 @@ function summarizeRestore(counts, plan, attachments) {
   const skipped = Object.fromEntries(
     Object.keys(added).map((type) => [type, counts[type] - added[type]]),
   );
-  const combinedReportCount = plan.extendedReportIds.length;
+  const combinedReportCount = plan.reportChanges.length;
   skipped.reports -= combinedReportCount;
   return { added, skipped, combinedReportCount, omissions: plan.omissions };
 }

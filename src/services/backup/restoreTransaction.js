@@ -50,8 +50,8 @@ export async function insertRecords(repositories, { plan, attachments, updatedAt
       insertedCount += batch.length;
     }
   }
-  for (const id of plan.extendedReportIds) {
-    await reportRepository.updateReport({ id, updatedAt });
+  for (const changes of plan.reportChanges) {
+    await reportRepository.updateReport({ ...changes, updatedAt });
   }
   await onBatch(1);
 }

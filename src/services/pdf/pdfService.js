@@ -132,8 +132,8 @@ export function createPdfService(dependencies) {
     });
   }
 
-  /** Exports the reports of one month in date order, followed by the recap. */
-  async function exportMonthlyPdf({ reportIds, ...options }) {
+  /** Exports one month in date order, then the recap. A `profile` replaces every snapshot. */
+  async function exportMonthlyPdf({ reportIds, profile, ...options }) {
     const reports = await reportService.getReports(reportIds);
     if (reports.length === 0 || reports.length < new Set(reportIds).size) {
       throw new AppError(
@@ -141,7 +141,14 @@ export function createPdfService(dependencies) {
         `found ${reports.length} reports for ${reportIds.length} reportIds`,
       );
     }
-    return exportDocument({ ...options, kind: 'monthly', reports });
+    return exportDocument({
+      ...options,
+      kind: 'monthly',
+      reports: reports.map((report) => ({
+        ...report,
+        profileSnapshot: profile ?? report.profileSnapshot,
+      })),
+    });
   }
 
   return { exportDailyPdf, exportMonthlyPdf, deleteExport };

@@ -92,6 +92,7 @@ export function createReportService({
   return {
     getToday,
     listSummaries: reportRepository.listSummaries,
+    listProfileSnapshots: reportRepository.listProfileSnapshots,
     searchReports: reportRepository.searchSummaries,
     findPreviousReport: reportRepository.findPreviousReport,
     getReport: (id) => runInTransaction((repositories) => loadReport(repositories, id)),

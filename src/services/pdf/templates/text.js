@@ -1,20 +1,25 @@
 import { html } from './html';
 
 const LIST_MARKER_PATTERN = /^(?:[-–*•·✓✔]|\(?(?:\d{1,3}[.)](?!\d)|[a-z][.)]\s))/i;
+// Word copies its bullets as private-use characters, which only its symbol fonts can draw.
+const WORD_BULLET_PATTERN = /^[\uf020-\uf0ff]/;
 const MAX_EXCERPT_LENGTH = 90;
 
 export const EMPTY_VALUE = '–';
 
+// HTML does not collapse the no-break spaces of pasted text, and does not wrap at them.
+const collapseSpaces = (text) => text.replace(/\s+/g, ' ');
+
 function splitLines(text) {
   return text
     .split(/[\n\r\u2028\u2029]/)
-    .map((line) => line.trim())
+    .map((line) => collapseSpaces(line).trim().replace(WORD_BULLET_PATTERN, '•'))
     .filter(Boolean);
 }
 
 /** Isolates `text`, so that a right-to-left value does not reorder the text around it. */
 export function renderInlineText(text) {
-  return html`<bdi>${text}</bdi>`;
+  return html`<bdi>${collapseSpaces(text)}</bdi>`;
 }
 
 /** Renders each line in its own writing direction. */

@@ -20,6 +20,12 @@ test.each([
   expect(html`${renderPoints(text)}`.source.split('<li')).toHaveLength(bulletCount + 1);
 });
 
+test('a list pasted from Word prints like a typed one', () => {
+  expect(renderPoints('\uf0b7\tSort\u00a0 letters\r\n\uf0a7\tFile')).toEqual(
+    renderPoints('• Sort letters\n• File'),
+  );
+});
+
 test('createExcerpt truncates the first line between code points', () => {
   expect(createExcerpt('First\nSecond')).toBe('First');
   expect(createExcerpt(`a${'📷'.repeat(200)}`)).toMatch(/^a📷+…$/u);
