@@ -41,6 +41,7 @@ export function createSearchText(texts) {
 /** Matches rows whose normalized `columnName` contains every word of `query`. */
 export function createSearchCondition(columnName, query) {
   const parameters = parseSearchTerms(query).slice(0, MAX_SEARCH_TERM_COUNT);
-  const conditions = parameters.map(() => `instr(${columnName}, ?)`);
+  // `instr` is faster on bytes, and a UTF-8 term cannot match from the middle of a character.
+  const conditions = parameters.map(() => `instr(CAST(${columnName} AS BLOB), CAST(? AS BLOB))`);
   return { sql: conditions.join(' AND ') || 'TRUE', parameters };
 }

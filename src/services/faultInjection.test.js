@@ -76,15 +76,9 @@ async function prepareOperation(operation) {
   await environment.relaunchApp();
   const dataAfter = await readStoredData(environment);
   expect(error).toBeUndefined();
-  expect(isDeepStrictEqual(dataAfter, dataBefore)).toBe(operationName === 'backup');
   expect([...dataBefore.orphanedFiles, ...dataAfter.orphanedFiles]).toEqual([]);
   return { environment, runOperation, operationCount, dataBefore, dataAfter };
 }
-
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-afterEach(() => jest.restoreAllMocks());
 
 describe.each(Object.entries(OPERATIONS))('%s', (operationName, operation) => {
   test.each(['storageFull', 'termination'])(
@@ -92,6 +86,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (operationName, operation) => {
     async (type) => {
       const { environment, runOperation, operationCount, dataBefore, dataAfter } =
         await prepareOperation(operation);
+      expect(isDeepStrictEqual(dataAfter, dataBefore)).toBe(operationName === 'backup');
 
       for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
         const { error } = await runOperation({ type, operationIndex });
