@@ -5,6 +5,8 @@ export const CACHE_DIRECTORY = 'file:///cache/';
 
 const ROOT_URI = 'file:///';
 
+const topLevelHandles = {};
+
 function parsePathSegments(uri) {
   if (!uri.startsWith(ROOT_URI)) {
     throw new TypeError(`uri must start with ${ROOT_URI}, received ${uri}`);
@@ -12,11 +14,18 @@ function parsePathSegments(uri) {
   return new URL(uri).pathname.split('/').filter(Boolean).map(decodeURIComponent);
 }
 
-async function resolveDirectory(segments, options) {
-  let directory = await navigator.storage.getDirectory();
-  for (const [depth, name] of segments.entries()) {
-    // As on a phone, the top-level directories always exist.
-    directory = await directory.getDirectoryHandle(name, depth === 0 ? { create: true } : options);
+/** As on a phone, the top-level directories always exist. */
+function getTopLevelHandle(name) {
+  topLevelHandles[name] ??= navigator.storage
+    .getDirectory()
+    .then((root) => root.getDirectoryHandle(name, { create: true }));
+  return topLevelHandles[name];
+}
+
+async function resolveDirectory([topLevelName, ...names], options) {
+  let directory = await getTopLevelHandle(topLevelName);
+  for (const name of names) {
+    directory = await directory.getDirectoryHandle(name, options);
   }
   return directory;
 }

@@ -23,7 +23,7 @@ export function BackupScreen() {
       return (
         <BackupProgress
           progress={backup.progress}
-          initialPhase="loading"
+          initialStage="loading"
           onCancel={backup.cancelTask}
         />
       );

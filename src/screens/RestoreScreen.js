@@ -39,7 +39,7 @@ export function RestoreScreen({ navigation }) {
     return renderLayout(
       <BackupProgress
         progress={restore.progress}
-        initialPhase="reading"
+        initialStage="reading"
         onCancel={restore.cancelTask}
       />,
     );

@@ -5,17 +5,17 @@ import { ProgressPanel } from '../common/ProgressPanel';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
 
-/** `progress` is `{ phase, fraction }`, or null before the task reports `initialPhase`. */
-export function BackupProgress({ progress, initialPhase, onCancel }) {
+/** `progress` is `{ stage, fraction }`, or null before the task reports `initialStage`. */
+export function BackupProgress({ progress, initialStage, onCancel }) {
   const { translateMessage } = useLocalizer();
-  const phase = progress?.phase ?? initialPhase;
+  const stage = progress?.stage ?? initialStage;
   return (
     <View style={styles.container}>
       <SectionCard>
         <ProgressPanel
-          label={translateMessage(`backupProgress.${phase}`)}
+          label={translateMessage(`backupProgress.${stage}`)}
           fraction={progress?.fraction}
-          onCancel={phase === 'finishing' ? undefined : onCancel}
+          onCancel={stage === 'finishing' ? undefined : onCancel}
         />
         <SecondaryText>{translateMessage('backupProgress.hint')}</SecondaryText>
       </SectionCard>

@@ -1,19 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, ProgressBar, Text, useTheme } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ProgressBar, Text, useTheme } from 'react-native-paper';
 
 import { ActionButton } from './ActionButton';
 import { layoutStyles } from './layoutStyles';
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-/** A spinner, `label` and bar for running work. `fraction` is 0 to 1. */
+/**
+ * A spinner, `label` and bar for running work. `fraction` is 0 to 1. The spinner is the platform's
+ * and the bar is not eased, so that no animation competes with the work for the JavaScript thread.
+ */
 export function ProgressPanel({ label, fraction = 0, onCancel }) {
   const { colors } = useTheme();
   const { translateMessage } = useLocalizer();
   return (
     <View style={styles.panel}>
       <View style={layoutStyles.row}>
-        <ActivityIndicator aria-hidden size={20} />
+        <ActivityIndicator aria-hidden color={colors.primary} />
         <Text variant="bodyMedium" aria-live="polite" style={layoutStyles.fill}>
           {label}
         </Text>
@@ -26,6 +29,7 @@ export function ProgressPanel({ label, fraction = 0, onCancel }) {
           aria-label={label}
           aria-valuenow={Math.round(fraction * 100)}
           progress={fraction}
+          animatedValue={fraction}
           style={[styles.bar, { backgroundColor: colors.outlineVariant }]}
         />
       </View>

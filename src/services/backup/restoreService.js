@@ -166,7 +166,7 @@ export function createRestoreService({
     const result = await attachmentStore.runExclusively(() =>
       importRecords(backup, { isMerge: false, taskOptions }),
     );
-    // The transaction is committed, so this phase ignores the signal and cannot fail.
+    // The transaction is committed, so this stage ignores the signal and cannot fail.
     await createProgressReporter({ onProgress: taskOptions?.onProgress })('finishing', 1);
     await attachmentStore
       .deleteOrphanedFiles()

@@ -183,15 +183,15 @@ test('ignores unknown setting values and adsFreeUntil', async () => {
 
 test.each(['staging', 'saving'])(
   'a cancellation while %s changes nothing',
-  async (cancelledPhase) => {
+  async (cancelledStage) => {
     const environment = await createEnvironment();
     await createReportWithBlocks(environment.services, '2026-03-02');
     const expectedData = await readStoredData(environment);
     const backup = await openBackupContent(environment, VERSION_1_TEXT);
     const controller = new AbortController();
     // A tap arrives as a task of the event loop.
-    const onProgress = ({ phase }) =>
-      phase === cancelledPhase && setTimeout(() => controller.abort());
+    const onProgress = ({ stage }) =>
+      stage === cancelledStage && setTimeout(() => controller.abort());
 
     await expect(
       environment.services.restoreService.replaceAllData(backup, {
