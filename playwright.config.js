@@ -8,7 +8,7 @@ const baseURL = `http://localhost:${port}`;
 module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
-  globalSetup: './e2e/support/warmBundle.js',
+  globalSetup: './e2e/support/prebuildBundle.js',
   fullyParallel: true,
   workers: 2,
   retries: 0,

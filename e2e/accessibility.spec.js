@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
 import { enableLargeText } from './support/largeText';
 import { findLayoutDefects } from './support/layoutDefects';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/screenTraversal';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const TABLET_VIEWPORT = { width: 1024, height: 768 };

@@ -24,14 +24,19 @@ test('acceptance check 12: a completed rewarded ad hides native ads for 24 hours
   await expect(getText(page, /^Ads are off until 16 Oct 2026/)).toBeVisible();
   await getButton(page, 'Back').click();
 
+  const expectedRequests = await callDevControl(page, 'getAdRequests');
   await page.clock.fastForward('23:55:00');
+  await callDevControl(page, 'waitUntilStorageIdle');
+  expect(await callDevControl(page, 'getAdRequests')).toEqual(expectedRequests);
   await expect(getReportRows(page)).toHaveCount(4);
   await expect(getNativeAd(page)).toBeHidden();
   await page.clock.fastForward('00:06:00');
   await expect(getNativeAd(page)).toBeVisible();
 });
 
-test('without an ad the list closes up, and requests carry the preference', async ({ page }) => {
+test('without an ad no ad slot is rendered, and requests carry the preference', async ({
+  page,
+}) => {
   await openApp(page, { now: TEST_TIME, dataset });
   await expect(getNativeAd(page)).toBeVisible();
   await getRadio(page, 'Week').click();

@@ -6,6 +6,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { readPdf } from '../testing/readPdf';
 import { callDevControl, listStoredFiles, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
+import { SAMPLE_NOTES } from '../dev/sampleData/sampleNotes';
 
 const PAGE_OPTIONS = {
   width: 595,
@@ -118,6 +119,8 @@ test('a reload with sample=month keeps the stored data', async ({ page }) => {
   await openApp(page, { query: { sample: 'month' } });
 
   expect(await listStoredFiles(page, 'documents/attachments')).toEqual(expectedFiles);
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await expect(page.getByText(SAMPLE_NOTES[0].title, { exact: true })).toHaveCount(1);
 });
 
 test('a second tab waits until the first one closes', async ({ page, context }) => {

@@ -7,7 +7,7 @@ import {
   getRadio,
   getText,
 } from './support/controls';
-import { pickDate, revealDay } from './support/datePicker';
+import { pickDate, navigateToDay } from './support/datePicker';
 import { expect, test } from './support/fixtures';
 import {
   addBlock,
@@ -44,7 +44,7 @@ test('acceptance check 4: picking a date that has a report opens that report', a
   await openApp(page, { now: '2026-03-10T09:00', dataset: createDataset(['2026-03-03']) });
 
   await getButton(page, 'New report').click();
-  await expect(await revealDay(page, '2026-03-11')).toBeDisabled();
+  await expect(await navigateToDay(page, '2026-03-11')).toBeDisabled();
   await pickDate(page, '2026-03-03');
 
   await expect(getText(page, 'Tuesday, 3 March 2026')).toBeVisible();

@@ -80,6 +80,7 @@ test('a missing day is created in one tap, and only the size limit is remembered
   await expect(getButton(page, 'Copy previous report')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getCheckbox(page, 'Wed, 4 Mar')).toContainText('No blocks');
+  await getButton(page, 'Leave out').click();
 
   await getButton(page, 'Wed, 4 Mar').click();
   await getButton(page, 'Copy previous report').click();
@@ -137,7 +138,7 @@ test('an unreachable limit offers the larger file or one without photos', async 
   expect(await listStoredFiles(page, 'cache')).toHaveLength(2);
 });
 
-test('Cancel returns to the checklist and lets the screen sleep', async ({ page }) => {
+test('Cancel returns to the checklist and releases keep-awake', async ({ page }) => {
   await openMonthlyPdf(page);
   // The handler leaves the request pending.
   await page.route('**/dev-api/print?*', () => {});

@@ -77,7 +77,7 @@ for (const templateId of TEMPLATE_IDS) {
       );
     });
 
-    test('31 days of varying length break cleanly and have a one-page recap', async ({
+    test('31 days of varying length have no orphaned heading or signatures, and a one-page recap', async ({
       exporter,
     }) => {
       // A last block of more than 25 lines is not moved to the page of the signatures.

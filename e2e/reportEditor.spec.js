@@ -17,10 +17,11 @@ import {
   getDailyTotal,
   getReportRows,
   openReportEditor,
+  TEST_TIME,
 } from './support/reports';
 
 test('acceptance check 2: a block from 08:00 to 10:30 totals 2 h 30 m', async ({ page }) => {
-  await openApp(page, { dataset: {} });
+  await openApp(page, { now: TEST_TIME, dataset: {} });
   await createTodaysReport(page);
   await expect(getButton(page, 'Mark final')).toBeDisabled();
 

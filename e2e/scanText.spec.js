@@ -119,7 +119,7 @@ test('Cancel and leaving the screen stop a scan and release its resources', asyn
       await getButton(page, buttonName).click();
     }
     await expect(page.getByText('Reading page 1')).toBeHidden();
-    await pendingRoutes[scanIndex].fulfill({ json: { text: '', blocks: [] } });
+    await pendingRoutes[scanIndex].fulfill({ json: { result: { text: '', blocks: [] } } });
   }
 
   await expectEmptyCache(page);

@@ -1,11 +1,11 @@
-import { createTestEnvironment } from './createTestEnvironment';
+import { manageEnvironments } from './manageEnvironments';
 
 /** Registers Jest hooks that give each test a new environment. Returns `getEnvironment()`. */
 export function setUpEnvironment(options) {
+  const createEnvironment = manageEnvironments();
   let environment;
   beforeEach(async () => {
-    environment = await createTestEnvironment(options);
+    environment = await createEnvironment(options);
   });
-  afterEach(() => environment.dispose());
   return () => environment;
 }

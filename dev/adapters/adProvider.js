@@ -2,7 +2,7 @@ const NORMAL_LOAD_DELAY_MS = 100;
 // Longer than both load timeouts of the ad service.
 const SLOW_LOAD_DELAY_MS = 8000;
 
-export const NATIVE_AD = {
+const NATIVE_AD = {
   headline: 'Binders that last a career',
   body: 'Archive boxes, folders and labels, delivered to your office.',
   advertiser: 'Kenari Stationery',

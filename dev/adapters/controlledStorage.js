@@ -70,7 +70,6 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
     fileSystem: trackMethods({
       ...fileSystem,
       getAvailableBytes: () => (isFull() ? 0 : fileSystem.getAvailableBytes()),
-      copyFile: requireFreeSpace(fileSystem.copyFile),
       writeBytes: requireFreeSpace(fileSystem.writeBytes),
       writeBase64: requireFreeSpace(fileSystem.writeBase64),
       openWriter,

@@ -95,12 +95,6 @@ async function writeBytes(uri, bytes) {
   await writer.close();
 }
 
-async function copyFile(sourceUri, destinationUri) {
-  const file = await readFile(sourceUri);
-  await assertUnusedUri(destinationUri);
-  await writeBytes(destinationUri, file);
-}
-
 async function moveFile(sourceUri, destinationUri) {
   const fileHandle = await requireFileHandle(sourceUri);
   await assertUnusedUri(destinationUri);
@@ -119,7 +113,6 @@ export const fileSystem = {
   listDirectory,
   deleteFile: (uri) => deleteEntry(uri),
   deleteDirectory: (uri) => deleteEntry(uri, { recursive: true }),
-  copyFile,
   moveFile,
   readBytes: async (uri) => readBlobAsBytes(await readFile(uri)),
   readBase64: async (uri) => readBlobAsBase64(await readFile(uri)),

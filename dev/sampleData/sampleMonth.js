@@ -25,7 +25,7 @@ function createBlocks(day) {
 }
 
 /** Returns a dataset for the working days from the start of the previous month until yesterday. */
-export function createSampleMonth(today) {
+function createSampleMonth(today) {
   const todayStart = parseIsoDate(today);
   const workingDays = eachDayOfInterval({
     start: startOfMonth(subMonths(todayStart, 1)),

@@ -9,9 +9,12 @@ export function createAttachmentSeeder({ adapters, attachmentService }, createPh
     const uri = fileSystem.cacheDirectory + createId();
     await fileSystem.writeBytes(uri, bytes);
     const pickedFiles = [{ uri, fileName, mimeType: null }];
-    const { attachments, refusals } = await attachmentService.importFiles({ pickedFiles, kind });
-    if (refusals.length > 0) {
-      throw refusals[0].error;
+    const { attachments, rejectedFiles } = await attachmentService.importFiles({
+      pickedFiles,
+      kind,
+    });
+    if (rejectedFiles.length > 0) {
+      throw rejectedFiles[0].error;
     }
     return attachments[0];
   }

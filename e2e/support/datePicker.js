@@ -2,7 +2,7 @@
 const DAY_ID_PREFIX = 'react-native-paper-dates-day-';
 
 /** Moves the open date picker to the month of `date` (`yyyy-MM-dd`) and returns the day's button. */
-export async function revealDay(page, date) {
+export async function navigateToDay(page, date) {
   const [year, month, day] = date.split('-').map(Number);
   const firstDay = page.getByTestId(new RegExp(`^${DAY_ID_PREFIX}`)).first();
   const firstDayId = await firstDay.getAttribute('data-testid');
@@ -17,7 +17,7 @@ export async function revealDay(page, date) {
 
 /** Selects `date` (`yyyy-MM-dd`) in the open date picker and confirms. */
 export async function pickDate(page, date) {
-  await (await revealDay(page, date)).click();
+  await (await navigateToDay(page, date)).click();
   await page.getByTestId('picker-confirm').click();
 }
 

@@ -6,7 +6,6 @@ function isExternalUrl({ protocol, hostname }) {
   return /^https?:$/.test(protocol) && !LOOPBACK_HOSTNAMES.has(hostname);
 }
 
-/** A test that expects an error asserts on this array and then empties it. */
 async function collectBrowserErrors({ context }, runTest) {
   const browserErrors = [];
   context.on('weberror', (webError) => browserErrors.push(webError.error().stack));

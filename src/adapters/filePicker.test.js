@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { CodedError } from 'expo-modules-core';
 
 import { filePicker } from './filePicker';
+import { createCodedError } from '../../testing/createCodedError';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
@@ -69,7 +69,7 @@ test.each([
   ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', 'CAMERA_UNAVAILABLE'],
   ['ERR_FAILED_TO_PICK_MEDIA', 'UNEXPECTED'],
 ])('maps the camera error %s to %s', async (libraryCode, expectedCode) => {
-  ImagePicker.launchCameraAsync.mockRejectedValue(new CodedError(libraryCode, 'rejected'));
+  ImagePicker.launchCameraAsync.mockRejectedValue(createCodedError(libraryCode, 'rejected'));
 
   await expect(filePicker.takePhoto()).rejects.toHaveProperty('code', expectedCode);
 });

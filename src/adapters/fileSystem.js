@@ -71,13 +71,6 @@ export const fileSystem = {
     deleteIfExists(new Directory(uri));
   },
 
-  async copyFile(sourceUri, destinationUri) {
-    const source = getExistingFile(sourceUri);
-    await runWriteOperation(() => source.copy(new File(destinationUri)), {
-      requiredBytes: source.size,
-    });
-  },
-
   async moveFile(sourceUri, destinationUri) {
     const source = getExistingFile(sourceUri);
     await runWriteOperation(() => source.move(new File(destinationUri)));

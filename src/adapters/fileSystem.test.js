@@ -68,12 +68,11 @@ test('lists decoded names', async () => {
   expect(await fileSystem.listDirectory(`${directoryUri}missing/`)).toEqual([]);
 });
 
-test('copies and moves files', async () => {
+test('moves a file', async () => {
   await fileSystem.writeBytes(fileUri, BYTES);
-  await fileSystem.copyFile(fileUri, otherUri);
   await fileSystem.moveFile(fileUri, `${directoryUri}moved.bin`);
 
-  expect((await fileSystem.listDirectory(directoryUri)).sort()).toEqual(['moved.bin', 'other.bin']);
+  expect((await fileSystem.listDirectory(directoryUri)).sort()).toEqual(['moved.bin']);
 });
 
 test('creates and deletes idempotently', async () => {
@@ -85,7 +84,7 @@ test('creates and deletes idempotently', async () => {
   expect(await fileSystem.listDirectory(directoryUri)).toEqual(['file.bin']);
 });
 
-test.each(['readBytes', 'readBase64', 'openReader', 'copyFile', 'moveFile'])(
+test.each(['readBytes', 'readBase64', 'openReader', 'moveFile'])(
   '%s rejects a missing file with FILE_NOT_FOUND',
   async (methodName) => {
     await expect(fileSystem[methodName](fileUri, otherUri)).rejects.toHaveProperty(
@@ -107,12 +106,11 @@ test.each([
   expect(handle.close).toHaveBeenCalledTimes(1);
 });
 
-test('reports STORAGE_FULL if a failed copy is larger than the free space', async () => {
-  await fileSystem.writeBytes(fileUri, new Uint8Array(31e6));
+test('reports STORAGE_FULL if a failed write is larger than the free space', async () => {
+  mockFailingHandle('File tidak dapat disimpan.');
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(30e6);
-  jest.spyOn(File.prototype, 'copy').mockRejectedValue(new Error('File tidak dapat disalin.'));
 
-  await expect(fileSystem.copyFile(fileUri, otherUri)).rejects.toHaveProperty(
+  await expect(fileSystem.writeBytes(fileUri, new Uint8Array(31e6))).rejects.toHaveProperty(
     'code',
     'STORAGE_FULL',
   );

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
-import { CodedError } from 'expo-modules-core';
 import PdfThumbnail from 'react-native-pdf-thumbnail';
 
 import { pdfRasterizer } from './pdfRasterizer';
+import { createCodedError } from '../../testing/createCodedError';
 
 jest.mock('react-native-pdf-thumbnail', () => ({ generate: jest.fn() }));
 
@@ -21,7 +21,7 @@ test('passes the zero-based index and a percentage quality', async () => {
 test.each(['FILE_NOT_FOUND', 'INVALID_PAGE', 'INTERNAL_ERROR', 'PASSWORD_REQUIRED'])(
   'maps %s to PDF_UNREADABLE',
   async (libraryCode) => {
-    PdfThumbnail.generate.mockRejectedValue(new CodedError(libraryCode, 'rejected'));
+    PdfThumbnail.generate.mockRejectedValue(createCodedError(libraryCode, 'rejected'));
 
     await expect(pdfRasterizer.rasterizePage(PDF_URI, 3)).rejects.toHaveProperty(
       'code',

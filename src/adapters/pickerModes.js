@@ -1,11 +1,13 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatIsoDate } from '../domain/dates';
 
 /** For each DateTimePicker mode: the conversions between its string value and the picker's Date. */
 export const PICKER_MODES = {
   date: {
     // Noon, because a daylight saving transition removes midnight in some time zones.
     parseValue: (value) => parseISO(`${value}T12:00`),
-    formatValue: (date) => format(date, 'yyyy-MM-dd'),
+    formatValue: formatIsoDate,
   },
   time: {
     // The picker runs in UTC, where every time of day exists on every date.

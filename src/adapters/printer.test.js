@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
-import { CodedError } from 'expo-modules-core';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { printer } from './printer';
+import { createCodedError } from '../../testing/createCodedError';
 
 jest.mock('expo-print');
 
@@ -35,7 +35,7 @@ test.each([
   [1e9, 'PRINT_FAILED'],
   [0, 'STORAGE_FULL'],
 ])('maps a failed job with %d free bytes to %s', async (freeBytes, expectedCode) => {
-  printToFileAsync.mockRejectedValue(new CodedError('ERR_PDF_SAVING', 'not saved'));
+  printToFileAsync.mockRejectedValue(createCodedError('ERR_PDF_SAVING', 'not saved'));
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(freeBytes);
 
   await expect(printer.printToFile({ ...PAGE, margins })).rejects.toHaveProperty(
@@ -45,14 +45,14 @@ test.each([
 });
 
 test('resolves if the print dialog is cancelled', async () => {
-  printAsync.mockRejectedValue(new CodedError('ERR_PRINT_INCOMPLETE', 'incomplete'));
+  printAsync.mockRejectedValue(createCodedError('ERR_PRINT_INCOMPLETE', 'incomplete'));
 
   await expect(printer.printFile(pdfFile.uri)).resolves.toBeUndefined();
   expect(printAsync).toHaveBeenCalledWith({ uri: pdfFile.uri });
 });
 
 test('reports any other dialog error as PRINT_FAILED', async () => {
-  printAsync.mockRejectedValue(new CodedError('ERR_PRINTING_JOB_FAILED', 'offline'));
+  printAsync.mockRejectedValue(createCodedError('ERR_PRINTING_JOB_FAILED', 'offline'));
 
   await expect(printer.printFile(pdfFile.uri)).rejects.toHaveProperty('code', 'PRINT_FAILED');
 });

@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { CodedError } from 'expo-modules-core';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { sharing } from './sharing';
+import { createCodedError } from '../../testing/createCodedError';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -29,11 +29,11 @@ function mockPickedDirectory({ writeError } = {}) {
     .spyOn(Directory, 'pickDirectoryAsync')
     .mockResolvedValue(Platform.select({ android: contentDirectory, ios: outputDirectory }));
 
-  jest.spyOn(File.prototype, 'copy').mockImplementation(async function copy(destination) {
+  jest.spyOn(File.prototype, 'copy').mockImplementation(async function copyFile(destination) {
     const target =
       destination === contentDirectory ? new File(outputDirectory, this.name) : destination;
     if (target.exists) {
-      throw new CodedError('ERR_DESTINATION_ALREADY_EXISTS', 'Destination already exists');
+      throw createCodedError('ERR_DESTINATION_ALREADY_EXISTS', 'Destination already exists');
     }
     await copyLocalFile.call(this, target);
     if (writeError) {
@@ -81,7 +81,9 @@ test('returns null after a cancellation', async () => {
     android: 'ERR_PICKER_CANCELLED',
     ios: 'ERR_FILE_PICKING_CANCELLED',
   });
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(new CodedError(code, 'cancelled'));
+  jest
+    .spyOn(Directory, 'pickDirectoryAsync')
+    .mockRejectedValue(createCodedError(code, 'cancelled'));
 
   expect(await sharing.saveFile(EXPORT)).toBeNull();
 });

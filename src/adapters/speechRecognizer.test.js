@@ -5,7 +5,7 @@ import { logWarning } from '../utils/logging';
 
 jest.mock('../utils/logging');
 jest.mock('expo-speech-recognition', () => {
-  const { EventEmitter } = require('expo-modules-core');
+  const { EventEmitter } = require('expo');
   return {
     ExpoSpeechRecognitionModule: Object.assign(new EventEmitter(), {
       isRecognitionAvailable: jest.fn(),

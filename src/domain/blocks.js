@@ -44,9 +44,13 @@ export function getNextPosition(blocks) {
 }
 
 function describeReversedRange(block) {
-  const time = addMinutesToTime(block.endTime, HALF_DAY_MINUTES);
-  if (block.endTime < block.startTime && block.startTime < time && time <= LATEST_AFTERNOON_TIME) {
-    return { code: 'endInAfternoon', details: { time } };
+  const afternoonEndTime = addMinutesToTime(block.endTime, HALF_DAY_MINUTES);
+  if (
+    block.endTime < block.startTime &&
+    block.startTime < afternoonEndTime &&
+    afternoonEndTime <= LATEST_AFTERNOON_TIME
+  ) {
+    return { code: 'endInAfternoon', details: { time: afternoonEndTime } };
   }
   const isOvernight =
     calculateDurationMinutes(block) + 2 * HALF_DAY_MINUTES <= MAX_OVERNIGHT_MINUTES;

@@ -31,7 +31,7 @@ export function useAttachmentEditor({ attachments, updateContent, isPickerInterr
 
         let importedCount = 0;
         onProgress({ fraction: 0 });
-        const { refusals } = await attachmentService.importFiles({
+        const { rejectedFiles } = await attachmentService.importFiles({
           kind,
           pickedFiles,
           attachmentCount,
@@ -44,10 +44,10 @@ export function useAttachmentEditor({ attachments, updateContent, isPickerInterr
           },
         });
 
-        if (refusals.length > 0) {
+        if (rejectedFiles.length > 0) {
           showAlert({
-            title: translateMessage('attachments.refusedTitle', { count: refusals.length }),
-            message: refusals
+            title: translateMessage('attachments.refusedTitle', { count: rejectedFiles.length }),
+            message: rejectedFiles
               .map(({ fileName, error }) => `${fileName}: ${getErrorMessage(error)}`)
               .join('\n\n'),
           });

@@ -26,8 +26,8 @@ export function useEditorDraft({ draftKey, savedContent, restoredContent }) {
       draft.content = { ...draft.content, ...getChanges(draft.content) };
       setContent(draft.content);
       if (!draft.isClosed) {
-        const isNeeded = !isSameContent(draft.content, savedContent);
-        draft.lastWrite = writeDraft(isNeeded ? draft.content : null).catch((error) =>
+        const isDirty = !isSameContent(draft.content, savedContent);
+        draft.lastWrite = writeDraft(isDirty ? draft.content : null).catch((error) =>
           logWarning('Writing the editor draft failed', error),
         );
       }
@@ -52,7 +52,7 @@ export function useEditorDraft({ draftKey, savedContent, restoredContent }) {
     }
   }
 
-  // A full disk must not trap the user in the editor.
+  // A failed deletion must not block navigation.
   const discardDraft = () =>
     closeDraft(() =>
       writeDraft(null).catch((error) => logWarning('Deleting the editor draft failed', error)),

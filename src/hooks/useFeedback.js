@@ -39,6 +39,17 @@ export function useFeedback() {
       });
     }
 
+    /** `section` is a section of the string tables with `discardTitle` and `discardMessage`. */
+    function confirmDiscard(section) {
+      return requestConfirmation({
+        title: translateMessage(`${section}.discardTitle`),
+        message: translateMessage(`${section}.discardMessage`),
+        confirmLabel: translateMessage('editor.discard'),
+        cancelLabel: translateMessage('editor.keepEditing'),
+        isDestructive: true,
+      });
+    }
+
     function showAlert({ title, message }) {
       const choices = [{ label: translateMessage('common.ok') }];
       return actions.requestChoice({ title, message, choices });
@@ -55,6 +66,13 @@ export function useFeedback() {
       }
     }
 
-    return { ...actions, requestConfirmation, confirmDeletion, showAlert, showError };
+    return {
+      ...actions,
+      requestConfirmation,
+      confirmDeletion,
+      confirmDiscard,
+      showAlert,
+      showError,
+    };
   }, [actions, device, getErrorMessage, translateMessage]);
 }

@@ -33,7 +33,11 @@ export function useHistory() {
   /** Also moves to the period of `date`, so that the report is listed after going back. */
   async function openPickedDate(date) {
     await openReport(date);
-    setAnchorDate(date === today ? null : date);
+    // A week can span two months, and Month must then list `date` too.
+    const isCurrent = [periodType, 'month'].every((type) =>
+      isDateInPeriod(today, getPeriod(type, date)),
+    );
+    setAnchorDate(isCurrent ? null : date);
   }
 
   return {

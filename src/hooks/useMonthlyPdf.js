@@ -11,6 +11,9 @@ import { findMissingDates } from '../domain/dayStatus';
 import { getPeriod } from '../domain/periods';
 import { findDifferingProfileFields } from '../domain/profile';
 
+// An empty report that was deselected is selected again once it has blocks.
+const getExclusionKey = ({ id, blockCount }) => `${id}:${blockCount === 0}`;
+
 export function useMonthlyPdf(initialDate) {
   const { reportService } = useServices();
   const { settings, bindSetting } = useSettingsEditor();
@@ -20,7 +23,7 @@ export function useMonthlyPdf(initialDate) {
   const [period, setPeriod] = useState(() => getPeriod('month', initialDate));
   const [templateId, setTemplateId] = useState(defaultTemplateId);
   // Exclusions are stored, so that a report created later is selected.
-  const [excludedIds, setExcludedIds] = useState([]);
+  const [exclusionKeys, setExclusionKeys] = useState([]);
   const [usesCurrentProfile, setUsesCurrentProfile] = useState(false);
   const { exportMonth, ...exportTask } = useMonthlyExport();
 
@@ -36,14 +39,17 @@ export function useMonthlyPdf(initialDate) {
     }, [reportService, period, workingDays, today, profile]),
   );
   const selectedSummaries = (query.data?.summaries ?? []).filter(
-    ({ id }) => !excludedIds.includes(id),
+    (summary) => !exclusionKeys.includes(getExclusionKey(summary)),
   );
   const selectedIds = selectedSummaries.map(({ id }) => id);
 
   function setReportsSelected(reportIds, isSelected) {
-    setExcludedIds((currentIds) => [
-      ...currentIds.filter((id) => !reportIds.includes(id)),
-      ...(isSelected ? [] : reportIds),
+    const keys = query.data.summaries
+      .filter(({ id }) => reportIds.includes(id))
+      .map(getExclusionKey);
+    setExclusionKeys((currentKeys) => [
+      ...currentKeys.filter((key) => !keys.includes(key)),
+      ...(isSelected ? [] : keys),
     ]);
   }
 

@@ -12,7 +12,7 @@ import { useServices } from '../contexts/ServicesContext';
 export function useScanResult({ isScanning, canInsertIntoBlock }) {
   const { noteService, adapters } = useServices();
   const { translateMessage } = useLocalizer();
-  const { requestConfirmation, showMessage } = useFeedback();
+  const { requestConfirmation, confirmDiscard, showMessage } = useFeedback();
   const { runTask } = useTask();
   const [result, setResult] = useState(null);
 
@@ -29,16 +29,6 @@ export function useScanResult({ isScanning, canInsertIntoBlock }) {
     isDeletedOnCleanup: true,
   });
 
-  const confirmDiscard = async () =>
-    !hasUnsavedText ||
-    requestConfirmation({
-      title: translateMessage('scan.discardTitle'),
-      message: translateMessage('scan.discardMessage'),
-      confirmLabel: translateMessage('editor.discard'),
-      cancelLabel: translateMessage('editor.keepEditing'),
-      isDestructive: true,
-    });
-
   const confirmStop = () =>
     requestConfirmation({
       title: translateMessage('scan.stopTitle'),
@@ -48,9 +38,8 @@ export function useScanResult({ isScanning, canInsertIntoBlock }) {
       isDestructive: true,
     });
 
-  const leaveScreen = useLeaveGuard(
-    isScanning || hasUnsavedText,
-    isScanning ? confirmStop : confirmDiscard,
+  const leaveScreen = useLeaveGuard(isScanning || hasUnsavedText, () =>
+    isScanning ? confirmStop() : confirmDiscard('scan'),
   );
 
   const copyText = () =>
@@ -73,7 +62,7 @@ export function useScanResult({ isScanning, canInsertIntoBlock }) {
   return {
     result,
     hasText,
-    confirmDiscard,
+    confirmDiscard: async () => !hasUnsavedText || confirmDiscard('scan'),
     showResult: (scanResult) =>
       setResult({ ...scanResult, editedText: scanResult.text, noteId: noteService.createNoteId() }),
     clearResult: () => setResult(null),

@@ -59,7 +59,7 @@ export function useTextInsertion(updateInput) {
         navigation.navigate('NotePicker');
       },
       insertFromScan() {
-        // Unit is filled last, so it often has the focus, but a scanned page is not a unit.
+        // Scanned text is multiline, so it needs a multiline field.
         if (stateRef.current.targetField === SINGLE_LINE_FIELD) {
           stateRef.current.targetField = 'implementationPoints';
         }

@@ -14,11 +14,7 @@ const LOCALES = {
 
 /** Resolves the `system` setting to the first supported language of the device. */
 export function resolveLanguage(languageSetting, deviceLanguageCodes) {
-  // Android 14 and lower report Indonesian under its obsolete code, `in`.
-  const candidates = [languageSetting, ...deviceLanguageCodes].map((code) =>
-    code === 'in' ? 'id' : code,
-  );
-  return candidates.find((code) => code in LOCALES) ?? 'en';
+  return [languageSetting, ...deviceLanguageCodes].find((code) => code in LOCALES) ?? 'en';
 }
 
 /** Returns the messages and formatters of `language`. */

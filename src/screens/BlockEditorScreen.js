@@ -34,7 +34,7 @@ function BlockForm({ title, source }) {
   const scrollViewRef = useRef(null);
   const quantityFieldRef = useRef(null);
 
-  function revealFirstError({ startTime, endTime, description }) {
+  function scrollToFirstError({ startTime, endTime, description }) {
     if (startTime || endTime || description) {
       Keyboard.dismiss();
       scrollViewRef.current.scrollTo({ y: 0 });
@@ -43,7 +43,7 @@ function BlockForm({ title, source }) {
     }
   }
 
-  function revealNewAttachments() {
+  function scrollToNewAttachments() {
     if (attachmentEditor.isImporting) {
       scrollViewRef.current?.scrollToEnd();
     }
@@ -70,11 +70,11 @@ function BlockForm({ title, source }) {
         <ActionButton
           label={translateMessage('common.save')}
           disabled={attachmentEditor.isImporting}
-          onPress={() => editor.saveBlock(revealFirstError)}
+          onPress={() => editor.saveBlock(scrollToFirstError)}
         />
       }
     >
-      <ScrollContent ref={scrollViewRef} onContentSizeChange={revealNewAttachments}>
+      <ScrollContent ref={scrollViewRef} onContentSizeChange={scrollToNewAttachments}>
         {source.restoredContent && <Notice message={translateMessage('editor.restored')} />}
         <TimeRangeCard
           startText={input.startTime}

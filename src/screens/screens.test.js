@@ -11,8 +11,23 @@ import { getBlockDraftKey } from '../services/editorDraftService';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const TEST_TIME = new Date(2026, 9, 15, 12);
+
+jest.useFakeTimers({
+  now: TEST_TIME,
+  advanceTimers: true,
+  doNotFake: [
+    'nextTick',
+    'queueMicrotask',
+    'setImmediate',
+    'clearImmediate',
+    'setTimeout',
+    'clearTimeout',
+  ],
+});
+
 const getEnvironment = setUpEnvironment({
-  now: new Date(),
+  now: TEST_TIME,
   profile: null,
   overrideAdapters: createFakeInterfaceAdapters,
 });
@@ -21,6 +36,8 @@ let services;
 
 beforeEach(() => {
   ({ adapters, services } = getEnvironment());
+  // Real file and database operations update state at any time, which `act` cannot enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -192,7 +209,7 @@ describe('with a profile', () => {
     await expectText('Version 1.2.3');
   });
 
-  test('a photo whose picker outlived the process is added to the restored editor', async () => {
+  test('a photo whose picker outlived the activity is added to the restored editor', async () => {
     const writeDraft = services.editorDraftService.createDraftWriter(
       getBlockDraftKey(await createTodaysReport([])),
     );

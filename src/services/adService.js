@@ -1,9 +1,11 @@
+import { addHours } from 'date-fns/addHours';
+
 import { logWarning } from '../utils/logging';
 import { raceWithTimeout } from '../utils/timeout';
 
 const NATIVE_LOAD_TIMEOUT_MS = 2000;
 const REWARDED_LOAD_TIMEOUT_MS = 5000;
-const AD_FREE_DURATION_MS = 24 * 60 * 60 * 1000;
+const AD_FREE_HOURS = 24;
 
 export function createAdService({ adProvider, settingsRepository, getCurrentTime }) {
   function isAdFree({ adsFreeUntil }) {
@@ -37,7 +39,7 @@ export function createAdService({ adProvider, settingsRepository, getCurrentTime
     if (!isCompleted) {
       return 'dismissed';
     }
-    const adsFreeUntil = new Date(getCurrentTime().getTime() + AD_FREE_DURATION_MS).toISOString();
+    const adsFreeUntil = addHours(getCurrentTime(), AD_FREE_HOURS).toISOString();
     await settingsRepository.updateSettings({ adsFreeUntil });
     return 'rewarded';
   }

@@ -21,7 +21,7 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     }
   }
 
-  /** Exports are kept until now because a share target or print dialog reads them later. */
+  /** Deletes those of earlier launches. A share target reads an export after `shareFile` resolves. */
   async function deleteStaleDirectories() {
     const directoryNames = await fileSystem.listDirectory(rootDirectory);
     for (const directoryName of directoryNames.filter((name) => name !== launchId)) {

@@ -34,20 +34,19 @@ test('the database starts without foreign keys and can be reopened', async () =>
   await reopenedConnection.closeAsync();
 });
 
-test.each(['copyFile', 'moveFile'])('%s is as strict as on the phone', async (methodName) => {
-  const transferFile = fileSystem[methodName];
+test('moveFile is as strict as on the phone', async () => {
   const destinationUri = `${fileSystem.documentDirectory}destination`;
-  await expect(transferFile(sourceUri, destinationUri)).rejects.toMatchObject({
+  await expect(fileSystem.moveFile(sourceUri, destinationUri)).rejects.toMatchObject({
     code: 'FILE_NOT_FOUND',
   });
 
   await fileSystem.writeBase64(sourceUri, 'AQID');
-  await expect(transferFile(sourceUri, `${destinationUri}/child`)).rejects.toThrow('ENOENT');
-  await transferFile(sourceUri, destinationUri);
+  await expect(fileSystem.moveFile(sourceUri, `${destinationUri}/child`)).rejects.toThrow('ENOENT');
+  await fileSystem.moveFile(sourceUri, destinationUri);
   expect(await fileSystem.readBytes(destinationUri)).toEqual(Uint8Array.of(1, 2, 3));
 
   await fileSystem.writeBase64(sourceUri, 'AQID');
-  await expect(transferFile(sourceUri, destinationUri)).rejects.toThrow('EEXIST');
+  await expect(fileSystem.moveFile(sourceUri, destinationUri)).rejects.toThrow('EEXIST');
 });
 
 test('a reader returns what a writer appended', async () => {

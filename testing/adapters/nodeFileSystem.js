@@ -1,4 +1,4 @@
-import { constants, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -43,13 +43,6 @@ async function getExistingFilePath(uri) {
 
 async function createDirectory(uri) {
   await fs.mkdir(fileURLToPath(uri), { recursive: true }).catch(throwWriteError);
-}
-
-async function copyFile(sourceUri, destinationUri) {
-  const sourcePath = await getExistingFilePath(sourceUri);
-  await fs
-    .copyFile(sourcePath, fileURLToPath(destinationUri), constants.COPYFILE_EXCL)
-    .catch(throwWriteError);
 }
 
 async function moveFile(sourceUri, destinationUri) {
@@ -104,7 +97,6 @@ export function createNodeFileSystem(rootDirectory) {
     listDirectory: async (uri) => [...(await catchMissingPath(fs.readdir(fileURLToPath(uri)), []))],
     deleteFile: async (uri) => fs.rm(fileURLToPath(uri), { force: true }),
     deleteDirectory: async (uri) => fs.rm(fileURLToPath(uri), { force: true, recursive: true }),
-    copyFile,
     moveFile,
     readBytes: async (uri) =>
       convertToUint8Array(await fs.readFile(await getExistingFilePath(uri))),

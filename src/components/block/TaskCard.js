@@ -15,7 +15,7 @@ const MemoizedTextField = memo(TextField);
 export function TaskCard({ editor, quantityFieldRef }) {
   const { input, validationErrors, updateInput, textInsertion } = editor;
   const { translateMessage, getValidationMessage, decimalSeparator } = useLocalizer();
-  // Suggestions follow the typing, not the focus: a blur would remove them under the finger.
+  // Suggestions depend on this and not on the focus: a blur would unmount a row before `onPress`.
   const [lastTypedField, setLastTypedField] = useState(null);
 
   const changeField = useCallback(

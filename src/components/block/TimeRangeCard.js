@@ -66,7 +66,7 @@ export const TimeRangeCard = memo(function TimeRangeCard({
         {renderField('startTime', startText, startError)}
         {renderField('endTime', endText, endError)}
       </FlexibleRow>
-      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+      <View style={layoutStyles.chipRow}>
         {DURATION_CHIPS.map(({ minutes, labelKey, count }) => (
           <ActionChip
             key={minutes}
@@ -102,6 +102,5 @@ export const TimeRangeCard = memo(function TimeRangeCard({
 });
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
   duration: { flexGrow: 1, textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useUnitSuggestions } from '../../hooks/useSuggestions';
 import { ActionChip } from '../common/ActionChip';
@@ -9,15 +9,11 @@ export const UnitSuggestions = memo(function UnitSuggestions({ typedUnit, onChan
   const units = useUnitSuggestions(typedUnit);
   return (
     units.length > 0 && (
-      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+      <View style={layoutStyles.chipRow}>
         {units.map((unit) => (
           <ActionChip key={unit} label={unit} onPress={() => onChangeField('outputUnit', unit)} />
         ))}
       </View>
     )
   );
-});
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
 });

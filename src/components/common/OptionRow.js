@@ -7,7 +7,7 @@ import { SelectionRow } from './SelectionRow';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
 /** Shows the selected `{ value, label, description }` of `options`, and opens them in a dialog. */
-export function OptionRow({ icon, title, options, value, onChange, disabled }) {
+export function OptionRow({ icon, title, options, value, onChange }) {
   const { translateMessage } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
@@ -25,7 +25,6 @@ export function OptionRow({ icon, title, options, value, onChange, disabled }) {
         icon={icon}
         title={title}
         description={options.find((option) => option.value === value)?.label}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

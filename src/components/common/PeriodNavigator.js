@@ -7,14 +7,13 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { shiftPeriod } from '../../domain/periods';
 
 /** The name of `period` between the arrows that call `onChange` with the adjacent period. */
-export function PeriodNavigator({ period, onChange, disabled }) {
+export function PeriodNavigator({ period, onChange }) {
   const { translateMessage, formatPeriod } = useLocalizer();
   return (
     <View style={layoutStyles.row}>
       <IconAction
         icon="chevron-left"
         label={translateMessage('periods.previous')}
-        disabled={disabled}
         onPress={() => onChange(shiftPeriod(period, -1))}
       />
       <Text
@@ -27,7 +26,6 @@ export function PeriodNavigator({ period, onChange, disabled }) {
       <IconAction
         icon="chevron-right"
         label={translateMessage('periods.next')}
-        disabled={disabled}
         onPress={() => onChange(shiftPeriod(period, 1))}
       />
     </View>

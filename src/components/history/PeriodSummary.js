@@ -9,24 +9,24 @@ import { layoutStyles } from '../common/layoutStyles';
 export function PeriodSummary({ summaries }) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatNumber } = useLocalizer();
-  const figures = {
+  const totals = {
     reports: summaries.length,
-    hours: sumValues(summaries, (summary) => summary.totalMinutes),
+    duration: sumValues(summaries, (summary) => summary.totalMinutes),
     blocks: sumValues(summaries, (summary) => summary.blockCount),
   };
 
   return (
     <View style={[styles.card, { backgroundColor: colors.brand }]}>
-      {Object.entries(figures).map(([figureName, count]) => (
-        <View key={figureName} accessible style={styles.figure}>
+      {Object.entries(totals).map(([totalName, count]) => (
+        <View key={totalName} accessible style={styles.figure}>
           <Text
             variant="titleLarge"
             style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.onBrand }]}
           >
-            {figureName === 'hours' ? formatDuration(count) : formatNumber(count)}
+            {totalName === 'duration' ? formatDuration(count) : formatNumber(count)}
           </Text>
           <Text variant="labelMedium" style={{ color: colors.onBrand }}>
-            {translateMessage(`history.${figureName}`, { count })}
+            {translateMessage(`history.${totalName}`, { count })}
           </Text>
         </View>
       ))}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useCollapsedList } from '../../hooks/useCollapsedList';
@@ -14,7 +14,7 @@ export function MissingDaysCard({ dates, onSelect }) {
   return (
     <SectionCard title={translateMessage('monthlyPdf.missingTitle', { count: dates.length })}>
       <SecondaryText>{translateMessage('monthlyPdf.missingHint')}</SecondaryText>
-      <View style={[layoutStyles.wrappingRow, styles.chips]}>
+      <View style={layoutStyles.chipRow}>
         {visibleItems.map((date) => (
           <ActionChip
             key={date}
@@ -27,7 +27,3 @@ export function MissingDaysCard({ dates, onSelect }) {
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

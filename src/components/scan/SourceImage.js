@@ -7,7 +7,7 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 export function SourceImage({ source: { displayUri, rotationDegrees }, style }) {
   const { translateMessage } = useLocalizer();
   const [layout, setLayout] = useState(null);
-  const isSideways = rotationDegrees % 180 !== 0;
+  const hasSwappedDimensions = rotationDegrees % 180 !== 0;
 
   return (
     <View
@@ -23,8 +23,8 @@ export function SourceImage({ source: { displayUri, rotationDegrees }, style }) 
           style={[
             styles.image,
             {
-              width: isSideways ? layout.height : layout.width,
-              height: isSideways ? layout.width : layout.height,
+              width: hasSwappedDimensions ? layout.height : layout.width,
+              height: hasSwappedDimensions ? layout.width : layout.height,
               transform: [{ rotate: `${rotationDegrees}deg` }],
             },
           ]}

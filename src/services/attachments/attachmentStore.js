@@ -3,7 +3,7 @@ import { joinFileUri } from '../../utils/fileNames';
 import { logWarning } from '../../utils/logging';
 import { createSerialQueue } from '../../utils/serialQueue';
 
-export const THUMBNAIL_ENCODING = { longEdge: 800, quality: 0.7 };
+const THUMBNAIL_ENCODING = { longEdge: 800, quality: 0.7 };
 
 const ATTACHMENT_PATH = 'attachments/';
 const THUMBNAIL_PATH = 'thumbnails/';

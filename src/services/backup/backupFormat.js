@@ -32,3 +32,6 @@ export function countRecords({ reports, notes }) {
     notes: notes.length,
   };
 }
+
+export const listAttachments = (blocks) =>
+  blocks.flatMap(({ id, attachments }) => attachments.map((item) => ({ ...item, blockId: id })));

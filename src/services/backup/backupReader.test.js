@@ -51,17 +51,17 @@ function readWithJsonParse(bytes) {
 
 const escapeCodeUnits = (text) =>
   text.replace(/[^]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
-const CHARACTER_SPELLINGS = [
+const CHARACTER_ENCODERS = [
   (character) => JSON.stringify(character).slice(1, -1),
   (character) => JSON.stringify(character).slice(1, -1).replace('/', '\\/'),
   escapeCodeUnits,
 ];
 
-const spellString = (textArbitrary) =>
+const createJsonStringArbitrary = (textArbitrary) =>
   fc
     .tuple(
       textArbitrary,
-      fc.array(fc.constantFrom(...CHARACTER_SPELLINGS), { minLength: 1, maxLength: 4 }),
+      fc.array(fc.constantFrom(...CHARACTER_ENCODERS), { minLength: 1, maxLength: 4 }),
     )
     .map(([text, spellings]) =>
       Array.from(text, (character, index) => spellings[index % spellings.length](character)),
@@ -82,7 +82,7 @@ const fragment = fc.constantFrom(
   'dataBase64',
   '"dataBase64":"',
 );
-const stringToken = spellString(
+const stringToken = createJsonStringArbitrary(
   fc.oneof(fc.constant('dataBase64'), fc.string({ unit: fragment, maxLength: 4 })),
 );
 
@@ -103,7 +103,11 @@ const { members } = fc.letrec((getArbitrary) => ({
 }));
 
 const validDocument = fc
-  .tuple(fc.constantFrom('', '\ufeff', '\n'), members, spellString(fc.constant(FORMAT_MARKER)))
+  .tuple(
+    fc.constantFrom('', '\ufeff', '\n'),
+    members,
+    createJsonStringArbitrary(fc.constant(FORMAT_MARKER)),
+  )
   .map(([prefix, items, marker]) => Buffer.from(`${prefix}{${[...items, `"format":${marker}`]}}`));
 
 const mutatedDocument = fc
@@ -146,7 +150,7 @@ test('agrees with JSON.parse on mutated documents', async () => {
 
 describe('a file of 10 GB', () => {
   /** Reads a file that consists of `head` and then only `fillByte`. */
-  async function readHugeFile(head, fillByte) {
+  async function readSyntheticFile(head, fillByte) {
     let readByteCount = 0;
     async function readBytes(offset, length) {
       readByteCount += length;
@@ -165,7 +169,7 @@ describe('a file of 10 GB', () => {
     ['an unrelated JSON object', '{"locations":"', 'a', 'markerMissing', 100_000],
     ['text', '{"notes":"', 'a', 'textTooLarge', MAX_TEXT_BYTES * 1.02],
   ])('of %s is refused early', async (_, head, fillByte, expectedReason, maxByteCount) => {
-    const { reason, readByteCount } = await readHugeFile(head, fillByte);
+    const { reason, readByteCount } = await readSyntheticFile(head, fillByte);
     expect(reason).toBe(expectedReason);
     expect(readByteCount).toBeLessThan(maxByteCount);
   });

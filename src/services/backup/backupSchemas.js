@@ -17,33 +17,33 @@ import { END_OF_DAY, isValidTime } from '../../domain/time';
 
 // An `error` is a key of `backupReasons`. Nested records are validated separately, one at a time.
 
-const id = z.string().min(1);
-const optionalText = z
+const idSchema = z.string().min(1);
+const optionalTextSchema = z
   .string()
   .nullish()
   .transform((text) => text ?? '');
-// Stored times are compared as text, so they all get the spelling of `toISOString`.
-const dateTime = z.iso
+// Stored times are compared as text, so they all get the format of `toISOString`.
+const dateTimeSchema = z.iso
   .datetime({ offset: true, local: true })
   .transform((text) => new Date(text).toISOString());
-const records = z.array(z.unknown());
-const employeeId = z
+const recordsSchema = z.array(z.unknown());
+const employeeIdSchema = z
   .string({ error: ({ input }) => (typeof input === 'number' ? 'employeeIdNumeric' : undefined) })
   .nullish();
 
-const profileFields = z.object({
-  id,
+const profileFieldsSchema = z.object({
+  id: idSchema,
   ...Object.fromEntries(PROFILE_FIELDS.map((fieldName) => [fieldName, z.string().nullish()])),
-  employeeId,
-  supervisorEmployeeId: employeeId,
-  updatedAt: dateTime,
+  employeeId: employeeIdSchema,
+  supervisorEmployeeId: employeeIdSchema,
+  updatedAt: dateTimeSchema,
 });
 const normalizeProfile = (profile) => ({ ...profile, ...normalizeProfileFields(profile) });
 
 // A preference that this release does not offer must not prevent the restore of the records.
 const createSetting = (schema) => schema.optional().catch(undefined);
 
-const settings = z.object({
+const settingsSchema = z.object({
   defaultTemplateId: createSetting(z.enum(TEMPLATE_IDS)),
   nonPersonalizedAds: createSetting(z.boolean()),
   themeMode: createSetting(z.enum(THEME_MODES)),
@@ -63,36 +63,36 @@ const settings = z.object({
 
 export const SCHEMAS = {
   backup: z.object({
-    exportedAt: dateTime,
+    exportedAt: dateTimeSchema,
     profile: z.looseObject({}),
-    settings: settings.catch({}),
-    reports: records,
-    notes: records,
+    settings: settingsSchema.catch({}),
+    reports: recordsSchema,
+    notes: recordsSchema,
   }),
-  profile: profileFields.transform(normalizeProfile),
+  profile: profileFieldsSchema.transform(normalizeProfile),
   report: z.object({
-    id,
+    id: idSchema,
     date: z.iso.date(),
     templateId: z.enum(TEMPLATE_IDS),
     status: z.enum(REPORT_STATUSES),
-    profileSnapshot: profileFields
+    profileSnapshot: profileFieldsSchema
       .partial({ id: true, updatedAt: true })
       .transform(normalizeProfile),
-    createdAt: dateTime,
-    updatedAt: dateTime,
-    blocks: records.max(MAX_BLOCKS_PER_REPORT, { error: 'tooManyBlocks' }),
+    createdAt: dateTimeSchema,
+    updatedAt: dateTimeSchema,
+    blocks: recordsSchema.max(MAX_BLOCKS_PER_REPORT, { error: 'tooManyBlocks' }),
   }),
   block: z.object({
-    id,
+    id: idSchema,
     position: z.int(),
     startTime: z.string(),
     endTime: z.string(),
     description: z.string(),
-    implementationPoints: optionalText,
-    output: optionalText,
+    implementationPoints: optionalTextSchema,
+    output: optionalTextSchema,
     outputQty: z.number().nullable().default(null),
     outputUnit: z.string().nullable().default(null),
-    attachments: records
+    attachments: recordsSchema
       .max(MAX_ATTACHMENTS_PER_BLOCK, { error: 'tooManyAttachments' })
       .default([]),
   }),
@@ -101,15 +101,15 @@ export const SCHEMAS = {
     kind: z.enum(ATTACHMENT_KINDS),
     mimeType: z.string(),
     sizeBytes: z.int().nonnegative().nullish(),
-    addedAt: dateTime.nullish(),
+    addedAt: dateTimeSchema.nullish(),
     dataBase64: z.string(),
   }),
   note: z.object({
-    id,
+    id: idSchema,
     title: z.string(),
     body: z.string(),
     source: z.enum(NOTE_SOURCES),
-    createdAt: dateTime,
-    updatedAt: dateTime,
+    createdAt: dateTimeSchema,
+    updatedAt: dateTimeSchema,
   }),
 };

@@ -7,9 +7,9 @@ import {
   MAX_TEXT_BYTES,
 } from './backupFormat';
 import { serializeBackup } from './backupSerializer';
-import { createProgressReporter } from './progressReporter';
 import { requireFreeSpace, verifyFileSize } from './storageChecks';
 import { writeTextFile } from './textFileWriter';
+import { createYieldingReporter } from './yieldingReporter';
 import { splitIntoChunks } from '../../utils/collections';
 import { joinFileUri } from '../../utils/fileNames';
 import { loadReports } from '../reports/reportAggregate';
@@ -88,7 +88,7 @@ export function createBackupService({
    * `writeBackup`. `isLarge` means that `sizeBytes` exceeds SIZE_WARNING_BYTES.
    */
   async function prepareBackup(taskOptions) {
-    const reportProgress = createProgressReporter(taskOptions);
+    const reportProgress = createYieldingReporter(taskOptions);
     const snapshot = await loadSnapshot(reportProgress);
     const missingFiles = await measureAttachments(snapshot.reports, reportProgress);
     const sizeBytes = await calculateFileSize(snapshot, true, reportProgress);
@@ -124,7 +124,7 @@ export function createBackupService({
         uri,
         segments: serializeBackup(snapshot, includesAttachments),
         sizeBytes,
-        reportProgress: createProgressReporter(taskOptions),
+        reportProgress: createYieldingReporter(taskOptions),
       });
     } catch (error) {
       await temporaryFileService.deleteTemporaryEntry(directoryUri);

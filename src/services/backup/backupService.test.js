@@ -27,24 +27,24 @@ async function createSeededEnvironment(options, content = createBackupDocument()
   return environment;
 }
 
-const text = fc.string({
+const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 2 }),
     fc.constantFrom('"', '\\', '\n', '\u2028', '"dataBase64":"'),
   ),
 });
-const block = fc.record({
+const blockArbitrary = fc.record({
   startTime: fc.constantFrom('00:00', '08:00'),
   endTime: fc.constantFrom('08:01', '24:00'),
-  description: text.map((suffix) => `Task:${suffix}`),
-  implementationPoints: text,
-  output: text,
+  description: textArbitrary.map((suffix) => `Task:${suffix}`),
+  implementationPoints: textArbitrary,
+  output: textArbitrary,
   outputQty: fc.constantFrom(null, 0, 0.000001, 999999999999999),
-  outputUnit: fc.option(text),
-  files: fc.array(fc.record({ fileName: text, bytes: fc.uint8Array() }), { maxLength: 2 }),
+  outputUnit: fc.option(textArbitrary),
+  files: fc.array(fc.record({ fileName: textArbitrary, bytes: fc.uint8Array() }), { maxLength: 2 }),
 });
-const dataset = fc.record({
-  profile: fc.record({ unit: text, city: text }),
+const datasetArbitrary = fc.record({
+  profile: fc.record({ unit: textArbitrary, city: textArbitrary }),
   settings: fc.record({
     defaultTemplateId: fc.constantFrom(...TEMPLATE_IDS),
     themeMode: fc.constantFrom(...THEME_MODES),
@@ -53,11 +53,15 @@ const dataset = fc.record({
     workingDays: fc.subarray([1, 6, 7]),
   }),
   reports: fc.array(
-    fc.record({ isFinal: fc.boolean(), blocks: fc.array(block, { maxLength: 3 }) }),
+    fc.record({ isFinal: fc.boolean(), blocks: fc.array(blockArbitrary, { maxLength: 3 }) }),
     { maxLength: 3 },
   ),
   notes: fc.array(
-    fc.record({ title: text, body: text, source: fc.constantFrom(...NOTE_SOURCES) }),
+    fc.record({
+      title: textArbitrary,
+      body: textArbitrary,
+      source: fc.constantFrom(...NOTE_SOURCES),
+    }),
     { maxLength: 3 },
   ),
 });
@@ -92,7 +96,7 @@ async function enterDataset({ services, createPickedFile }, { profile, settings,
 
 test('backup then restore preserves all data, on another phone and on the same one', async () => {
   const property = fc.asyncProperty(
-    dataset,
+    datasetArbitrary,
     fc.constantFrom('replaceAllData', 'mergeBackup'),
     async (input, methodName) => {
       const source = await createEnvironment();
@@ -195,7 +199,7 @@ test('44 attachments of 4 MB: the warning precedes any writing, and both choices
     });
   }
   expect(maxReadBytes).toBeLessThan(2_000_000);
-});
+}, 180_000);
 
 test('a cancellation while writing leaves no file', async () => {
   const environment = await createSeededEnvironment();

@@ -6,15 +6,15 @@ const BACKSLASH = 0x5c;
 const SPACE = 0x20;
 const UNICODE_ESCAPE_LENGTH = 6;
 
-/** A chunk must be preceded by this many bytes: the longest spelling of a matched string. */
+/** A chunk must be preceded by this many bytes: the longest encoding of a matched string. */
 export const LOOKBEHIND_BYTES = FORMAT_MARKER.length * UNICODE_ESCAPE_LENGTH;
 
 export function decodeUnicodeEscapes(text) {
   return text.replace(/\\u([\da-fA-F]{4})/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
 }
 
-/** Whether the `length` bytes before `endIndex` are a JSON spelling of the ASCII `expectedText`. */
-function isSpellingOf(expectedText, bytes, endIndex, length) {
+/** Whether the `length` bytes before `endIndex` are a JSON encoding of the ASCII `expectedText`. */
+function isJsonEncodingOf(expectedText, bytes, endIndex, length) {
   if (length < expectedText.length || length > expectedText.length * UNICODE_ESCAPE_LENGTH) {
     return false;
   }
@@ -26,8 +26,8 @@ function isSpellingOf(expectedText, bytes, endIndex, length) {
   ) {
     return false;
   }
-  const spelling = String.fromCharCode(...bytes.subarray(endIndex - length, endIndex));
-  return decodeUnicodeEscapes(spelling) === expectedText;
+  const encoding = String.fromCharCode(...bytes.subarray(endIndex - length, endIndex));
+  return decodeUnicodeEscapes(encoding) === expectedText;
 }
 
 /**
@@ -69,10 +69,10 @@ export function createJsonScanner() {
     if (isDataString) {
       dataRanges.push({ startOffset: stringOffset + 1, endOffset: quoteOffset });
       closedDataBytes += length;
-    } else if (isSpellingOf(ATTACHMENT_DATA_KEY, bytes, quoteIndex, length)) {
+    } else if (isJsonEncodingOf(ATTACHMENT_DATA_KEY, bytes, quoteIndex, length)) {
       expectedByte = COLON;
     } else {
-      hasMarker ||= isSpellingOf(FORMAT_MARKER, bytes, quoteIndex, length);
+      hasMarker ||= isJsonEncodingOf(FORMAT_MARKER, bytes, quoteIndex, length);
     }
     stringOffset = null;
     isDataString = false;

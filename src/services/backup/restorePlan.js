@@ -16,7 +16,7 @@ export async function loadLocalKeys({ reportRepository, blockRepository, noteRep
 }
 
 /** Returns why `localReport` cannot take `blockCount` blocks of `report`, or null if it can. */
-function findRefusalReason(localReport, report, blockCount) {
+function findSkipReason(localReport, report, blockCount) {
   if (localReport.id === report.id) {
     return 'reportExists';
   }
@@ -52,13 +52,13 @@ export function planRestore(backup, localKeys) {
   }
 
   function extendReport(localReport, report, newBlocks) {
-    const refusalReason = findRefusalReason(localReport, report, newBlocks.length);
-    if (refusalReason) {
-      omitBlocks(report, refusalReason, newBlocks);
+    const skipReason = findSkipReason(localReport, report, newBlocks.length);
+    if (skipReason) {
+      omitBlocks(report, skipReason, newBlocks);
     } else if (newBlocks.length > 0) {
       const reportId = localReport.id;
       const firstPosition = getNextPosition(blocksByReportId.get(reportId) ?? []);
-      // Opening a date creates an empty report, which must not replace the header of a signed one.
+      // A report with `blockCount` 0 exists only because its date was opened.
       const headerFields = localReport.blockCount === 0 ? REPORT_HEADER_FIELDS : [];
       plan.reportChanges.push({ ...pickFields(report, headerFields), id: reportId });
       plan.blocks.push(

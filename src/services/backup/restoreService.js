@@ -1,8 +1,6 @@
 import { getMaxDecodedBytes, readAttachmentData } from './attachmentData';
-import { countRecords } from './backupFormat';
-import { createBackupReader } from './backupReader';
-import { validateBackup } from './backupValidation';
-import { createProgressReporter } from './progressReporter';
+import { readBackupFile, runWithReader } from './backupFile';
+import { countRecords, listAttachments } from './backupFormat';
 import { EMPTY_KEYS, loadLocalKeys, planRestore } from './restorePlan';
 import {
   assertReportsUnchanged,
@@ -11,12 +9,9 @@ import {
   replaceProfileAndSettings,
 } from './restoreTransaction';
 import { requireFreeSpace, verifyFileSize } from './storageChecks';
-import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
+import { createYieldingReporter } from './yieldingReporter';
 import { sumValues } from '../../utils/collections';
 import { logWarning } from '../../utils/logging';
-
-const listAttachments = (blocks) =>
-  blocks.flatMap(({ id, attachments }) => attachments.map((item) => ({ ...item, blockId: id })));
 
 function summarizeRestore(counts, plan, attachments) {
   const added = {
@@ -47,44 +42,18 @@ export function createRestoreService({
     return pickedFile ?? null;
   }
 
-  async function runWithReader(uri, callback) {
-    const fileBytes = await fileSystem.getFileSize(uri);
-    const reader = await fileSystem.openReader(uri);
-    try {
-      return await callback(createBackupReader({ reader, fileBytes }));
-    } finally {
-      await reader.close().catch((error) => logWarning(`Closing ${uri} failed`, error));
-    }
-  }
-
-  async function readBackup(backupReader, reportProgress) {
-    const parseResult = await backupReader.readContent((fraction) =>
-      reportProgress('reading', fraction),
-    );
-    const backup = await validateBackup(parseResult, (fraction) =>
-      reportProgress('validating', fraction),
-    );
-    for (const attachment of listAttachments(backup.reports.flatMap(({ blocks }) => blocks))) {
-      // Only decoding tells whether the content or its spelling exceeds the limit.
-      if (getMaxDecodedBytes(attachment) > MAX_ATTACHMENT_BYTES) {
-        await readAttachmentData(backupReader, attachment, () => reportProgress('validating', 1));
-      }
-    }
-    return backup;
-  }
-
   /**
    * The first pass: validates `pickedFile` and changes no data. Returns the backup's records and
    * their `counts`. `closeBackup`, a failure or the next launch deletes the picked copy.
    */
   async function openBackup(pickedFile, taskOptions) {
-    const reportProgress = createProgressReporter(taskOptions);
+    const reportProgress = createYieldingReporter(taskOptions);
     let { uri } = pickedFile;
     try {
       const temporaryUri = `${await temporaryFileService.createTemporaryDirectory()}backup.json`;
       await fileSystem.moveFile(uri, temporaryUri);
       uri = temporaryUri;
-      const backup = await runWithReader(uri, (reader) => readBackup(reader, reportProgress));
+      const backup = await readBackupFile(fileSystem, uri, reportProgress);
       return { ...backup, uri, fileName: pickedFile.fileName, counts: countRecords(backup) };
     } catch (error) {
       await temporaryFileService.deleteTemporaryEntry(uri);
@@ -119,13 +88,13 @@ export function createRestoreService({
   }
 
   async function importRecords(backup, { isMerge, taskOptions }) {
-    const reportProgress = createProgressReporter(taskOptions);
+    const reportProgress = createYieldingReporter(taskOptions);
     await reportProgress('staging', 0);
     const localKeys = isMerge ? await runInTransaction(loadLocalKeys) : EMPTY_KEYS;
     const plan = planRestore(backup, localKeys);
     const attachments = [];
     try {
-      await runWithReader(backup.uri, (reader) =>
+      await runWithReader(fileSystem, backup.uri, (reader) =>
         stageFiles(reader, { blocks: plan.blocks, stagedRows: attachments, reportProgress }),
       );
       return await runInTransaction(async (repositories) => {
@@ -167,7 +136,7 @@ export function createRestoreService({
       importRecords(backup, { isMerge: false, taskOptions }),
     );
     // The transaction is committed, so this stage ignores the signal and cannot fail.
-    await createProgressReporter({ onProgress: taskOptions?.onProgress })('finishing', 1);
+    await createYieldingReporter({ onProgress: taskOptions?.onProgress })('finishing', 1);
     await attachmentStore
       .deleteOrphanedFiles()
       .catch((error) => logWarning('Deleting the replaced attachment files failed', error));

@@ -75,7 +75,7 @@ test('fills in the optional fields that a file omits', async () => {
   ]);
 });
 
-describe('another spelling of a backup gives the same data', () => {
+describe('another encoding of a backup gives the same data', () => {
   const attachment = createAttachmentRecord(Buffer.alloc(200, 'fbff', 'hex'), {
     fileName: '../../a.pdf',
   });
@@ -106,9 +106,9 @@ describe('another spelling of a backup gives the same data', () => {
     ],
     ['times with an offset', text.replaceAll('T09:00:00.000Z', 'T16:00:00+07:00')],
     ['omitted nulls', JSON.stringify(content, (_, value) => value ?? undefined)],
-  ])('%s', async (_, spelling) => {
-    expect(spelling).not.toBe(text);
-    expect(await restoreOnFreshInstall(spelling)).toEqual(await restoreOnFreshInstall(text));
+  ])('%s', async (_, encoding) => {
+    expect(encoding).not.toBe(text);
+    expect(await restoreOnFreshInstall(encoding)).toEqual(await restoreOnFreshInstall(text));
   });
 });
 

@@ -1,4 +1,4 @@
-// A transcript is the committed `finalText` and the recognizer's current guess, `partialText`.
+// A transcript is the committed `finalText` and the recognizer's interim result, `partialText`.
 
 export const EMPTY_TRANSCRIPT = { finalText: '', partialText: '' };
 

@@ -3,7 +3,7 @@ import { createPhotoFitter } from './photoFitter';
 import { createPhotoLoader } from './photoLoader';
 import { estimateTextBytes, planPrintJobs } from './printJobs';
 import { createPrintQueue } from './printQueue';
-import { createProgressReporter } from './progress';
+import { createStageReporter } from './stageReporter';
 import { renderPrintJob } from './templates/document';
 import { getPageSetup, TEMPLATES } from './templates/templates';
 import { AppError, ErrorCode, throwIfCancelled } from '../../domain/errors';
@@ -105,7 +105,7 @@ export function createPdfService(dependencies) {
     ...source
   }) {
     const context = createDocumentContext({ ...source, includesPhotos });
-    const task = { signal, reportProgress: createProgressReporter(onProgress) };
+    const task = { signal, reportProgress: createStageReporter(onProgress) };
     const { thumbnails, unavailablePhotos } = await loadPhotos(
       includesPhotos ? context.reports : [],
       task,

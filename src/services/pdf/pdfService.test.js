@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { basename } from 'node:path';
 
 import sharp from 'sharp';
 
 import { seedDataset } from '../../../dev/sampleData/seedDataset';
+import { listFiles } from '../../../testing/backupOperations';
 import { createTestEnvironment } from '../../../testing/createTestEnvironment';
 import { createPhotoJpeg } from '../../../testing/fixtures/photos';
 import { AppError, ErrorCode } from '../../domain/errors';
@@ -44,11 +44,7 @@ function exportMonth(options) {
   });
 }
 
-function listCacheFiles() {
-  const directoryPath = fileURLToPath(environment.adapters.fileSystem.cacheDirectory);
-  const entries = readdirSync(directoryPath, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
-}
+const listCacheFiles = () => listFiles(environment, 'cache').map((path) => basename(path));
 
 async function listPrintedWidths() {
   const metadata = await Promise.all(printedPhotos.map((bytes) => sharp(bytes).metadata()));

@@ -3,6 +3,7 @@ import { openPageRasterizer } from './pageRasterizer';
 import { throwIfCancelled } from '../../domain/errors';
 import { logWarning } from '../../utils/logging';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { openPicker } from '../filePickers';
 
 // 2,500 px on an A4 page is 214 dpi.
 const RECOGNITION_ENCODING = { longEdge: 2500, quality: 0.92, allowsEnlargement: true };
@@ -18,12 +19,6 @@ export function createScanService({
   const { createTemporaryDirectory, deleteTemporaryEntry } = temporaryFileService;
   // A native call cannot be aborted, so deleting a source waits for the scan that reads it.
   const enqueueTask = createSerialQueue();
-  const PICKERS = {
-    library: () => filePicker.pickPhotos({ selectionLimit: 1 }),
-    camera: () => filePicker.takePhoto(),
-    documents: () =>
-      filePicker.pickDocuments({ mimeType: 'application/pdf', allowsMultiple: false }),
-  };
 
   /** Resolves to the result of `callback(uri)`, and deletes `uri` whether or not that rejects. */
   async function consumeFile(uri, callback) {
@@ -58,7 +53,7 @@ export function createScanService({
    * launch deletes it if the process is terminated.
    */
   async function pickSource(pickerName) {
-    const [pickedFile] = await PICKERS[pickerName]();
+    const [pickedFile] = await openPicker(filePicker, pickerName, 1);
     if (!pickedFile) {
       return null;
     }

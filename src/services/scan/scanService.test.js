@@ -1,8 +1,8 @@
-import { readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { basename } from 'node:path';
 
 import sharp from 'sharp';
 
+import { listFiles } from '../../../testing/backupOperations';
 import { encryptPdf } from '../../../testing/fixtures/encryptPdf';
 import { createPhotoJpeg, findMarkerCorner } from '../../../testing/fixtures/photos';
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
@@ -57,11 +57,7 @@ beforeEach(() => {
   ({ scanService } = getEnvironment().services);
 });
 
-function listCacheFiles() {
-  const cachePath = fileURLToPath(adapters.fileSystem.cacheDirectory);
-  const entries = readdirSync(cachePath, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
-}
+const listCacheFiles = () => listFiles(getEnvironment(), 'cache').map((path) => basename(path));
 
 async function pickSource(pickerName, bytes) {
   const pickedFile = await getEnvironment().createPickedFile('input', bytes);

@@ -8,7 +8,7 @@ const YIELD_INTERVAL_MS = 80;
  * phone's file calls are synchronous, so awaiting them lets no render or tap through; this
  * function yields to the event loop every YIELD_INTERVAL_MS.
  */
-export function createProgressReporter({ signal, onProgress } = {}) {
+export function createYieldingReporter({ signal, onProgress } = {}) {
   const reportStep = createStepReporter(onProgress);
   let lastYieldTimeMs = 0;
   let lastStage = null;

@@ -8,7 +8,7 @@ async function fetchText(url) {
 }
 
 /** Builds the bundle once, so that no test's timeout includes it and a build error fails early. */
-export default async function warmBundle({ projects }) {
+export default async function prebuildBundle({ projects }) {
   const { baseURL } = projects[0].use;
   const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchText(baseURL));
   await fetchText(new URL(bundlePath, baseURL));

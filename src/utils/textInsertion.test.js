@@ -1,25 +1,4 @@
-import { sanitizeFileNamePart } from './fileNames';
-import { parseSearchTerms } from './searchText';
 import { insertAtSelection } from './textInsertion';
-
-test('parseSearchTerms folds case, accents and typographic quotes', () => {
-  expect(parseSearchTerms('  NGUYỄN Đức  Jum’at Straße İzin ')).toEqual([
-    'nguyen',
-    'duc',
-    "jum'at",
-    'strasse',
-    'izin',
-  ]);
-});
-
-test.each([
-  ['Dr. Siti, S.Pd./M.M.', 'Dr Siti S Pd M M'],
-  ['../../etc', 'etc'],
-  ['Nguyễn 会议', 'Nguyễn 会议'],
-  ['x'.repeat(300), 'x'.repeat(48)],
-])('sanitizeFileNamePart converts %j', (text, expectedText) => {
-  expect(sanitizeFileNamePart(text)).toBe(expectedText);
-});
 
 test.each([
   ['at the cursor', 'ac', { start: 1, end: 1 }, { text: 'aXc', cursorIndex: 2 }],

@@ -11,7 +11,7 @@ const STAGE_RANGES = {
  * Returns `reportProgress(stage, stageFraction)`, which calls `onProgress({ stage, fraction })`.
  * `fraction` does not decrease when a stage is repeated.
  */
-export function createProgressReporter(onProgress) {
+export function createStageReporter(onProgress) {
   const reportStep = createStepReporter(onProgress);
   let fraction = 0;
 

@@ -170,7 +170,7 @@ async function visitProfileScreens({ page, translateMessage, pressButton, goBack
 export async function visitEveryScreen(page, language, onScreen) {
   const { translateMessage } = createLocalizer(language);
   const pressButton = (key) => getButton(page, translateMessage(key)).click();
-  const tour = {
+  const traversalContext = {
     page,
     translateMessage,
     pressButton,
@@ -182,14 +182,20 @@ export async function visitEveryScreen(page, language, onScreen) {
   };
 
   await openApp(page, { now: '2026-10-15T16:00' });
-  await tour.inspectScreen('profile-setup', getField(page, translateMessage('profile.fullName')));
+  await traversalContext.inspectScreen(
+    'profile-setup',
+    getField(page, translateMessage('profile.fullName')),
+  );
   await callDevControl(page, 'loadDataset', {});
-  await tour.inspectScreen('history-empty', getText(page, translateMessage('history.emptyTitle')));
+  await traversalContext.inspectScreen(
+    'history-empty',
+    getText(page, translateMessage('history.emptyTitle')),
+  );
   await callDevControl(page, 'loadDataset', DATASET);
-  await visitReportScreens(tour);
-  await visitPdfScreens(tour);
-  await visitScanScreens(tour);
-  await visitNoteScreens(tour);
-  await visitProfileScreens(tour);
-  await visitBackupScreens(tour);
+  await visitReportScreens(traversalContext);
+  await visitPdfScreens(traversalContext);
+  await visitScanScreens(traversalContext);
+  await visitNoteScreens(traversalContext);
+  await visitProfileScreens(traversalContext);
+  await visitBackupScreens(traversalContext);
 }
