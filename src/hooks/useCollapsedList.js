@@ -8,7 +8,8 @@ const COLLAPSED_ITEM_COUNT = 6;
 export function useCollapsedList(items) {
   const { translateMessage } = useLocalizer();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isExpanded || items.length <= COLLAPSED_ITEM_COUNT) {
+  // The button takes the space of one item.
+  if (isExpanded || items.length <= COLLAPSED_ITEM_COUNT + 1) {
     return { visibleItems: items };
   }
   return {

@@ -23,8 +23,10 @@ const optionalTextSchema = z
   .nullish()
   .transform((text) => text ?? '');
 // Stored times are compared as text, so they all get the format of `toISOString`.
-const dateTimeSchema = z.iso
-  .datetime({ offset: true, local: true })
+const dateTimeSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, local: true }))
   .transform((text) => new Date(text).toISOString());
 const recordsSchema = z.array(z.unknown());
 const employeeIdSchema = z

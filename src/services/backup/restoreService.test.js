@@ -112,6 +112,18 @@ describe('another encoding of a backup gives the same data', () => {
   });
 });
 
+test.each(['2026-03-04 09:00:00Z', '2026-03-04T16:00:00+0700'])(
+  'reads the timestamp %s',
+  async (exportedAt) => {
+    const backup = await openBackupContent(
+      await createEnvironment(),
+      createBackupDocument({ exportedAt }),
+    );
+
+    expect(backup.exportedAt).toBe('2026-03-04T09:00:00.000Z');
+  },
+);
+
 test('a backup typed application/octet-stream can be picked and is validated by content', async () => {
   const pickDocuments = jest.fn();
   const environment = await createEnvironment({
