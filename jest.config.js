@@ -26,6 +26,7 @@ const createNativeProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: 2,
   projects: [
     {
       ...COMMON_OPTIONS,
