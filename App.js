@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './src/components/app/AppearanceProvider';
+import { DoubleTapGuard } from './src/components/app/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
 import { FatalErrorView } from './src/components/app/FatalErrorView';
 import { FeedbackHost } from './src/components/app/FeedbackHost';
@@ -22,7 +23,9 @@ export function App({ adapters }) {
     <ErrorBoundary renderFallback={renderFatalError}>
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
-          <StartupGate adapters={adapters} renderFatalError={renderFatalError} />
+          <DoubleTapGuard>
+            <StartupGate adapters={adapters} renderFatalError={renderFatalError} />
+          </DoubleTapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ErrorBoundary>

@@ -17,9 +17,7 @@ export async function readPdfContent(bytes) {
 
 /** Presses a button of the PDF preview and reads the downloaded file. */
 export async function downloadPreviewedPdf(page, buttonName = 'Save') {
-  // Generate has the same center, so a fast export would make a click there a double tap.
-  const pressButton = () => getButton(page, buttonName).click({ position: { x: 10, y: 10 } });
-  const { fileName, bytes } = await downloadFile(page, pressButton);
+  const { fileName, bytes } = await downloadFile(page, getButton(page, buttonName));
   return { fileName, ...(await readPdfContent(bytes)) };
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
-import { createPressHandler } from '../../utils/doubleTap';
+import { usePressHandler } from '../../contexts/TapContext';
 
 const ICON_SIZE = 20;
 
@@ -42,6 +42,7 @@ export function ActionButton({
   style,
 }) {
   const { colors } = useTheme();
+  const handlePress = usePressHandler(onPress);
   const { containerColor, contentColor, borderColor } = getButtonColors(colors, {
     mode,
     isDestructive,
@@ -55,7 +56,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled}
-      onPress={createPressHandler(label, onPress)}
+      onPress={handlePress}
       style={[
         styles.button,
         { backgroundColor: containerColor, borderColor, borderWidth: mode === 'outlined' ? 1 : 0 },

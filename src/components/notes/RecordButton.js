@@ -3,10 +3,11 @@ import { Avatar, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { createPressHandler } from '../../utils/doubleTap';
+import { usePressHandler } from '../../contexts/TapContext';
 
 export function RecordButton({ isRecording, onPress }) {
   const { colors } = useTheme();
+  const handlePress = usePressHandler(onPress);
   const label = useLocalizer().translateMessage(
     isRecording ? 'dictation.stop' : 'dictation.record',
   );
@@ -15,7 +16,7 @@ export function RecordButton({ isRecording, onPress }) {
       borderless
       role="button"
       aria-label={label}
-      onPress={createPressHandler(label, onPress)}
+      onPress={handlePress}
       style={styles.button}
     >
       <View style={styles.content}>

@@ -85,6 +85,9 @@ export const BASE_STYLES = css`
     display: flex;
     justify-content: space-between;
   }
+  .time p:first-child {
+    white-space: nowrap;
+  }
   .detail {
     color: #444;
     font-size: 0.9em;
