@@ -10,6 +10,7 @@ export const ENGLISH_MESSAGES = {
     weekday: 'EEE',
     day: 'd',
     month: 'MMMM yyyy',
+    shortMonth: 'MMM',
     year: 'yyyy',
     dateTime: 'd MMM yyyy, HH:mm',
   },
@@ -341,7 +342,6 @@ export const ENGLISH_MESSAGES = {
   },
   monthlyPdf: {
     chooseMonth: 'Choose month',
-    monthNames: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     emptyTitle: 'Nothing to combine',
     emptyMessage: 'This month has no reports. Choose another month, or create a report first.',
     maxFileSize: 'Maximum file size',

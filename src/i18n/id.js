@@ -10,6 +10,7 @@ export const INDONESIAN_MESSAGES = {
     weekday: 'EEE',
     day: 'd',
     month: 'MMMM yyyy',
+    shortMonth: 'MMM',
     year: 'yyyy',
     dateTime: 'd MMM yyyy, HH:mm',
   },
@@ -346,7 +347,6 @@ export const INDONESIAN_MESSAGES = {
   },
   monthlyPdf: {
     chooseMonth: 'Pilih bulan',
-    monthNames: 'Jan Feb Mar Apr Mei Jun Jul Agt Sep Okt Nov Des',
     emptyTitle: 'Tidak ada yang dapat digabungkan',
     emptyMessage: 'Belum ada laporan pada bulan ini. Pilih bulan lain, atau buat laporan dahulu.',
     maxFileSize: 'Ukuran berkas maksimum',

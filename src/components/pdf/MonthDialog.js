@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,17 +11,16 @@ import { PeriodNavigator } from '../common/PeriodNavigator';
 
 /** A year with arrows above its twelve months. `period` is the selected month. */
 export function MonthDialog({ period, onSelect, onDismiss }) {
-  const { translateMessage } = useLocalizer();
+  const { translateMessage, formatDate } = useLocalizer();
   const [year, setYear] = useState(() => getPeriod('year', period.startDate));
-  const monthNames = translateMessage('monthlyPdf.monthNames').split(' ');
 
-  function renderMonth(monthName, monthIndex) {
+  function renderMonth(_, monthIndex) {
     const month = shiftPeriod(getPeriod('month', year.startDate), monthIndex);
     return (
       <ActionButton
-        key={monthName}
+        key={monthIndex}
         mode={month.startDate === period.startDate ? 'contained' : 'text'}
-        label={monthName}
+        label={formatDate(month.startDate, 'shortMonth')}
         onPress={() => onSelect(month)}
         style={styles.month}
       />
@@ -34,7 +34,7 @@ export function MonthDialog({ period, onSelect, onDismiss }) {
       actions={[{ label: translateMessage('common.cancel'), onPress: onDismiss }]}
     >
       <PeriodNavigator period={year} onChange={setYear} />
-      <View style={styles.months}>{monthNames.map(renderMonth)}</View>
+      <View style={styles.months}>{Array.from({ length: monthsInYear }, renderMonth)}</View>
     </ModalDialog>
   );
 }
