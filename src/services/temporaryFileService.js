@@ -21,6 +21,26 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     }
   }
 
+  /** Resolves to the result of `callback(uri)`, and deletes `uri` whether or not that rejects. */
+  async function consumeFile(uri, callback) {
+    try {
+      return await callback(uri);
+    } finally {
+      await deleteTemporaryEntry(uri);
+    }
+  }
+
+  /** Resolves to `callback(directoryUri)` on a new directory, which is deleted if that rejects. */
+  async function populateTemporaryDirectory(callback) {
+    const directoryUri = await createTemporaryDirectory();
+    try {
+      return await callback(directoryUri);
+    } catch (error) {
+      await deleteTemporaryEntry(directoryUri);
+      throw error;
+    }
+  }
+
   /** Deletes those of earlier launches. A share target reads an export after `shareFile` resolves. */
   async function deleteStaleDirectories() {
     const directoryNames = await fileSystem.listDirectory(rootDirectory);
@@ -29,5 +49,11 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     }
   }
 
-  return { createTemporaryDirectory, deleteTemporaryEntry, deleteStaleDirectories };
+  return {
+    createTemporaryDirectory,
+    populateTemporaryDirectory,
+    consumeFile,
+    deleteTemporaryEntry,
+    deleteStaleDirectories,
+  };
 }

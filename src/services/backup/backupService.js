@@ -85,7 +85,8 @@ export function createBackupService({
 
   /**
    * Reads the records and measures the backup, without writing. Returns the plan for
-   * `writeBackup`. `isLarge` means that `sizeBytes` exceeds SIZE_WARNING_BYTES.
+   * `writeBackup`. `isLarge` means that `sizeBytes` exceeds SIZE_WARNING_BYTES; only such a plan
+   * has `sizeWithoutAttachmentsBytes` and can be written without attachments.
    */
   async function prepareBackup(taskOptions) {
     const reportProgress = createYieldingReporter(taskOptions);
@@ -93,7 +94,9 @@ export function createBackupService({
     const missingFiles = await measureAttachments(snapshot.reports, reportProgress);
     const sizeBytes = await calculateFileSize(snapshot, true, reportProgress);
     const isLarge = sizeBytes > SIZE_WARNING_BYTES;
-    const sizeWithoutAttachmentsBytes = await calculateFileSize(snapshot, false, reportProgress);
+    const sizeWithoutAttachmentsBytes = isLarge
+      ? await calculateFileSize(snapshot, false, reportProgress)
+      : null;
     return { snapshot, missingFiles, sizeBytes, sizeWithoutAttachmentsBytes, isLarge };
   }
 
@@ -116,23 +119,20 @@ export function createBackupService({
     const { snapshot } = plan;
     const sizeBytes = includesAttachments ? plan.sizeBytes : plan.sizeWithoutAttachmentsBytes;
     await requireFreeSpace(fileSystem, sizeBytes);
-    const directoryUri = await temporaryFileService.createTemporaryDirectory();
     const fileName = createFileName(snapshot.exportedAt, includesAttachments);
-    const uri = joinFileUri(directoryUri, fileName);
-    try {
+    const file = await temporaryFileService.populateTemporaryDirectory(async (directoryUri) => {
+      const uri = joinFileUri(directoryUri, fileName);
       await writeSegments({
         uri,
         segments: serializeBackup(snapshot, includesAttachments),
         sizeBytes,
         reportProgress: createYieldingReporter(taskOptions),
       });
-    } catch (error) {
-      await temporaryFileService.deleteTemporaryEntry(directoryUri);
-      throw error;
-    }
+      return { uri, mimeType: 'application/json' };
+    });
     const counts = countRecords(snapshot);
     return {
-      file: { uri, mimeType: 'application/json' },
+      file,
       fileName,
       exportedAt: snapshot.exportedAt,
       sizeBytes,

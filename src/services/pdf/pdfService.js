@@ -80,17 +80,13 @@ export function createPdfService(dependencies) {
   }
 
   // The viewer reloads only when the URI changes, so each export has its own directory.
-  async function writeExport(fileName, bytes, signal) {
-    const directoryUri = await temporaryFileService.createTemporaryDirectory();
-    const uri = joinFileUri(directoryUri, fileName);
-    try {
+  function writeExport(fileName, bytes, signal) {
+    return temporaryFileService.populateTemporaryDirectory(async (directoryUri) => {
+      const uri = joinFileUri(directoryUri, fileName);
       await fileSystem.writeBytes(uri, bytes);
       throwIfCancelled(signal);
-    } catch (error) {
-      await deleteExport({ directoryUri });
-      throw error;
-    }
-    return { uri, directoryUri, fileName, mimeType: 'application/pdf', sizeBytes: bytes.length };
+      return { uri, directoryUri, fileName, mimeType: 'application/pdf', sizeBytes: bytes.length };
+    });
   }
 
   function deleteExport({ directoryUri }) {

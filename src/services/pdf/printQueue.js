@@ -32,11 +32,7 @@ export function createPrintQueue({ printer, fileSystem, temporaryFileService }) 
 
   async function printToBytes(printOptions) {
     const uri = await printer.printToFile(printOptions);
-    try {
-      return await fileSystem.readBytes(uri);
-    } finally {
-      await temporaryFileService.deleteTemporaryEntry(uri);
-    }
+    return temporaryFileService.consumeFile(uri, () => fileSystem.readBytes(uri));
   }
 
   return async function printHtml(printOptions, signal) {

@@ -16,18 +16,9 @@ export function createScanService({
   textRecognizer,
   temporaryFileService,
 }) {
-  const { createTemporaryDirectory, deleteTemporaryEntry } = temporaryFileService;
+  const { populateTemporaryDirectory, consumeFile, deleteTemporaryEntry } = temporaryFileService;
   // A native call cannot be aborted, so deleting a source waits for the scan that reads it.
   const enqueueTask = createSerialQueue();
-
-  /** Resolves to the result of `callback(uri)`, and deletes `uri` whether or not that rejects. */
-  async function consumeFile(uri, callback) {
-    try {
-      return await callback(uri);
-    } finally {
-      await deleteTemporaryEntry(uri);
-    }
-  }
 
   async function consumeNormalizedImage(options, callback) {
     const jpeg = await imageProcessor.createJpeg({ ...options, ...RECOGNITION_ENCODING });
@@ -58,16 +49,12 @@ export function createScanService({
       return null;
     }
     const importFile = pickerName === 'documents' ? importPdf : importImage;
-    return consumeFile(pickedFile.uri, async (pickedUri) => {
-      const directoryUri = await createTemporaryDirectory();
-      try {
+    return consumeFile(pickedFile.uri, (pickedUri) =>
+      populateTemporaryDirectory(async (directoryUri) => {
         const source = await importFile(pickedUri, directoryUri);
         return { ...source, directoryUri, fileName: pickedFile.fileName };
-      } catch (error) {
-        await deleteTemporaryEntry(directoryUri);
-        throw error;
-      }
-    });
+      }),
+    );
   }
 
   async function recognizeJpeg(uri, signal) {
