@@ -11,7 +11,7 @@ import { FeedbackProvider } from './src/contexts/FeedbackContext';
 import { ProfileProvider } from './src/contexts/ProfileContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './src/contexts/SettingsContext';
-import { useStartup } from './src/hooks/useStartup';
+import { useStartup } from './src/hooks/app/useStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 /** `adapters` implements docs/adapters.md. */

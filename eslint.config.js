@@ -49,6 +49,11 @@ const APIS_MISSING_ON_HERMES = [
   { object: 'Promise', property: 'try' },
 ];
 
+const UNGUARDED_CONTROLS = {
+  'react-native': ['Button', 'Pressable', 'TouchableHighlight', 'TouchableOpacity'],
+  'react-native-paper': ['Button', 'Chip', 'FAB', 'IconButton', 'List', 'TouchableRipple'],
+};
+
 const getLayerPaths = (layers) => layers.map((layer) => `./src/${layer}`);
 
 const IMPORT_ZONES = [
@@ -62,7 +67,7 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'dist', '**/.expo', 'test-results', 'playwright-report']),
+  globalIgnores(['android', 'ios', '**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
   {
     rules: {
@@ -89,6 +94,20 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...APIS_MISSING_ON_HERMES.map((api) => ({ ...api, message: 'Not available on Hermes.' })),
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.js'],
+    ignores: [...TEST_FILES, 'src/adapters/**', 'src/components/common/Touchable.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...Object.entries(UNGUARDED_CONTROLS).map(([name, importNames]) => ({
+          name,
+          importNames,
+          message: 'Build controls on Touchable, which absorbs double taps.',
+        })),
       ],
     },
   },

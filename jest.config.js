@@ -10,7 +10,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const COMMON_OPTIONS = {
-  setupFilesAfterEnv: ['<rootDir>/testing/silenceWarnings.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setUpWarnings.js'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 
@@ -20,6 +20,13 @@ const createNativeProject = (platform) => ({
   ...COMMON_OPTIONS,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The preset's transform, with the React Compiler as in a build.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFiles: ['<rootDir>/testing/setUpNativeMocks.js'],
   testMatch: ['<rootDir>/src/{adapters,components,hooks,navigation,screens}/**/*.test.js'],
 });

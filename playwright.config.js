@@ -8,7 +8,6 @@ const baseURL = `http://localhost:${port}`;
 module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
-  globalSetup: './e2e/support/prebuildBundle.js',
   fullyParallel: true,
   workers: 2,
   retries: 0,
@@ -24,10 +23,10 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
-    url: `${baseURL}/status`,
+    command: `npm run preview -- --port ${port}`,
+    url: baseURL,
     reuseExistingServer: process.env.E2E_PORT !== undefined,
-    timeout: 180000,
+    timeout: 600000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
   },
 });

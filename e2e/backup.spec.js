@@ -9,6 +9,7 @@ import {
   createBlockRecord,
   createReportRecord,
 } from '../testing/fixtures/backups';
+import { allowWarnings } from '../testing/warnings';
 
 const NOW = '2026-03-06T12:00';
 const DATASET = {
@@ -66,6 +67,7 @@ test('acceptance check 10: a backup restores on a fresh install', async ({ page,
 });
 
 test('acceptance check 11: an invalid file is refused and changes nothing', async ({ page }) => {
+  allowWarnings(/backup is invalid/);
   await openProfileTab(page);
   const backup = await downloadBackup(page);
   const expectedFiles = await listStoredFiles(page, 'documents');
@@ -87,17 +89,23 @@ test('acceptance check 11: an invalid file is refused and changes nothing', asyn
 
 test('Merge shows the counts and names the date whose blocks were skipped', async ({ page }) => {
   await openProfileTab(page);
-  const reports = ['02', '03', '04'].map((day) => createReportRecord(day, `2026-03-${day}`));
-  await chooseBackup(page, createBackupDocument({ reports }));
+  const profile = { ...createBackupDocument().profile, ...SAMPLE_PROFILE };
+  const reports = ['02', '03', '04'].map((day) =>
+    createReportRecord(day, `2026-03-${day}`, { profileSnapshot: profile }),
+  );
+  await chooseBackup(page, createBackupDocument({ profile, reports }));
   await getButton(page, 'Merge').click();
+  await getButton(page, 'Finish merge').click();
 
   await expect(getText(page, / added, /)).toHaveText([
-    '1 added, 1 skipped',
+    '1 added, 2 skipped',
     '2 added, 1 skipped',
     '2 added, 1 skipped',
     '1 added, 0 skipped',
   ]);
-  await expect(getText(page, /^2 Mar 2026, 1 block: the report is Final/)).toBeVisible();
+  await expect(
+    getText(page, /Block “2 Mar 2026, .*: the report on this phone is Final/),
+  ).toBeVisible();
   await getButton(page, 'Done').click();
   await expect(getReportRows(page)).toHaveCount(3);
   await getReportRows(page).nth(1).click();
@@ -107,6 +115,7 @@ test('Merge shows the counts and names the date whose blocks were skipped', asyn
 test('Replace all states what it deletes, and can be retried after full storage', async ({
   page,
 }) => {
+  allowWarnings(/disk is full/);
   await openProfileTab(page);
   const report = createReportRecord('report', '2026-03-05', { blocks: [createBlockRecord('a')] });
   await chooseBackup(page, createBackupDocument({ reports: [report] }));
@@ -131,6 +140,7 @@ test('Replace all states what it deletes, and can be retried after full storage'
 test('a backup can be retried after full storage, and asks before it is left unsaved', async ({
   page,
 }) => {
+  allowWarnings(/availableBytes/);
   await openProfileTab(page);
   await callDevControl(page, 'setControl', 'storage', 'full');
   await getButton(page, 'Backup to JSON').click();

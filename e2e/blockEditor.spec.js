@@ -10,6 +10,7 @@ import {
   getDailyTotal,
   openReportEditor,
 } from './support/reports';
+import { allowWarnings } from '../testing/warnings';
 
 test('acceptance check 3: an end before the start is refused', async ({ page }) => {
   await openReportEditor(page, { blocks: [] });
@@ -56,7 +57,7 @@ test('times are prefilled, typed loosely, picked or set by a duration chip', asy
   await expect(getField(page, 'Start time')).toHaveValue('22:00');
   await expect(getField(page, 'End time')).toHaveValue('24:00');
   await getButton(page, 'Save').click();
-  await expect(getBlockCards(page).last()).toContainText('22:00–24:002 h 0 m');
+  await expect(getBlockCards(page).last()).toContainText('22:00–24:002 h');
 });
 
 test('a suggested task fills only the empty fields, and units are suggested', async ({ page }) => {
@@ -101,13 +102,14 @@ test('input survives termination with a picker open, and counts only once saved'
   await answerDialog(page, 'Keep editing');
   await getButton(page, 'Back').click();
   await answerDialog(page, 'Discard');
-  await expect(getDailyTotal(page)).toContainText('1 h 0 m');
+  await expect(getDailyTotal(page)).toContainText('1 h');
   await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });
 
 test('with full storage, Save shows an error, keeps the input and can be retried', async ({
   page,
 }) => {
+  allowWarnings(/disk is full/);
   await openReportEditor(page, { blocks: [] });
   await callDevControl(page, 'setControl', 'storage', 'full');
 

@@ -3,6 +3,7 @@ import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { downloadPreviewedPdf } from './support/pdfContent';
 import { SAMPLE_PROFILE } from '../dev/sampleData/sampleProfile';
+import { allowWarnings } from '../testing/warnings';
 
 const BLOCK = {
   startTime: '08:00',
@@ -62,6 +63,7 @@ test('acceptance check 5: the daily PDF has the header, table, photo and signatu
 test('the preview offers Retry when storage is full, and names a missing photo', async ({
   page,
 }) => {
+  allowWarnings(/storage=full|^Loading the thumbnail/);
   await openReport(page);
   await callDevControl(page, 'setControl', 'storage', 'full');
   await getButton(page, 'Export PDF').click();

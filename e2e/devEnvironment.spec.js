@@ -7,6 +7,7 @@ import { readPdf } from '../testing/readPdf';
 import { callDevControl, listStoredFiles, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { SAMPLE_NOTES } from '../dev/sampleData/sampleNotes';
+import { allowWarnings } from '../testing/warnings';
 
 const PAGE_OPTIONS = {
   width: 595,
@@ -96,6 +97,7 @@ test('a narrow window shows the app alone', async ({ page }) => {
 });
 
 test('storage=full refuses a save until it is switched off', async ({ page }) => {
+  allowWarnings(/storage=full|disk is full/);
   await openApp(page, { query: { storage: 'full' } });
   const saveButton = page.getByRole('button', { name: 'Save', exact: true });
   await page.getByLabel('Full name').fill('Dewi Lestari');

@@ -155,7 +155,7 @@ test.describe(() => {
     await createTodaysReport(page);
 
     await addBlock(page, '01:00', '04:00');
-    await expect(getDailyTotal(page)).toContainText('3 h 0 m');
+    await expect(getDailyTotal(page)).toContainText('3 h');
     await addBlock(page, '02:30', '03:00');
     await expect(getBlockCards(page).last()).toContainText('02:30–03:00');
   });

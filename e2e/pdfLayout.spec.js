@@ -106,10 +106,8 @@ for (const templateId of TEMPLATE_IDS) {
         );
       }
       const recapText = pages.at(-1).text;
-      expect(countOccurrences(recapText, 'March 2026 10 10 h 0 m')).toBe(31);
-      expect(recapText).toMatch(
-        /^Recap for March 2026.*Total \(31 days\) 310 310 h 0 m Acknowledged/,
-      );
+      expect(countOccurrences(recapText, 'March 2026 10 10 h')).toBe(31);
+      expect(recapText).toMatch(/^Recap for March 2026.*Total \(31 days\) 310 310 h Acknowledged/);
     });
   });
 }

@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { encryptPdf } from '../testing/fixtures/encryptPdf';
 import { createPageJpeg, createTextPdf } from '../testing/fixtures/scanDocuments';
 import { layOutColumn } from '../testing/fixtures/textLayouts';
+import { allowWarnings } from '../testing/warnings';
 
 const MINUTES = [
   'Staff meeting minutes',
@@ -58,6 +59,7 @@ test('acceptance check 8: an image is scanned offline and saved as a note with s
 });
 
 test('a PDF range is validated and scanned, and a failed page is named', async ({ page }) => {
+  allowWarnings(/^Scanning pageNumber 11/);
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await openScanText(page);
   await choosePdf(page, await createNumberedPdf(13));
@@ -84,6 +86,7 @@ test('a PDF range is validated and scanned, and a failed page is named', async (
 });
 
 test('locked and corrupt PDFs are refused, and a restricted one is scanned', async ({ page }) => {
+  allowWarnings(/^Displaying|pdf-lib failed/);
   const pdfBytes = await createTextPdf([createPage(MINUTES, 20)]);
   await openScanText(page);
   for (const buffer of [

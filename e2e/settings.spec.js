@@ -10,10 +10,12 @@ import {
 import { pickHour } from './support/datePicker';
 import { expect, test } from './support/fixtures';
 import { TEST_TIME } from './support/reports';
+import { allowWarnings } from '../testing/warnings';
 
 test('the reminder needs permission, follows the working days and opens today', async ({
   page,
 }) => {
+  allowWarnings(/permission was denied/);
   const getSchedule = async () =>
     (await callDevControl(page, 'getReminderSchedule')).map(({ isoWeekday, hour }) => [
       isoWeekday,
@@ -53,7 +55,7 @@ test.describe(() => {
     page,
   }) => {
     await openApp(page, { now: TEST_TIME, dataset: { reports: [{ date: '2026-10-14' }] } });
-    await expect(getButton(page, /^Rab, 14 Okt 2026/)).toContainText('1 kegiatan · 1 jam 0 mnt');
+    await expect(getButton(page, /^Rab, 14 Okt 2026/)).toContainText('1 kegiatan · 1 jam');
     await getTab(page, 'Catatan').click();
     await getButton(page, 'Rekam catatan suara').click();
     await getButton(page, 'Rekam').click();

@@ -13,11 +13,16 @@ export async function openBackupContent(environment, content) {
 }
 
 /** `methodName` is `replaceAllData` or `mergeBackup`. */
-export async function restoreContent(environment, content, methodName = 'replaceAllData') {
+export async function restoreContent(
+  environment,
+  content,
+  methodName = 'replaceAllData',
+  options = {},
+) {
   const { restoreService } = environment.services;
   const backup = await openBackupContent(environment, content);
   try {
-    return await restoreService[methodName](backup);
+    return await restoreService[methodName](backup, options);
   } finally {
     await restoreService.closeBackup(backup);
   }
@@ -29,11 +34,11 @@ export async function exportBackup({ services: { backupService } }, options) {
   return { ...result, text: readFileSync(new URL(result.file.uri), 'utf8') };
 }
 
-/** Returns the sorted, relative paths of the files in `documents` or `cache`. */
+/** Returns the sorted, relative paths of the files in `documents` or `cache`, except the reserve. */
 export function listFiles({ rootDirectory }, directoryName) {
   const directoryPath = join(rootDirectory, directoryName);
   return [...readdirSync(directoryPath, { recursive: true, withFileTypes: true })]
-    .filter((entry) => entry.isFile())
+    .filter((entry) => entry.isFile() && entry.name !== 'reserve.bin')
     .map((entry) =>
       relative(directoryPath, join(entry.parentPath, entry.name)).replaceAll('\\', '/'),
     )
@@ -48,27 +53,29 @@ export async function readStoredData(environment) {
   const { database, reportService, attachmentStore } = environment.services;
   const referencedIds = new Set();
 
-  function describeAttachment({ id, localPath, ...fields }) {
+  function digestAttachment({ id, localPath, ...fields }) {
     referencedIds.add(id);
     const bytes = readFileSync(new URL(attachmentStore.getFileUri({ localPath })));
     return { ...fields, digest: createHash('sha256').update(bytes).digest('hex') };
   }
-  const describeOwner = (owner) => ({
-    ...owner,
-    attachments: owner.attachments?.map(describeAttachment),
+  const digestAttachments = (record) => ({
+    ...record,
+    attachments: record.attachments?.map(digestAttachment),
   });
 
-  const reportKeys = await database.reportRepository.listReportKeys();
-  const reports = await reportService.getReports(reportKeys.map(({ id }) => id));
-  const editorDrafts = await database.editorDraftRepository.listDrafts();
+  const reports = await reportService.getReports(await database.reportRepository.listIds());
+  const editorDrafts = await database.editorDraftRepository.listEditorDrafts();
   return {
     profile: await database.profileRepository.findProfile(),
-    settings: await database.settingsRepository.getSettings(),
-    reports: reports.map((report) => ({ ...report, blocks: report.blocks.map(describeOwner) })),
-    notes: await database.noteRepository.listNotes(),
-    editorDrafts: editorDrafts.map((draft) => ({
-      ...draft,
-      content: describeOwner(draft.content),
+    settings: await database.settingsRepository.getValues(),
+    reports: reports.map((report) => ({ ...report, blocks: report.blocks.map(digestAttachments) })),
+    reportFormat: await database.reportFormatRepository.getValues(),
+    categories: await database.categoryRepository.listRecords(),
+    absences: await database.absenceRepository.listRecords(),
+    notes: await database.noteRepository.listRecords(),
+    editorDrafts: editorDrafts.map((editorDraft) => ({
+      ...editorDraft,
+      content: digestAttachments(editorDraft.content),
     })),
     orphanedFiles: listFiles(environment, 'documents').filter(
       (path) => !referencedIds.has(/([^/]+)\.\w+$/.exec(path)[1]),

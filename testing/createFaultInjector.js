@@ -49,11 +49,11 @@ export function createFaultInjector() {
         wrapMethods(await openDatabase(), () => new Error('database or disk is full')),
     }),
 
-    /** `nextFault` is `{ type, operationIndex }` or null. Returns `task`'s `error` and `operationCount`. */
-    async runWithFault(nextFault, task) {
+    /** `nextFault` is `{ type, operationIndex }` or null. Returns `operation`'s `error` and `operationCount`. */
+    async runWithFault(nextFault, operation) {
       fault = nextFault;
       operationCount = 0;
-      const [{ reason: error }] = await Promise.allSettled([task()]);
+      const [{ reason: error }] = await Promise.allSettled([operation()]);
       fault = null;
       return { error, operationCount };
     },

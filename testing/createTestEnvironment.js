@@ -9,6 +9,17 @@ import { createNodeImageProcessor } from './adapters/nodeImageProcessor';
 import { TEST_PROFILE } from './fixtures/records';
 import { createServices } from '../src/services/createServices';
 
+// A test that calls one of these supplies it through `overrideAdapters`.
+const UNIMPLEMENTED_ADAPTER_NAMES = [
+  'adProvider',
+  'filePicker',
+  'notificationClient',
+  'pdfRasterizer',
+  'printer',
+  'speechRecognizer',
+  'textRecognizer',
+];
+
 /**
  * Builds the shipped services on real SQLite and a temporary directory.
  * `overrideAdapters(adapters)` returns adapters to add or replace. A null `profile` gives a
@@ -24,6 +35,7 @@ export async function createTestEnvironment({
   const fileSystem = createNodeFileSystem(rootDirectory);
   let driver = null;
   const nodeAdapters = {
+    ...Object.fromEntries(UNIMPLEMENTED_ADAPTER_NAMES.map((name) => [name, {}])),
     fileSystem,
     imageProcessor: createNodeImageProcessor(fileSystem),
     createId: () => randomUUID(),
@@ -51,7 +63,7 @@ export async function createTestEnvironment({
     async relaunchApp() {
       await closeDatabase();
       environment.services = await createServices(adapters, { getCurrentTime: () => clock.now });
-      await environment.services.maintenanceService.runStartupTasks();
+      await environment.services.maintenanceService.runStartupOperations();
       return environment.services;
     },
 

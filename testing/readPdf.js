@@ -1,4 +1,4 @@
-import { loadPdfjs, withPdfDocument } from '../dev/server/pdfDocument';
+import { loadPdfjs, runWithPdfDocument } from '../dev/server/pdfDocument';
 
 async function readText(page, viewport) {
   const { items } = await page.getTextContent();
@@ -72,7 +72,7 @@ async function readPage(page) {
  * `y` is the baseline of a text item and the top edge of an image. Lines of `text` end with `\n`.
  */
 export function readPdf(bytes) {
-  return withPdfDocument(bytes, async (pdfDocument) => {
+  return runWithPdfDocument(bytes, async (pdfDocument) => {
     const { info } = await pdfDocument.getMetadata();
     const pages = [];
     for (let pageNumber = 1; pageNumber <= pdfDocument.numPages; pageNumber += 1) {

@@ -1,15 +1,16 @@
 import { AppError, ErrorCode } from '../../src/domain/errors';
 
-const ROW_WRITE_PATTERN = /^\s*(INSERT|REPLACE|UPDATE)\b/i;
 const IDLE_POLL_INTERVAL_MS = 10;
 
 /**
- * Wraps the storage adapters to apply `storage=full` and to count pending operations. Migrations,
- * moves and deletions succeed on a full volume, so the app starts and can free space.
+ * Wraps the storage adapters to apply `storage=full` and to count pending operations. On a full
+ * volume every statement that writes fails, DELETE included. Deleting the storage reserve
+ * frees space until the next file is written.
  */
 export function createControlledStorage({ fileSystem, openDatabase, devState }) {
   let pendingOperationCount = 0;
-  const isFull = () => devState.hasControl('storage', 'full');
+  let hasFreedSpace = false;
+  const isFull = () => devState.hasControl('storage', 'full') && !hasFreedSpace;
 
   function trackOperation(operation) {
     return async (...parameters) => {
@@ -36,8 +37,14 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
       if (isFull()) {
         throw new AppError(ErrorCode.STORAGE_FULL, 'the control storage=full is set');
       }
+      hasFreedSpace = false;
       return writeData(...parameters);
     };
+  }
+
+  async function deleteFile(uri) {
+    hasFreedSpace ||= uri.includes('/reserve/') && (await fileSystem.getFileSize(uri)) > 0;
+    await fileSystem.deleteFile(uri);
   }
 
   async function openWriter(uri) {
@@ -51,7 +58,7 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
       execAsync: (sql) => database.execAsync(sql),
       getAllAsync: (sql, parameters = []) => database.getAllAsync(sql, parameters),
       runAsync: (sql, parameters = []) => {
-        if (isFull() && ROW_WRITE_PATTERN.test(sql)) {
+        if (isFull()) {
           throw new Error('Error code 13: database or disk is full');
         }
         return database.runAsync(sql, parameters);
@@ -73,6 +80,7 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
       writeBytes: requireFreeSpace(fileSystem.writeBytes),
       writeBase64: requireFreeSpace(fileSystem.writeBase64),
       openWriter,
+      deleteFile,
     }),
     openDatabase: trackOperation(openControlledDatabase),
     waitUntilIdle,

@@ -7,18 +7,19 @@ import { seedDataset } from '../sampleData/seedDataset';
 
 // Keeps a reload from restoring sample records that were deleted.
 const SAMPLE_MARKER_KEY = 'dayfolio.isSampleMonthLoaded';
+const DATASET_MARKER_KEY = 'dayfolio.isInitialDatasetLoaded';
 const SEED_OPTIONS = { createPhotoBytes: createOfficePhoto };
 
 /** Owns `phase`: `starting`, `blocked`, `seeding`, `failed`, or `running`, which mounts App. */
 export function createAppLifecycle({ devState, seedAdapters, waitUntilStorageIdle }) {
-  const enqueueTask = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
   const tabLock = acquireTabLock(() => devState.updateState({ phase: 'blocked' }));
 
-  function runBeforeMount(task) {
-    return enqueueTask(async () => {
+  function runBeforeMount(operation) {
+    return enqueueOperation(async () => {
       try {
         await tabLock;
-        await task();
+        await operation();
         devState.updateState({ phase: 'running' });
       } catch (error) {
         devState.updateState({ phase: 'failed', errorMessage: error.message });
@@ -32,15 +33,28 @@ export function createAppLifecycle({ devState, seedAdapters, waitUntilStorageIdl
   async function unmountAppAndCreateServices() {
     devState.updateState({ phase: 'seeding' });
     await waitUntilStorageIdle();
-    return createServices(seedAdapters);
+    const services = await createServices(seedAdapters);
+    await services.storageReserve.allocateReserve();
+    return services;
   }
 
-  /** Mounts App, after adding the sample month if it is selected and has never been added. */
+  async function seedOnce(markerKey, seedData) {
+    if (!localStorage.getItem(markerKey)) {
+      await seedData(await unmountAppAndCreateServices());
+      localStorage.setItem(markerKey, 'true');
+    }
+  }
+
+  /** Mounts App, after adding a test's `window.initialDataset` and the sample month if selected. */
   function startApp() {
     return runBeforeMount(async () => {
-      if (devState.hasControl('sample', 'month') && !localStorage.getItem(SAMPLE_MARKER_KEY)) {
-        await seedSampleMonth(await unmountAppAndCreateServices(), SEED_OPTIONS);
-        localStorage.setItem(SAMPLE_MARKER_KEY, 'true');
+      if (window.initialDataset) {
+        await seedOnce(DATASET_MARKER_KEY, (services) =>
+          seedDataset(services, window.initialDataset, SEED_OPTIONS),
+        );
+      }
+      if (devState.hasControl('sample', 'month')) {
+        await seedOnce(SAMPLE_MARKER_KEY, (services) => seedSampleMonth(services, SEED_OPTIONS));
       }
     });
   }

@@ -11,7 +11,7 @@ function loadPdfjs() {
  * Opens `bytes` with pdfjs, resolves to the result of `callback(pdfDocument)` and releases the
  * document. Rejects if the file is corrupt or needs a password.
  */
-async function withPdfDocument(bytes, callback) {
+async function runWithPdfDocument(bytes, callback) {
   const { getDocument, VerbosityLevel } = await loadPdfjs();
   const loadingTask = getDocument({
     // pdfjs detaches the buffer that it receives.
@@ -30,4 +30,4 @@ async function withPdfDocument(bytes, callback) {
   }
 }
 
-module.exports = { loadPdfjs, withPdfDocument };
+module.exports = { loadPdfjs, runWithPdfDocument };

@@ -1,10 +1,10 @@
-const { withPdfDocument } = require('./pdfDocument');
+const { runWithPdfDocument } = require('./pdfDocument');
 
 const JPEG_QUALITY = 90;
 
 /** Resolves to each page's displayed `{ width, height }` in points. Its length is the page count. */
 function getPdfPageSizes(bytes) {
-  return withPdfDocument(bytes, (pdfDocument) =>
+  return runWithPdfDocument(bytes, (pdfDocument) =>
     Promise.all(
       Array.from({ length: pdfDocument.numPages }, async (_, pageIndex) => {
         const page = await pdfDocument.getPage(pageIndex + 1);
@@ -17,7 +17,7 @@ function getPdfPageSizes(bytes) {
 
 /** Resolves to `{ jpegBase64, width, height }` of one page on white. A `scale` of 1 is 72 dpi. */
 function renderPdfPage(bytes, { pageIndex, scale = 1 }) {
-  return withPdfDocument(bytes, async (pdfDocument) => {
+  return runWithPdfDocument(bytes, async (pdfDocument) => {
     const page = await pdfDocument.getPage(pageIndex + 1);
     const viewport = page.getViewport({ scale });
     const width = Math.round(viewport.width);

@@ -15,16 +15,11 @@ export async function openApp(page, { query = {}, dataset, now } = {}) {
   if (now !== undefined) {
     await page.clock.install({ time: now });
   }
+  await page.addInitScript(`window.initialDataset = ${JSON.stringify(dataset)}`);
   await page.goto(`/?${new URLSearchParams(query)}`);
-  await page.waitForFunction(() => window.devControls);
-  if (dataset) {
-    // Playwright serializes one string much faster than a large object graph.
-    await page.evaluate(
-      (json) => window.devControls.loadDataset(JSON.parse(json)),
-      JSON.stringify(dataset),
-    );
-  }
-  await page.waitForFunction(() => window.devControls.getState().phase === 'running');
+  await page.waitForFunction(() => window.devControls?.getState().phase === 'running', null, {
+    timeout: 0,
+  });
 }
 
 /** Reloads without any lifecycle event that the app handles, once the running writes are done. */
@@ -33,8 +28,8 @@ export async function terminateAndRelaunch(page) {
   await page.reload();
 }
 
-/** Resolves to the paths of the files in `directoryPath`, such as `cache` or `documents`. */
+/** Resolves to the paths of the files in `directoryPath`, apart from the storage reserve. */
 export async function listStoredFiles(page, directoryPath = '') {
   const paths = await callDevControl(page, 'listStoredFiles');
-  return paths.filter((path) => path.startsWith(directoryPath));
+  return paths.filter((path) => path.startsWith(directoryPath) && !path.includes('/reserve/'));
 }

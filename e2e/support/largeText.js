@@ -3,8 +3,8 @@ function installTextScaling(fontScale) {
   const MAX_SCALES = [
     ['[role=tab] *, [style*=material-community]', 1],
     ['[data-testid=week-overview] *', 1.25],
-    ['[data-testid=screen-title]', 1.4],
-    ['[data-testid^=text-input-outlined]', 1.5],
+    ['[data-testid=screen-title], [data-testid=screen-subtitle]', 1.4],
+    ['[data-testid=field-label]', 1.5],
   ];
   const scaledElements = new WeakSet();
 

@@ -7,8 +7,7 @@ function collectLayoutDefects() {
       ? element
       : findScrollContainer(element.parentElement);
 
-  // Paper draws a field's floating label as several superimposed, transformed copies.
-  const texts = [...root.querySelectorAll('[dir=auto]:not(input, textarea, [data-testid*=label])')]
+  const texts = [...root.querySelectorAll('[dir=auto]:not(input, textarea)')]
     .filter((element) => !element.closest('[aria-hidden=true], [role=tab]'))
     .filter((element) =>
       element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),

@@ -43,7 +43,7 @@ async function provideExporter({ printingBrowser: _ }, runTest) {
   }
 
   async function exportPdf(methodName, { language = 'en', ...options }) {
-    const file = await services.pdfService[methodName]({
+    const file = await services.exportService[methodName]({
       ...options,
       localizer: createLocalizer(language),
     });

@@ -1,6 +1,7 @@
 import { ExpoSpeechRecognitionModule as nativeModule } from 'expo-speech-recognition';
 
 import { speechRecognizer } from './speechRecognizer';
+import { allowWarnings } from '../../testing/warnings';
 import { logWarning } from '../utils/logging';
 
 jest.mock('../utils/logging');
@@ -43,6 +44,7 @@ test.each([
 );
 
 test('treats a failed model query as no model', async () => {
+  allowWarnings(/error_14/);
   const error = new Error('error_14');
   nativeModule.supportsOnDeviceRecognition.mockReturnValue(true);
   nativeModule.getSupportedLocales.mockRejectedValue(error);

@@ -1,20 +1,14 @@
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 
 import { useServices } from './ServicesContext';
+import { useStoredValue } from './useStoredValue';
 
 const ProfileContext = createContext(null);
 
 export function ProfileProvider({ initialProfile, children }) {
-  const { profileService } = useServices();
-  const [profile, setProfile] = useState(initialProfile);
-  const value = useMemo(
-    () => ({
-      profile,
-      saveProfile: async (input) => setProfile(await profileService.saveProfile(input)),
-      reloadProfile: async () => setProfile(await profileService.getProfile()),
-    }),
-    [profile, profileService],
-  );
+  const { getProfile, saveProfile } = useServices().profileService;
+  const profile = useStoredValue(initialProfile, 'profile', getProfile);
+  const value = useMemo(() => ({ profile, saveProfile }), [profile, saveProfile]);
   return <ProfileContext value={value}>{children}</ProfileContext>;
 }
 

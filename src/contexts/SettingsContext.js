@@ -1,20 +1,14 @@
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 
 import { useServices } from './ServicesContext';
+import { useStoredValue } from './useStoredValue';
 
 const SettingsContext = createContext(null);
 
 export function SettingsProvider({ initialSettings, children }) {
-  const { settingsService } = useServices();
-  const [settings, setSettings] = useState(initialSettings);
-  const value = useMemo(
-    () => ({
-      settings,
-      updateSettings: async (changes) => setSettings(await settingsService.updateSettings(changes)),
-      reloadSettings: async () => setSettings(await settingsService.getSettings()),
-    }),
-    [settings, settingsService],
-  );
+  const { getSettings, updateSettings } = useServices().settingsService;
+  const settings = useStoredValue(initialSettings, 'settings', getSettings);
+  const value = useMemo(() => ({ settings, updateSettings }), [settings, updateSettings]);
   return <SettingsContext value={value}>{children}</SettingsContext>;
 }
 

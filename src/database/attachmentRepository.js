@@ -1,43 +1,36 @@
-import { createPlaceholders, insertRows } from './statements';
+import { createPlaceholders } from './statements';
+import { createTableAccess } from './tableAccess';
+import { ATTACHMENT_DEFAULTS } from '../domain/attachments';
 
-const COLUMNS = [
-  'id',
-  'blockId',
-  'kind',
-  'fileName',
-  'localPath',
-  'mimeType',
-  'sizeBytes',
-  'addedAt',
-];
+const TABLE = {
+  tableName: 'attachments',
+  columnNames: [
+    'id',
+    'blockId',
+    'kind',
+    'fileName',
+    'localPath',
+    'mimeType',
+    'sizeBytes',
+    'addedAt',
+    'isFullPage',
+    'captureDate',
+  ],
+  encodeRecord: (attachment) => ({ ...ATTACHMENT_DEFAULTS, ...attachment }),
+  decodeRow: (row) => ({ ...row, isFullPage: row.isFullPage === 1 }),
+};
 
 export function createAttachmentRepository(executor) {
+  const table = createTableAccess(executor, TABLE);
+
   /** Returns the attachments in insertion order. */
   function listAttachmentsByReportIds(reportIds) {
-    return executor.selectRows(
-      `SELECT ${COLUMNS} FROM attachments
-       WHERE blockId IN (SELECT id FROM blocks WHERE reportId IN (${createPlaceholders(reportIds)}))
+    return table.selectRecords(
+      `WHERE blockId IN (SELECT id FROM blocks WHERE reportId IN (${createPlaceholders(reportIds)}))
        ORDER BY rowid`,
       reportIds,
     );
   }
 
-  async function listAttachmentIds() {
-    const rows = await executor.selectRows('SELECT id FROM attachments');
-    return rows.map((row) => row.id);
-  }
-
-  function deleteAttachments(ids) {
-    return executor.executeStatement(
-      `DELETE FROM attachments WHERE id IN (${createPlaceholders(ids)})`,
-      ids,
-    );
-  }
-
-  return {
-    listAttachmentsByReportIds,
-    listAttachmentIds,
-    insertAttachments: (attachments) => insertRows(executor, 'attachments', COLUMNS, attachments),
-    deleteAttachments,
-  };
+  return { ...table, listAttachmentsByReportIds };
 }

@@ -1,37 +1,41 @@
+import { createPlaceholders, createSearchCondition, createSearchText } from './statements';
+import { createTableAccess } from './tableAccess';
 import {
-  createPlaceholders,
-  createSearchCondition,
-  createSearchText,
-  insertRows,
-  updateRow,
-} from './statements';
-import { BLOCK_CONTENT_FIELDS, calculateDurationMinutes } from '../domain/blocks';
-import { parseSearchTerms } from '../utils/searchText';
+  BLOCK_CONTENT_FIELDS,
+  EMPTY_BLOCK_CONTENT,
+  listSearchableTexts,
+} from '../domain/blockFields';
+import { calculateDurationMinutes, getTaskKey } from '../domain/blocks';
 
-const COLUMNS = ['id', 'reportId', 'position', ...BLOCK_CONTENT_FIELDS];
-const STORED_COLUMNS = [...COLUMNS, 'durationMinutes', 'taskKey', 'searchText'];
+const TABLE = {
+  tableName: 'blocks',
+  columnNames: ['id', 'reportId', 'position', ...BLOCK_CONTENT_FIELDS, 'updatedAt'],
+  derivedColumnNames: ['durationMinutes', 'taskKey', 'searchText'],
+  // The derived columns need every content field, also in an update.
+  encodeRecord: (block) => ({
+    ...EMPTY_BLOCK_CONTENT,
+    ...block,
+    durationMinutes: calculateDurationMinutes(block),
+    taskKey: getTaskKey(block),
+    searchText: createSearchText(listSearchableTexts(block)),
+  }),
+};
 
 // One use weighs 1 on the reference date, 1/2 after 14 days and 1/5 after 28. The weights of
 // all older uses have a finite sum, so a discontinued daily task ranks below a current one.
 const USAGE_SCORE = 'sum(1.0 / (1 + ageDays * ageDays / 196))';
 // Ranking only the latest uses keeps the cost of a short query independent of the history.
 const MAX_RANKED_USES = 1000;
-
-function encodeBlock(block) {
-  const { description, implementationPoints, output, outputUnit } = block;
-  return {
-    ...block,
-    durationMinutes: calculateDurationMinutes(block),
-    taskKey: parseSearchTerms(description).join(' '),
-    searchText: createSearchText([description, implementationPoints, output, outputUnit]),
-  };
-}
+// Four six-day weeks.
+const RECENT_REPORT_COUNT = 24;
 
 export function createBlockRepository(executor) {
+  const table = createTableAccess(executor, TABLE);
+
   /** Each report's blocks are sorted by start time, then position. */
   function listBlocksByReportIds(reportIds) {
-    return executor.selectRows(
-      `SELECT ${COLUMNS} FROM blocks WHERE reportId IN (${createPlaceholders(reportIds)})
+    return table.selectRecords(
+      `WHERE reportId IN (${createPlaceholders(reportIds)})
        ORDER BY reportId, startTime, position`,
       reportIds,
     );
@@ -73,15 +77,15 @@ export function createBlockRepository(executor) {
     return rows.map((row) => row.outputUnit);
   }
 
-  return {
-    listBlocksByReportIds,
-    listBlockKeys: () => executor.selectRows('SELECT id, reportId, position FROM blocks'),
-    listRankedTasks,
-    listRankedUnits,
-    insertBlocks: (blocks) =>
-      insertRows(executor, 'blocks', STORED_COLUMNS, blocks.map(encodeBlock)),
-    updateBlock: (block) => updateRow(executor, 'blocks', STORED_COLUMNS, encodeBlock(block)),
-    deleteBlocks: (ids) =>
-      executor.executeStatement(`DELETE FROM blocks WHERE id IN (${createPlaceholders(ids)})`, ids),
-  };
+  /** Returns the `recentBlocks` of `domain/routine.js`, from the reports before `date`. */
+  function listRecentBlocks(date) {
+    return executor.selectRows(
+      `SELECT date, taskKey, ${BLOCK_CONTENT_FIELDS}
+       FROM (SELECT id, date FROM reports WHERE date < ? ORDER BY date DESC LIMIT ${RECENT_REPORT_COUNT}) AS recent
+       CROSS JOIN blocks ON recent.id = reportId ORDER BY date DESC, startTime, position`,
+      [date],
+    );
+  }
+
+  return { ...table, listBlocksByReportIds, listRecentBlocks, listRankedTasks, listRankedUnits };
 }

@@ -1,39 +1,76 @@
 import { convertToAppError, ErrorCode } from '../domain/errors';
 import { logWarning } from '../utils/logging';
 import { createSerialQueue } from '../utils/serialQueue';
+import { removeNulCharacters } from '../utils/text';
 
 // expo-sqlite gives every failure the same code, so SQLITE_FULL is recognized by its message.
 const STORAGE_FULL_PATTERN = /database or disk is full/;
 
-function createExecutor(driver, scheduleTask) {
-  async function callDriver(task) {
+const WRITTEN_TABLE_PATTERN = /^\s*(?:INSERT INTO|REPLACE INTO|UPDATE|DELETE FROM) (\w+)/;
+
+function encodeParameter(value) {
+  if (typeof value === 'string') {
+    return removeNulCharacters(value);
+  }
+  return typeof value === 'boolean' ? Number(value) : value;
+}
+
+/** Calls `onWrite(tableName)` after each statement that changed a row. */
+function createExecutor(driver, scheduleOperation, onWrite) {
+  async function callDriver(operation) {
     try {
-      return await scheduleTask(task);
+      return await scheduleOperation(operation);
     } catch (error) {
       const isStorageFull = STORAGE_FULL_PATTERN.test(error.message);
       throw convertToAppError(error, isStorageFull ? ErrorCode.STORAGE_FULL : ErrorCode.UNEXPECTED);
     }
   }
 
+  async function executeStatement(sql, parameters = []) {
+    const { changes } = await callDriver(() =>
+      driver.runAsync(sql, parameters.map(encodeParameter)),
+    );
+    if (changes > 0) {
+      onWrite(WRITTEN_TABLE_PATTERN.exec(sql)[1]);
+    }
+  }
+
   return {
     executeScript: (sql) => callDriver(() => driver.execAsync(sql)),
-    executeStatement: (sql, parameters = []) => callDriver(() => driver.runAsync(sql, parameters)),
-    selectRows: (sql, parameters = []) => callDriver(() => driver.getAllAsync(sql, parameters)),
+    executeStatement,
+    selectRows: (sql, parameters = []) =>
+      callDriver(() => driver.getAllAsync(sql, parameters.map(encodeParameter))),
   };
 }
 
 /** Serializes access to `driver`, so that no statement runs inside another caller's transaction. */
 export function createConnection(driver) {
-  const enqueueTask = createSerialQueue();
-  const unqueuedExecutor = createExecutor(driver, (task) => task());
+  const enqueueOperation = createSerialQueue();
+  const listeners = new Set();
+  const notifyListeners = (tableNames) => listeners.forEach((listener) => listener(tableNames));
+
+  /** Calls `listener(tableNames)` after each committed write. Returns a function that removes it. */
+  function addCommitListener(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
 
   /** `callback` must use only the executor that it receives; the queued one would deadlock. */
   function runInTransaction(callback) {
-    return enqueueTask(async () => {
+    return enqueueOperation(async () => {
+      const tableNames = new Set();
+      const unqueuedExecutor = createExecutor(
+        driver,
+        (operation) => operation(),
+        (tableName) => tableNames.add(tableName),
+      );
       await unqueuedExecutor.executeScript('BEGIN');
       try {
         const result = await callback(unqueuedExecutor);
         await unqueuedExecutor.executeScript('COMMIT');
+        if (tableNames.size > 0) {
+          notifyListeners([...tableNames]);
+        }
         return result;
       } catch (error) {
         // After SQLITE_FULL, SQLite can have rolled back already.
@@ -45,5 +82,9 @@ export function createConnection(driver) {
     });
   }
 
-  return { executor: createExecutor(driver, enqueueTask), runInTransaction };
+  return {
+    executor: createExecutor(driver, enqueueOperation, (tableName) => notifyListeners([tableName])),
+    runInTransaction,
+    addCommitListener,
+  };
 }

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createConnection } from './connection';
-import { MIGRATIONS, runMigrations } from './migrations';
+import { MIGRATIONS, runMigrations } from './migrations/runMigrations';
 import { createReportWithBlocks } from '../../testing/fixtures/records';
 import { setUpEnvironment } from '../../testing/setUpEnvironment';
 
@@ -14,6 +14,7 @@ async function openRawConnection() {
 }
 
 describe('runMigrations', () => {
+  const appendMigration = (sql) => [...MIGRATIONS, ({ executeScript }) => executeScript(sql)];
   const readVersion = async ({ executor }) =>
     (await executor.selectRows('PRAGMA user_version'))[0].user_version;
 
@@ -21,10 +22,10 @@ describe('runMigrations', () => {
     await createReportWithBlocks(getEnvironment().services, '2026-10-01');
     const connection = await openRawConnection();
 
-    await runMigrations(connection, [
-      ...MIGRATIONS,
-      "ALTER TABLE reports ADD tag TEXT DEFAULT 'x'",
-    ]);
+    await runMigrations(
+      connection,
+      appendMigration("ALTER TABLE reports ADD tag TEXT DEFAULT 'x'"),
+    );
 
     expect(await readVersion(connection)).toBe(MIGRATIONS.length + 1);
     expect(await connection.executor.selectRows('SELECT date, tag FROM reports')).toEqual([
@@ -36,11 +37,40 @@ describe('runMigrations', () => {
     const connection = await openRawConnection();
 
     await expect(
-      runMigrations(connection, [...MIGRATIONS, 'DELETE FROM profile; INVALID']),
+      runMigrations(connection, appendMigration('DELETE FROM profile; INVALID')),
     ).rejects.toThrow('syntax error');
 
     expect(await readVersion(connection)).toBe(MIGRATIONS.length);
     expect(await connection.executor.selectRows('SELECT id FROM profile')).toHaveLength(1);
+  });
+
+  test('rebuilding a table keeps the rows that reference it, and cascades work afterwards', async () => {
+    await createReportWithBlocks(getEnvironment().services, '2026-10-01');
+    const connection = await openRawConnection();
+    const { executeScript, selectRows } = connection.executor;
+    await executeScript('PRAGMA foreign_keys = ON');
+
+    await runMigrations(
+      connection,
+      appendMigration(`
+        CREATE TABLE rebuilt (id TEXT PRIMARY KEY); INSERT INTO rebuilt SELECT id FROM reports;
+        DROP TABLE reports; ALTER TABLE rebuilt RENAME TO reports`),
+    );
+
+    expect(await selectRows('SELECT id FROM blocks')).toHaveLength(1);
+    await executeScript('DELETE FROM reports');
+    expect(await selectRows('SELECT id FROM blocks')).toEqual([]);
+  });
+
+  test('rolls back a migration that violates a foreign key', async () => {
+    await createReportWithBlocks(getEnvironment().services, '2026-10-01');
+    const connection = await openRawConnection();
+
+    await expect(runMigrations(connection, appendMigration('DELETE FROM reports'))).rejects.toThrow(
+      'a row of blocks references a missing row of reports',
+    );
+
+    expect(await connection.executor.selectRows('SELECT id FROM reports')).toHaveLength(1);
   });
 
   test('refuses a database of a newer release', async () => {
@@ -71,8 +101,8 @@ test('a statement issued during a failing transaction is not rolled back with it
 
   const [transaction] = await Promise.allSettled([
     database.runInTransaction(async ({ settingsRepository }) => {
-      await settingsRepository.updateSettings({ language: 'id' });
-      await settingsRepository.updateSettings({ paperSize: 'a5' });
+      await settingsRepository.updateValues({ language: 'id' });
+      await settingsRepository.updateValues({ paperSize: 'a5' });
     }),
     settingsService.updateSettings({ themeMode: 'dark' }),
   ]);

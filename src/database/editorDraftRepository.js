@@ -1,37 +1,33 @@
-// A draft key is `{ kind, reportId, recordId }`. `recordId` is absent for an unsaved record.
-const getDraftId = ({ kind, reportId, recordId }) => [kind, reportId, recordId].join(':');
+import { createTableAccess } from './tableAccess';
+import { normalizeEditorDraftContent } from '../domain/editorDrafts';
+
+const TABLE = {
+  tableName: 'editorDrafts',
+  columnNames: ['kind', 'date', 'recordId', 'content'],
+  decodeRow: (row) => ({
+    ...row,
+    content: normalizeEditorDraftContent(row.kind, JSON.parse(row.content)),
+  }),
+};
+
+const getEditorDraftId = ({ kind, date, recordId }) => [kind, date, recordId].join(':');
 
 export function createEditorDraftRepository(executor) {
-  async function selectDrafts(clause, parameters) {
-    const rows = await executor.selectRows(
-      `SELECT kind, reportId, recordId, content FROM editorDrafts ${clause}`,
-      parameters,
-    );
-    return rows.map((row) => ({ ...row, content: JSON.parse(row.content) }));
-  }
+  const table = createTableAccess(executor, TABLE);
 
-  async function findDraft(key) {
-    const [editorDraft] = await selectDrafts('WHERE id = ?', [getDraftId(key)]);
-    return editorDraft ?? null;
-  }
-
-  function replaceDraft(key, content) {
-    const { kind, reportId = null, recordId = null } = key;
+  function replaceEditorDraft(key, content) {
+    const { kind, date = null, recordId = null } = key;
     return executor.executeStatement(
-      'REPLACE INTO editorDrafts (id, kind, reportId, recordId, content) VALUES (?, ?, ?, ?, ?)',
-      [getDraftId(key), kind, reportId, recordId, JSON.stringify(content)],
+      'REPLACE INTO editorDrafts (id, kind, date, recordId, content) VALUES (?, ?, ?, ?, ?)',
+      [getEditorDraftId(key), kind, date, recordId, JSON.stringify(content)],
     );
-  }
-
-  function deleteDraft(key) {
-    return executor.executeStatement('DELETE FROM editorDrafts WHERE id = ?', [getDraftId(key)]);
   }
 
   return {
-    findDraft,
-    listDrafts: () => selectDrafts('ORDER BY rowid'),
-    replaceDraft,
-    deleteDraft,
-    deleteAllDrafts: () => executor.executeStatement('DELETE FROM editorDrafts'),
+    findEditorDraft: (key) => table.findRecord(getEditorDraftId(key)),
+    listEditorDrafts: table.listRecords,
+    replaceEditorDraft,
+    deleteEditorDraft: (key) => table.deleteRecords([getEditorDraftId(key)]),
+    deleteAllRecords: table.deleteAllRecords,
   };
 }

@@ -1,20 +1,15 @@
-import { createSearchCondition, createSearchText, insertRows, updateRow } from './statements';
+import { createSearchCondition, createSearchText } from './statements';
+import { createTableAccess } from './tableAccess';
 
-const COLUMNS = ['id', 'title', 'body', 'source', 'createdAt', 'updatedAt'];
-const STORED_COLUMNS = [...COLUMNS, 'searchText'];
+const TABLE = {
+  tableName: 'notes',
+  columnNames: ['id', 'title', 'body', 'source', 'createdAt', 'updatedAt'],
+  derivedColumnNames: ['searchText'],
+  encodeRecord: (note) => ({ ...note, searchText: createSearchText([note.title, note.body]) }),
+};
 const PREVIEW_LENGTH = 200;
 
-const encodeNote = (note) => ({
-  ...note,
-  searchText: createSearchText([note.title, note.body]),
-});
-
 export function createNoteRepository(executor) {
-  async function findNoteById(id) {
-    const [note] = await executor.selectRows(`SELECT ${COLUMNS} FROM notes WHERE id = ?`, [id]);
-    return note ?? null;
-  }
-
   /** Returns `{ id, title, source, updatedAt, preview }` rows, most recently updated first. */
   function searchSummaries(query, limit) {
     const { sql, parameters } = createSearchCondition('searchText', query);
@@ -25,19 +20,5 @@ export function createNoteRepository(executor) {
     );
   }
 
-  async function listNoteIds() {
-    const rows = await executor.selectRows('SELECT id FROM notes');
-    return rows.map((row) => row.id);
-  }
-
-  return {
-    findNoteById,
-    listNotes: () => executor.selectRows(`SELECT ${COLUMNS} FROM notes ORDER BY rowid`),
-    listNoteIds,
-    searchSummaries,
-    insertNotes: (notes) => insertRows(executor, 'notes', STORED_COLUMNS, notes.map(encodeNote)),
-    updateNote: (note) => updateRow(executor, 'notes', STORED_COLUMNS, encodeNote(note)),
-    deleteNote: (id) => executor.executeStatement('DELETE FROM notes WHERE id = ?', [id]),
-    deleteAllNotes: () => executor.executeStatement('DELETE FROM notes'),
-  };
+  return { ...createTableAccess(executor, TABLE), searchSummaries };
 }

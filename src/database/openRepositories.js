@@ -1,29 +1,37 @@
+import { createAbsenceRepository } from './absenceRepository';
 import { createAttachmentRepository } from './attachmentRepository';
 import { createBlockRepository } from './blockRepository';
+import { createCategoryRepository } from './categoryRepository';
 import { createConnection } from './connection';
 import { createEditorDraftRepository } from './editorDraftRepository';
-import { runMigrations } from './migrations';
+import { createKeyValueRepository } from './keyValueRepository';
 import { createNoteRepository } from './noteRepository';
 import { createProfileRepository } from './profileRepository';
 import { createReportRepository } from './reportRepository';
-import { createSettingsRepository } from './settingsRepository';
 import { AppError, ErrorCode, hasErrorCode } from '../domain/errors';
+import { runMigrations } from './migrations/runMigrations';
+import { REPORT_FORMAT_DEFINITIONS } from '../domain/reportFormat';
+import { SETTING_DEFINITIONS } from '../domain/settings';
 
 // The page cache grows to at most 24 MB, which holds the searched text of about ten years.
-const CONNECTION_PRAGMAS = `
-  PRAGMA foreign_keys = ON;
-  PRAGMA journal_mode = WAL;
-  PRAGMA cache_size = -24000`;
+const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -24000';
 
 function createRepositories(executor) {
   return {
+    absenceRepository: createAbsenceRepository(executor),
     attachmentRepository: createAttachmentRepository(executor),
     blockRepository: createBlockRepository(executor),
+    categoryRepository: createCategoryRepository(executor),
     editorDraftRepository: createEditorDraftRepository(executor),
     noteRepository: createNoteRepository(executor),
     profileRepository: createProfileRepository(executor),
+    reportFormatRepository: createKeyValueRepository(
+      executor,
+      'reportFormat',
+      REPORT_FORMAT_DEFINITIONS,
+    ),
     reportRepository: createReportRepository(executor),
-    settingsRepository: createSettingsRepository(executor),
+    settingsRepository: createKeyValueRepository(executor, 'settings', SETTING_DEFINITIONS),
   };
 }
 
@@ -38,6 +46,7 @@ export async function openRepositories(openDatabase) {
     await runMigrations(connection);
     return {
       ...createRepositories(connection.executor),
+      addCommitListener: connection.addCommitListener,
       runInTransaction: (callback) =>
         connection.runInTransaction((executor) => callback(createRepositories(executor))),
     };

@@ -1,57 +1,44 @@
+import { BLOCK_FIELDS } from './blockFields';
 import { validateBlock } from './blocks';
-import { formatQuantityInput, parseQuantityInput } from './quantity';
-import { END_OF_DAY, parseTimeRangeInput } from './time';
+import { validateTextLength } from './limits';
+import { END_OF_DAY } from './time';
+import { mapValues, omitUndefined } from '../utils/collections';
+import { removeNulCharacters } from '../utils/text';
 
-// A block input holds the Block editor's text, one string per content field of a WorkBlock.
+// A block input holds the Block editor's text, one string per entry of BLOCK_FIELDS.
+export const EMPTY_BLOCK_INPUT = mapValues(BLOCK_FIELDS, () => '');
 
 /** Returns the input of a new block, which starts where the latest of `blocks` ends. */
-export function createEmptyBlockInput(blocks) {
-  const latestEndTime = blocks
-    .map((block) => block.endTime)
-    .sort()
-    .at(-1);
-  return {
-    startTime: latestEndTime === END_OF_DAY ? '' : (latestEndTime ?? ''),
-    endTime: '',
-    description: '',
-    implementationPoints: '',
-    output: '',
-    outputQty: '',
-    outputUnit: '',
-  };
+export function createEmptyBlockInput(blocks, firstStartTime = '') {
+  const startTime =
+    blocks
+      .map((block) => block.endTime)
+      .sort()
+      .at(-1) ?? firstStartTime;
+  return { ...EMPTY_BLOCK_INPUT, startTime: startTime === END_OF_DAY ? '' : startTime };
 }
 
 export function convertBlockToInput(block, decimalSeparator) {
-  return {
-    startTime: block.startTime,
-    endTime: block.endTime,
-    description: block.description,
-    implementationPoints: block.implementationPoints,
-    output: block.output,
-    outputQty: formatQuantityInput(block.outputQty, decimalSeparator),
-    outputUnit: block.outputUnit ?? '',
-  };
+  return mapValues(BLOCK_FIELDS, ({ formatInput }, fieldName) =>
+    formatInput ? formatInput(block[fieldName], decimalSeparator) : (block[fieldName] ?? ''),
+  );
 }
 
-/** Converts `input` to a block's stored `content`, and reports every validation error. */
-export function parseBlockInput(input) {
-  const { quantity, validationError: quantityError } = parseQuantityInput(input.outputQty);
-  const content = {
-    ...parseTimeRangeInput(input),
-    description: input.description.trim(),
-    implementationPoints: input.implementationPoints.trim(),
-    output: input.output.trim(),
-    outputQty: quantity,
-    outputUnit: input.outputUnit.trim() || null,
-  };
-  const validationErrors = validateBlock(content);
-  for (const fieldName of ['startTime', 'endTime']) {
-    if (input[fieldName].trim() === '') {
-      validationErrors[fieldName] = { code: `${fieldName}Required` };
-    }
-  }
-  if (quantityError) {
-    validationErrors.outputQty = quantityError;
-  }
-  return { content, validationErrors };
+/**
+ * Converts `input` to a block's stored `content`, and reports every validation error. `stored` is
+ * the `{ block, input }` that the editor opened. Unchanged text keeps its stored value, so the
+ * editor saves whatever a restore accepts.
+ */
+export function parseBlockInput(input, stored) {
+  const results = mapValues(BLOCK_FIELDS, ({ parseInput, maxLength = Infinity }, fieldName) => {
+    const text = removeNulCharacters(input[fieldName]);
+    const storedText = stored?.input[fieldName];
+    const result = parseInput(text, input);
+    return result.validationError && text === storedText
+      ? { value: stored.block[fieldName] }
+      : { validationError: validateTextLength(text, maxLength, storedText), ...result };
+  });
+  const content = mapValues(results, ({ value }) => value);
+  const inputErrors = omitUndefined(mapValues(results, (result) => result.validationError));
+  return { content, validationErrors: { ...validateBlock(content), ...inputErrors } };
 }

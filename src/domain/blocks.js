@@ -1,23 +1,23 @@
 import { MIN_DESCRIPTION_LENGTH } from './limits';
-import { addMinutesToTime, convertTimeToMinutes, isValidTime, END_OF_DAY } from './time';
+import {
+  addMinutesToTime,
+  convertTimeToMinutes,
+  END_OF_DAY,
+  HALF_DAY_MINUTES,
+  isValidTime,
+} from './time';
 import { sumValues } from '../utils/collections';
+import { listSearchWords } from '../utils/searchText';
+import { compareText, removeNulCharacters } from '../utils/text';
 
 // A reversed range that is at most this long across midnight is probably a night shift.
 const MAX_OVERNIGHT_MINUTES = 16 * 60;
 // An end that would be at most this late as p.m. was probably typed on a 12-hour clock.
 const LATEST_AFTERNOON_TIME = '18:00';
-const HALF_DAY_MINUTES = 12 * 60;
+const DESCRIPTION_PATTERN = new RegExp(`^.{${MIN_DESCRIPTION_LENGTH}}`, 'su');
 
-/** The fields of a WorkBlock that the user enters. */
-export const BLOCK_CONTENT_FIELDS = [
-  'startTime',
-  'endTime',
-  'description',
-  'implementationPoints',
-  'output',
-  'outputQty',
-  'outputUnit',
-];
+/** Blocks with the same key describe the same task. */
+export const getTaskKey = ({ description }) => listSearchWords(description).join(' ');
 
 export function calculateDurationMinutes({ startTime, endTime }) {
   return convertTimeToMinutes(endTime) - convertTimeToMinutes(startTime);
@@ -39,11 +39,14 @@ export function findOverlappingBlocks(blocks) {
   );
 }
 
+export const compareBlocks = (first, second) =>
+  compareText(first.startTime, second.startTime) || first.position - second.position;
+
 export function getNextPosition(blocks) {
   return Math.max(-1, ...blocks.map((block) => block.position)) + 1;
 }
 
-function describeReversedRange(block) {
+function getReversedRangeError(block) {
   const afternoonEndTime = addMinutesToTime(block.endTime, HALF_DAY_MINUTES);
   if (
     block.endTime < block.startTime &&
@@ -69,9 +72,9 @@ export function validateBlock(block) {
   if (!isValidTime(block.endTime)) {
     validationErrors.endTime = { code: 'timeInvalid' };
   } else if (!validationErrors.startTime && block.endTime <= block.startTime) {
-    validationErrors.endTime = describeReversedRange(block);
+    validationErrors.endTime = getReversedRangeError(block);
   }
-  if (Array.from(block.description.trim()).length < MIN_DESCRIPTION_LENGTH) {
+  if (!DESCRIPTION_PATTERN.test(removeNulCharacters(block.description).trim())) {
     validationErrors.description = { code: 'descriptionTooShort' };
   }
   if (block.outputQty < 0) {

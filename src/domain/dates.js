@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,3 +13,9 @@ export function formatIsoDate(dateTime) {
 export function parseIsoDate(date) {
   return parseISO(date);
 }
+
+/** Monday is 1. */
+export const getIsoWeekday = (date) => getISODay(parseIsoDate(date));
+
+export const addDaysToDate = (date, dayCount) =>
+  formatIsoDate(addDays(parseIsoDate(date), dayCount));

@@ -2,6 +2,7 @@ export const TEMPLATE_IDS = ['classic', 'table', 'compact'];
 export const REPORT_STATUSES = ['draft', 'final'];
 export const ATTACHMENT_KINDS = ['photo', 'pdf'];
 export const NOTE_SOURCES = ['typed', 'voice', 'scan'];
+export const ABSENCE_KINDS = ['sick', 'leave', 'permission', 'holiday'];
 export const PAPER_SIZE_IDS = ['a4', 'f4', 'letter'];
 export const THEME_MODES = ['system', 'light', 'dark'];
 export const LANGUAGE_SETTINGS = ['system', 'en', 'id'];

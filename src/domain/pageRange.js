@@ -1,9 +1,10 @@
+import { normalizeDigits } from '../utils/text';
+
 export const MAX_PAGES_PER_SCAN = 10;
 
 /** Returns `{ pageNumber }` or `{ error }`. */
 function parsePageNumber(text, pageCount) {
-  // NFKC converts full-width digits.
-  const digits = text.normalize('NFKC').trim();
+  const digits = normalizeDigits(text).trim();
   if (digits === '') {
     return { error: { code: 'required' } };
   }

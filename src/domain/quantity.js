@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../utils/text';
+
 // Either a thousands separator or a decimal mark, depending on the writer's locale.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -9,7 +11,7 @@ const createFailure = (code, details) => ({ quantity: null, validationError: { c
 
 /** Parses the Quantity field. Empty text gives a null `quantity`, which differs from zero. */
 export function parseQuantityInput(input) {
-  const text = input.normalize('NFKC').trim();
+  const text = normalizeDigits(input).trim();
   if (text === '') {
     return { quantity: null };
   }

@@ -1,10 +1,11 @@
+import { EMPTY_BLOCK_CONTENT } from './blockFields';
 import { convertBlockToInput } from './blockInput';
 import { calculateDurationMinutes } from './blocks';
-import { addMinutesToTime, parseTimeInput } from './time';
+import { addMinutesToTime } from './time';
+import { parseTimeRangeInput } from './timeInput';
+import { isBlank } from '../utils/text';
 
-const FILLABLE_FIELDS = ['implementationPoints', 'output', 'outputQty', 'outputUnit'];
-
-const isBlank = (text) => text.trim() === '';
+const FILLABLE_FIELDS = Object.keys(EMPTY_BLOCK_CONTENT);
 
 /** A typed start keeps the task's earlier duration. A typed end leaves both times as they are. */
 function suggestTimeRange(input, suggestedBlock) {
@@ -14,7 +15,7 @@ function suggestTimeRange(input, suggestedBlock) {
   if (isBlank(input.startTime)) {
     return { startTime: suggestedBlock.startTime, endTime: suggestedBlock.endTime };
   }
-  const startTime = parseTimeInput(input.startTime);
+  const { startTime } = parseTimeRangeInput(input);
   const durationMinutes = calculateDurationMinutes(suggestedBlock);
   return startTime ? { endTime: addMinutesToTime(startTime, durationMinutes) } : {};
 }

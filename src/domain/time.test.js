@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { addMinutesToTime, isValidTime, parseTimeInput, parseTimeRangeInput } from './time';
+import { addMinutesToTime, isValidTime } from './time';
+import { parseTimeInput, parseTimeRangeInput } from './timeInput';
 
 describe('parseTimeInput', () => {
   test.each([
@@ -25,6 +26,10 @@ describe('parseTimeInput', () => {
     ['12 am', '00:00'],
     ['12:15 pm', '12:15'],
     ['24:00', '24:00'],
+    ['pukul 08.00', '08:00'],
+    ['jam 2 siang', '14:00'],
+    ['11 siang', '11:00'],
+    ['٠٨:٣٠', '08:30'],
   ])('reads %j as %s', (text, expectedTime) => {
     expect(parseTimeInput(text)).toBe(expectedTime);
   });
@@ -54,6 +59,25 @@ test.each([
   ['00:00', '00:00', '00:00'],
 ])('parseTimeRangeInput stores %j to %j with the end %s', (startTime, endTime, expectedEnd) => {
   expect(parseTimeRangeInput({ startTime, endTime }).endTime).toBe(expectedEnd);
+});
+
+test.each([
+  ['1.30', '3', '13:30', '15:00'],
+  ['2', '4pm', '14:00', '16:00'],
+  ['11', '1', '11:00', '13:00'],
+  ['16', '6.30', '16:00', '18:30'],
+  ['01.30', '03.00', '01:30', '03:00'],
+  ['0', '3', '00:00', '03:00'],
+  ['10', '9', '10:00', '09:00'],
+  ['19', '6', '19:00', '06:00'],
+  ['08.00-10.00', '', '08:00', '10:00'],
+  ['Pukul 08.00 s.d. 10.00 WIB', '09:00', '08:00', '10:00'],
+  ['11 to 1', '', '11:00', '13:00'],
+])('parseTimeRangeInput reads %j and %j as %s to %s', (startText, endText, startTime, endTime) => {
+  expect(parseTimeRangeInput({ startTime: startText, endTime: endText })).toEqual({
+    startTime,
+    endTime,
+  });
 });
 
 test('addMinutesToTime stops at midnight', () => {

@@ -30,7 +30,7 @@ export function createLocalizer(language) {
       throw new RangeError(`key ${key} has no message in language ${language}`);
     }
     return message.replace(/\{(\w+)\}/g, (_, name) =>
-      name === 'count' ? formatNumber(values.count) : values[name],
+      typeof values[name] === 'number' ? formatNumber(values[name]) : values[name],
     );
   }
 
@@ -52,8 +52,14 @@ export function createLocalizer(language) {
   }
 
   function formatDuration(totalMinutes) {
-    const hours = formatNumber(Math.floor(totalMinutes / 60));
-    return translateMessage('common.duration', { hours, minutes: totalMinutes % 60 });
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    return [
+      (hours > 0 || minutes === 0) && translateMessage('common.hours', { count: hours }),
+      minutes > 0 && translateMessage('common.minutes', { count: minutes }),
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   /** Uses decimal units, as upload portals and file managers do. */

@@ -42,6 +42,8 @@ const SCREENS = {
   Restore: RestoreScreen,
   About: AboutScreen,
 };
+// Two open editors of one block would share an editor draft.
+const ID_GETTERS = { BlockEditor: ({ params }) => `${params.date}:${params.blockId}` };
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE_OPTIONS = { enabled: false };
 
@@ -65,7 +67,7 @@ export function RootNavigator({ editorDrafts }) {
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          <Stack.Screen key={name} name={name} component={component} getId={ID_GETTERS[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,10 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomNavigation, TouchableRipple, useTheme } from 'react-native-paper';
+import { BottomNavigation, useTheme } from 'react-native-paper';
 
+import { Touchable } from '../components/common/Touchable';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useReminder } from '../hooks/useReminder';
+import { useReminder } from '../hooks/app/useReminder';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { NoteListScreen } from '../screens/NoteListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -55,8 +56,9 @@ function TabBar({ state, navigation, insets }) {
         onTabPress={({ route }) => navigation.navigate(route.name)}
         getAccessibilityLabel={({ route }) => route.title}
         renderTouchable={({ key, route, ...touchableProps }) => (
-          <TouchableRipple
+          <Touchable
             key={key}
+            role="tab"
             {...touchableProps}
             aria-selected={route === routes[state.index]}
           />

@@ -1,12 +1,10 @@
-function createEditorRoutes({ kind, reportId, recordId }) {
-  if (kind === 'note') {
-    return [{ name: 'NoteEditor', params: { noteId: recordId } }];
-  }
-  return [
-    { name: 'ReportEditor', params: { reportId } },
-    { name: 'BlockEditor', params: { reportId, blockId: recordId ?? undefined } },
-  ];
-}
+const ROUTE_FACTORIES_BY_KIND = {
+  block: ({ date, recordId }) => [
+    { name: 'ReportEditor', params: { date } },
+    { name: 'BlockEditor', params: { date, blockId: recordId ?? undefined } },
+  ],
+  note: ({ recordId }) => [{ name: 'NoteEditor', params: { noteId: recordId } }],
+};
 
 /** Reopens each editor that had unsaved input when the process ended. */
 export function createInitialRoutes(profile, editorDrafts) {
@@ -16,6 +14,8 @@ export function createInitialRoutes(profile, editorDrafts) {
   const tabName = editorDrafts[0]?.kind === 'note' ? 'Notes' : 'History';
   return [
     { name: 'Tabs', state: { routes: [{ name: tabName }] } },
-    ...editorDrafts.flatMap(createEditorRoutes),
+    ...editorDrafts.flatMap((editorDraft) =>
+      ROUTE_FACTORIES_BY_KIND[editorDraft.kind](editorDraft),
+    ),
   ];
 }

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { FullPageSwitch } from '../components/attachments/FullPageSwitch';
 import { ZoomableImage } from '../components/attachments/ZoomableImage';
 import { EmptyState } from '../components/common/EmptyState';
 import { layoutStyles } from '../components/common/layoutStyles';
@@ -8,7 +9,7 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { SecondaryText } from '../components/common/SecondaryText';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useQuery } from '../hooks/useQuery';
+import { useQuery } from '../hooks/common/useQuery';
 
 export function AttachmentViewerScreen({ route }) {
   const { attachment } = route.params;
@@ -18,11 +19,16 @@ export function AttachmentViewerScreen({ route }) {
   } = useServices();
   const { translateMessage, formatFileSize } = useLocalizer();
   const [isUnreadable, setIsUnreadable] = useState(false);
+  const { kind, localPath } = attachment;
   const query = useQuery(
-    useCallback(() => attachmentService.getViewerUri(attachment), [attachmentService, attachment]),
+    useCallback(
+      () => attachmentService.getViewerUri({ kind, localPath }),
+      [attachmentService, kind, localPath],
+    ),
+    { isLive: false },
   );
   const handleError = useCallback(() => setIsUnreadable(true), []);
-  const isPhoto = attachment.kind === 'photo';
+  const isPhoto = kind === 'photo';
 
   function renderFile(uri) {
     if (isUnreadable) {
@@ -49,9 +55,12 @@ export function AttachmentViewerScreen({ route }) {
     <ScreenLayout
       title={translateMessage('attachments.title')}
       footer={
-        <SecondaryText numberOfLines={3} style={layoutStyles.centeredText}>
-          {attachment.fileName} · {formatFileSize(attachment.sizeBytes)}
-        </SecondaryText>
+        <>
+          {isPhoto && <FullPageSwitch attachment={attachment} />}
+          <SecondaryText numberOfLines={3} style={layoutStyles.centeredText}>
+            {attachment.fileName} · {formatFileSize(attachment.sizeBytes)}
+          </SecondaryText>
+        </>
       }
     >
       <QueryView query={query}>{renderFile}</QueryView>

@@ -6,7 +6,7 @@ import { FlexibleRow } from '../components/common/FlexibleRow';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useBackup } from '../hooks/useBackup';
+import { useBackup } from '../hooks/backup/useBackup';
 import { describeBackupError } from '../i18n/backupErrors';
 
 export function BackupScreen() {
@@ -24,7 +24,7 @@ export function BackupScreen() {
         <BackupProgress
           progress={backup.progress}
           initialStage="loading"
-          onCancel={backup.cancelTask}
+          onCancel={backup.cancelOperation}
         />
       );
     }

@@ -5,37 +5,56 @@ import { EvidenceCard } from '../components/attachments/EvidenceCard';
 import { TaskCard } from '../components/block/TaskCard';
 import { TimeRangeCard } from '../components/block/TimeRangeCard';
 import { ActionButton } from '../components/common/ActionButton';
+import { FlexibleRow } from '../components/common/FlexibleRow';
 import { Notice } from '../components/common/Notice';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useBlockEditor } from '../hooks/useBlockEditor';
-import { useBlockEditorSource } from '../hooks/useBlockEditorSource';
+import { MAX_BLOCKS_PER_REPORT } from '../domain/limits';
+import { useBlockEditor } from '../hooks/block/useBlockEditor';
+import { useInitialBlockState } from '../hooks/block/useInitialBlockState';
+import { useFeedback } from '../hooks/common/useFeedback';
 
 export function BlockEditorScreen({ route }) {
-  const { reportId, blockId } = route.params;
-  const title = useLocalizer().translateMessage(blockId ? 'block.editTitle' : 'block.newTitle');
-  const query = useBlockEditorSource(reportId, blockId);
+  const { date, blockId, reloadCount } = route.params;
+  return <BlockLoader key={reloadCount} date={date} blockId={blockId} />;
+}
 
+function BlockLoader({ date, blockId }) {
+  const { translateMessage, formatDate } = useLocalizer();
+  const query = useInitialBlockState(date, blockId);
+  const title = translateMessage(blockId ? 'block.editTitle' : 'block.newTitle');
+  const subtitle = formatDate(date, 'weekdayMedium');
   return query.data ? (
-    <BlockForm title={title} source={query.data} />
+    <BlockForm title={title} subtitle={subtitle} initialState={query.data} />
   ) : (
-    <ScreenLayout title={title}>
+    <ScreenLayout title={title} subtitle={subtitle}>
       <QueryView query={query} />
     </ScreenLayout>
   );
 }
 
-function BlockForm({ title, source }) {
+function BlockForm({ title, subtitle, initialState }) {
+  const { block, otherBlocks, likelyBlocks, restoredContent } = initialState;
   const { translateMessage, getValidationMessage } = useLocalizer();
-  const editor = useBlockEditor(source);
-  const { input, validationErrors, attachmentEditor } = editor;
+  const { showAlert } = useFeedback();
+  const editor = useBlockEditor(initialState);
+  const { input, validationErrors, attachmentEditor, textInsertion } = editor;
   const scrollViewRef = useRef(null);
   const quantityFieldRef = useRef(null);
 
-  function scrollToFirstError({ startTime, endTime, description }) {
-    if (startTime || endTime || description) {
+  function showFirstError(errors) {
+    const longField = Object.keys(errors).find(
+      (fieldName) => errors[fieldName].code === 'textTooLong',
+    );
+    if (longField) {
+      // The message under such a field is many screens away.
+      showAlert({
+        title: translateMessage(`block.${longField}`),
+        message: getValidationMessage(errors[longField]),
+      });
+    } else if (errors.startTime || errors.endTime || errors.description) {
       Keyboard.dismiss();
       scrollViewRef.current.scrollTo({ y: 0 });
     } else {
@@ -51,41 +70,58 @@ function BlockForm({ title, source }) {
 
   const actions = [
     {
+      icon: 'microphone-outline',
+      label: translateMessage('block.dictate'),
+      onPress: () => textInsertion.requestText('VoiceRecorder'),
+    },
+    {
       icon: 'text-recognition',
       label: translateMessage('notes.scanText'),
-      onPress: editor.textInsertion.insertFromScan,
+      onPress: () => textInsertion.requestText('ScanText'),
     },
-    source.blockId && {
-      icon: 'delete-outline',
-      label: translateMessage('block.deleteBlock'),
-      onPress: editor.deleteBlock,
-    },
-  ].filter(Boolean);
+  ];
+
+  const footer = (
+    <FlexibleRow>
+      {!block && otherBlocks.length + 1 < MAX_BLOCKS_PER_REPORT && (
+        <ActionButton
+          mode="outlined"
+          label={translateMessage('block.saveAndAddNext')}
+          disabled={attachmentEditor.isImporting}
+          onPress={() => editor.saveBlock({ addsNext: true, onInvalid: showFirstError })}
+        />
+      )}
+      <ActionButton
+        label={translateMessage('common.save')}
+        disabled={attachmentEditor.isImporting}
+        onPress={() => editor.saveBlock({ onInvalid: showFirstError })}
+      />
+    </FlexibleRow>
+  );
 
   return (
-    <ScreenLayout
-      title={title}
-      actions={actions}
-      footer={
-        <ActionButton
-          label={translateMessage('common.save')}
-          disabled={attachmentEditor.isImporting}
-          onPress={() => editor.saveBlock(scrollToFirstError)}
-        />
-      }
-    >
+    <ScreenLayout title={title} subtitle={subtitle} actions={actions} footer={footer}>
       <ScrollContent ref={scrollViewRef} onContentSizeChange={scrollToNewAttachments}>
-        {source.restoredContent && <Notice message={translateMessage('editor.restored')} />}
+        {restoredContent && <Notice message={translateMessage('editor.restored')} />}
         <TimeRangeCard
           startText={input.startTime}
           endText={input.endTime}
           startError={getValidationMessage(validationErrors.startTime)}
           endError={getValidationMessage(validationErrors.endTime)}
-          otherBlocks={source.otherBlocks}
+          otherBlocks={otherBlocks}
           updateInput={editor.updateInput}
         />
-        <TaskCard editor={editor} quantityFieldRef={quantityFieldRef} />
+        <TaskCard editor={editor} likelyBlocks={likelyBlocks} quantityFieldRef={quantityFieldRef} />
         <EvidenceCard attachmentEditor={attachmentEditor} />
+        {block && (
+          <ActionButton
+            mode="text"
+            isDestructive
+            icon="delete-outline"
+            label={translateMessage('block.deleteBlock')}
+            onPress={editor.deleteBlock}
+          />
+        )}
       </ScrollContent>
     </ScreenLayout>
   );

@@ -8,13 +8,14 @@ import { DateTimeDialog } from '../components/common/DateTimeDialog';
 import { EmptyState } from '../components/common/EmptyState';
 import { PeriodNavigator } from '../components/common/PeriodNavigator';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { SegmentedControl } from '../components/common/SegmentedControl';
 import { PeriodSummary } from '../components/history/PeriodSummary';
-import { PeriodTypeSelector } from '../components/history/PeriodTypeSelector';
 import { ReportCard } from '../components/history/ReportCard';
 import { WeekOverview } from '../components/history/WeekOverview';
 import { SPACE } from '../constants/tokens';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useHistory } from '../hooks/useHistory';
+import { PERIOD_TYPES } from '../domain/periods';
+import { useHistory } from '../hooks/history/useHistory';
 
 const ROW_INDEX_BEFORE_AD = 2;
 
@@ -46,7 +47,15 @@ export function HistoryScreen({ navigation }) {
   const header = (
     <View style={styles.header}>
       <View>
-        <PeriodTypeSelector value={period.type} onChange={history.setPeriodType} />
+        <SegmentedControl
+          label={translateMessage('periods.label')}
+          options={PERIOD_TYPES.map((value) => ({
+            value,
+            label: translateMessage(`periods.${value}`),
+          }))}
+          value={period.type}
+          onChange={history.setPeriodType}
+        />
         <PeriodNavigator period={period} onChange={history.selectPeriod} />
       </View>
       {loadedPeriod?.type === 'week' && (

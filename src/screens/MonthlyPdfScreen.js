@@ -3,20 +3,20 @@ import { EmptyState } from '../components/common/EmptyState';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { EmptyReportsNotice } from '../components/pdf/EmptyReportsNotice';
-import { ExportOptionsCard } from '../components/pdf/ExportOptionsCard';
-import { ExportProgress } from '../components/pdf/ExportProgress';
-import { GenerateFooter } from '../components/pdf/GenerateFooter';
-import { MissingDaysCard } from '../components/pdf/MissingDaysCard';
-import { MonthSelector } from '../components/pdf/MonthSelector';
-import { ReportChecklist } from '../components/pdf/ReportChecklist';
+import { EmptyReportsNotice } from '../components/export/EmptyReportsNotice';
+import { ExportOptionsCard } from '../components/export/ExportOptionsCard';
+import { ExportProgress } from '../components/export/ExportProgress';
+import { GenerateFooter } from '../components/export/GenerateFooter';
+import { MissingDaysCard } from '../components/export/MissingDaysCard';
+import { MonthSelector } from '../components/export/MonthSelector';
+import { ReportChecklist } from '../components/export/ReportChecklist';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useMonthlyPdf } from '../hooks/useMonthlyPdf';
+import { useMonthlyPdf } from '../hooks/export/useMonthlyPdf';
 
 export function MonthlyPdfScreen({ route }) {
   const { translateMessage } = useLocalizer();
   const monthlyPdf = useMonthlyPdf(route.params.date);
-  const { query, exportTask } = monthlyPdf;
+  const { query, exportOperation } = monthlyPdf;
   const hasReports = query.data?.summaries.length > 0;
 
   const renderMonth = ({ summaries, missingDates, hasProfileChanged }) => (
@@ -65,8 +65,11 @@ export function MonthlyPdfScreen({ route }) {
         )
       }
     >
-      {exportTask.isRunning ? (
-        <ExportProgress progress={exportTask.progress} onCancel={exportTask.cancelTask} />
+      {exportOperation.isRunning ? (
+        <ExportProgress
+          progress={exportOperation.progress}
+          onCancel={exportOperation.cancelOperation}
+        />
       ) : (
         <ScrollContent>
           <MonthSelector period={monthlyPdf.period} onChange={monthlyPdf.setPeriod} />

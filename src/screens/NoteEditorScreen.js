@@ -8,14 +8,19 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { SectionCard } from '../components/common/SectionCard';
 import { TextField } from '../components/common/TextField';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useNoteEditor, useNoteEditorSource } from '../hooks/useNoteEditor';
+import { createDefaultTitle } from '../domain/notes';
+import { useInitialNoteState, useNoteEditor } from '../hooks/notes/useNoteEditor';
 
 export function NoteEditorScreen({ route }) {
+  return <NoteLoader key={route.params?.reloadCount} params={route.params} />;
+}
+
+function NoteLoader({ params }) {
   const { translateMessage } = useLocalizer();
-  const query = useNoteEditorSource(route.params);
+  const query = useInitialNoteState(params);
 
   return query.data ? (
-    <NoteForm source={query.data} />
+    <NoteForm initialState={query.data} />
   ) : (
     <ScreenLayout title={translateMessage('tabs.notes')}>
       <QueryView query={query} />
@@ -23,9 +28,10 @@ export function NoteEditorScreen({ route }) {
   );
 }
 
-function NoteForm({ source }) {
+function NoteForm({ initialState }) {
+  const { isNew, isRestored } = initialState;
   const { translateMessage, getValidationMessage } = useLocalizer();
-  const { content, validationError, setField, saveNote, deleteNote } = useNoteEditor(source);
+  const { content, validationErrors, setField, saveNote, deleteNote } = useNoteEditor(initialState);
   const bodyFieldRef = useRef(null);
   const deleteAction = {
     icon: 'delete-outline',
@@ -35,16 +41,18 @@ function NoteForm({ source }) {
 
   return (
     <ScreenLayout
-      title={translateMessage(source.isNew ? 'notes.newTitle' : 'notes.editTitle')}
-      actions={source.isNew ? [] : [deleteAction]}
+      title={translateMessage(isNew ? 'notes.newTitle' : 'notes.editTitle')}
+      actions={isNew ? [] : [deleteAction]}
       footer={<ActionButton label={translateMessage('common.save')} onPress={saveNote} />}
     >
       <ScrollContent>
-        {source.isRestored && <Notice message={translateMessage('editor.restored')} />}
+        {isRestored && <Notice message={translateMessage('editor.restored')} />}
         <SectionCard>
           <TextField
             label={translateMessage('notes.title')}
             value={content.title}
+            placeholder={createDefaultTitle(content.body)}
+            errorMessage={getValidationMessage(validationErrors.title)}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => bodyFieldRef.current.focus()}
@@ -56,7 +64,7 @@ function NoteForm({ source }) {
             minHeight={280}
             label={translateMessage('notes.body')}
             value={content.body}
-            errorMessage={getValidationMessage(validationError)}
+            errorMessage={getValidationMessage(validationErrors.body)}
             onChangeText={(text) => setField('body', text)}
           />
         </SectionCard>

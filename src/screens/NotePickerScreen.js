@@ -4,22 +4,22 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { NoteSearchList } from '../components/notes/NoteSearchList';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
-import { returnRouteResult } from '../hooks/useRouteResult';
-import { useTask } from '../hooks/useTask';
+import { useOperation } from '../hooks/common/useOperation';
+import { returnRouteResult } from '../hooks/common/useRouteResult';
 
 /** Returns the chosen note's text to the Block editor. */
 export function NotePickerScreen({ navigation }) {
   const { translateMessage } = useLocalizer();
   const { noteService } = useServices();
-  const { runTask } = useTask();
+  const { runOperation } = useOperation();
 
   const insertNote = useCallback(
     (noteId) =>
-      runTask(async () => {
+      runOperation(async () => {
         const { title, body } = await noteService.findNote(noteId);
-        returnRouteResult(navigation, 'BlockEditor', { insertedText: body.trim() || title });
+        returnRouteResult(navigation, { insertedText: body.trim() || title });
       }),
-    [navigation, noteService, runTask],
+    [navigation, noteService, runOperation],
   );
 
   return (

@@ -1,12 +1,12 @@
 import { ErrorState } from '../components/common/ErrorState';
 import { layoutStyles } from '../components/common/layoutStyles';
 import { ScreenLayout } from '../components/common/ScreenLayout';
-import { ExportProgress } from '../components/pdf/ExportProgress';
-import { ExportWarnings } from '../components/pdf/ExportWarnings';
-import { PreviewFooter } from '../components/pdf/PreviewFooter';
+import { ExportProgress } from '../components/export/ExportProgress';
+import { ExportWarnings } from '../components/export/ExportWarnings';
+import { PreviewFooter } from '../components/export/PreviewFooter';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
-import { usePdfPreview } from '../hooks/usePdfPreview';
+import { usePdfPreview } from '../hooks/export/usePdfPreview';
 
 export function PdfPreviewScreen({ navigation, route }) {
   const { PdfViewer } = useServices().adapters;
@@ -38,7 +38,7 @@ export function PdfPreviewScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={translateMessage('pdfPreview.title')}
-      footer={file && !error && <PreviewFooter file={file} {...fileActions} />}
+      footer={file && <PreviewFooter file={file} {...fileActions} />}
     >
       {renderContent()}
     </ScreenLayout>

@@ -3,8 +3,8 @@ import { Notice } from '../components/common/Notice';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ProfileForm } from '../components/profile/ProfileForm';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useProfileForm } from '../hooks/useProfileForm';
+import { useDiscardGuard } from '../hooks/common/useDiscardGuard';
+import { useProfileForm } from '../hooks/profile/useProfileForm';
 
 export function ProfileEditorScreen() {
   const { translateMessage } = useLocalizer();
@@ -17,7 +17,7 @@ export function ProfileEditorScreen() {
       footer={
         <ActionButton
           label={translateMessage('common.save')}
-          onPress={() => form.submitForm(leaveScreen)}
+          onPress={() => form.submitForm({ onSaved: leaveScreen })}
         />
       }
     >

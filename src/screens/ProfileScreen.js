@@ -10,7 +10,7 @@ import { ReminderTimeRow } from '../components/profile/ReminderTimeRow';
 import { WorkingDaysRow } from '../components/profile/WorkingDaysRow';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { LANGUAGE_SETTINGS, PAPER_SIZE_IDS, THEME_MODES } from '../domain/options';
-import { useSettingsEditor } from '../hooks/useSettingsEditor';
+import { useSettingsEditor } from '../hooks/profile/useSettingsEditor';
 
 export function ProfileScreen({ navigation }) {
   const { translateMessage, formatDate } = useLocalizer();

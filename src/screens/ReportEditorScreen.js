@@ -6,17 +6,18 @@ import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { BlockList } from '../components/report/BlockList';
+import { EmptyReport } from '../components/report/EmptyReport';
 import { ReportFooter } from '../components/report/ReportFooter';
 import { ReportHeaderCard } from '../components/report/ReportHeaderCard';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useProfile } from '../contexts/ProfileContext';
 import { findDifferingProfileFields } from '../domain/profile';
-import { useReportEditor } from '../hooks/useReportEditor';
+import { useReportEditor } from '../hooks/report/useReportEditor';
 
 export function ReportEditorScreen({ route }) {
   const { translateMessage } = useLocalizer();
   const { profile } = useProfile();
-  const editor = useReportEditor(route.params.reportId);
+  const editor = useReportEditor(route.params.date);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const report = editor.query.data;
 
@@ -24,23 +25,27 @@ export function ReportEditorScreen({ route }) {
     {
       icon: 'content-copy',
       label: translateMessage('report.copyFromReport'),
-      onPress: editor.chooseSourceReport,
+      onPress: editor.chooseCopiedReport,
     },
-    {
+    report?.id && {
       icon: 'calendar-edit',
       label: translateMessage('report.changeDate'),
-      onPress: () => editor.runAsDraft(() => setIsDatePickerOpen(true)),
+      onPress: () => editor.requestEdit(() => setIsDatePickerOpen(true)),
     },
-    {
+    report?.id && {
       icon: 'delete-outline',
       label: translateMessage('report.deleteReport'),
       onPress: () => editor.deleteReport(report),
     },
-  ];
+  ].filter(Boolean);
 
   const renderReport = () => (
     <ScrollContent>
-      <ReportHeaderCard report={report} onTemplateChange={editor.setTemplate} />
+      <ReportHeaderCard
+        report={report}
+        onDateChange={editor.showDate}
+        onTemplateChange={editor.setTemplate}
+      />
       {report.status === 'draft' &&
         findDifferingProfileFields(report.profileSnapshot, profile).length > 0 && (
           <Notice
@@ -51,7 +56,16 @@ export function ReportEditorScreen({ route }) {
             }}
           />
         )}
-      <BlockList report={report} editor={editor} />
+      {report.blocks.length > 0 ? (
+        <BlockList
+          report={report}
+          onOpen={editor.openBlock}
+          onDuplicate={editor.duplicateBlock}
+          onDelete={editor.deleteBlock}
+        />
+      ) : (
+        <EmptyReport report={report} onCopy={editor.copyReport} />
+      )}
       {isDatePickerOpen && (
         <DateTimeDialog
           mode="date"

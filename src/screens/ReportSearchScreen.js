@@ -7,22 +7,26 @@ import { SearchField } from '../components/common/SearchField';
 import { ReportCard } from '../components/history/ReportCard';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
-import { returnRouteResult } from '../hooks/useRouteResult';
-import { useSearch } from '../hooks/useSearch';
+import { returnRouteResult } from '../hooks/common/useRouteResult';
+import { useSearch } from '../hooks/common/useSearch';
+import { useOpenReport } from '../hooks/report/useOpenReport';
 
-/** With the `isPicker` param, the chosen report is returned to the Report editor to be copied. */
+/** With the `copyDate` param, the chosen report is returned to that day's editor to be copied. */
 export function ReportSearchScreen({ navigation, route }) {
-  const isPicker = route.params?.isPicker;
+  const copyDate = route.params?.copyDate;
+  const isPicker = copyDate !== undefined;
   const { translateMessage } = useLocalizer();
-  const search = useSearch(useServices().reportService.searchReports);
-
-  const selectReport = useCallback(
-    ({ id }) =>
-      isPicker
-        ? returnRouteResult(navigation, 'ReportEditor', { sourceReportId: id })
-        : navigation.navigate('ReportEditor', { reportId: id }),
-    [navigation, isPicker],
+  const { reportService } = useServices();
+  const openReport = useOpenReport();
+  const search = useSearch(
+    useCallback(
+      (query, limit) => reportService.searchReports(query, limit, copyDate),
+      [reportService, copyDate],
+    ),
   );
+
+  const selectReport = ({ id, date }) =>
+    isPicker ? returnRouteResult(navigation, { copiedReportId: id }) : openReport(date);
 
   return (
     <ScreenLayout
@@ -36,9 +40,8 @@ export function ReportSearchScreen({ navigation, route }) {
         autoFocus={!isPicker}
       />
       <CardList
-        query={search.query}
+        {...search.listProps}
         renderItem={({ item }) => <ReportCard {...item} onOpen={selectReport} />}
-        onEndReached={search.loadMore}
         emptyState={
           <EmptyState
             icon="magnify"

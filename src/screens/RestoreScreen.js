@@ -1,5 +1,6 @@
 import { BackupPreview } from '../components/backup/BackupPreview';
 import { BackupProgress } from '../components/backup/BackupProgress';
+import { MergeReview } from '../components/backup/MergeReview';
 import { RestoreResult } from '../components/backup/RestoreResult';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState } from '../components/common/EmptyState';
@@ -9,7 +10,7 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { ErrorCode, hasErrorCode } from '../domain/errors';
-import { useRestore } from '../hooks/useRestore';
+import { useRestore } from '../hooks/backup/useRestore';
 import { describeBackupError } from '../i18n/backupErrors';
 
 export function RestoreScreen({ navigation }) {
@@ -31,7 +32,7 @@ export function RestoreScreen({ navigation }) {
 
   const renderLayout = (content, footer) => (
     <ScreenLayout title={translateMessage('settings.restore')} footer={footer}>
-      <ScrollContent>{content}</ScrollContent>
+      <ScrollContent tabIndex={0}>{content}</ScrollContent>
     </ScreenLayout>
   );
 
@@ -40,7 +41,7 @@ export function RestoreScreen({ navigation }) {
       <BackupProgress
         progress={restore.progress}
         initialStage="reading"
-        onCancel={restore.cancelTask}
+        onCancel={restore.cancelOperation}
       />,
     );
   }
@@ -51,6 +52,18 @@ export function RestoreScreen({ navigation }) {
         label={translateMessage('common.done')}
         onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
       />,
+    );
+  }
+  if (restore.mergeReview && !isFileInvalid) {
+    return (
+      <ScreenLayout
+        title={translateMessage('merge.reviewTitle')}
+        footer={
+          <ActionButton label={translateMessage('merge.finish')} onPress={restore.finishMerge} />
+        }
+      >
+        <MergeReview review={restore.mergeReview}>{failure && <Notice {...failure} />}</MergeReview>
+      </ScreenLayout>
     );
   }
   if (backup && !isFileInvalid) {
@@ -66,7 +79,7 @@ export function RestoreScreen({ navigation }) {
           label={translateMessage('restore.replaceAll')}
           onPress={restore.replaceAllData}
         />
-        <ActionButton label={translateMessage('restore.merge')} onPress={restore.mergeBackup} />
+        <ActionButton label={translateMessage('restore.merge')} onPress={restore.startMerge} />
       </FlexibleRow>,
     );
   }

@@ -1,3 +1,4 @@
+import { TargetFieldHint } from '../components/block/TargetFieldHint';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ResultActions } from '../components/scan/ResultActions';
 import { ResultEditor } from '../components/scan/ResultEditor';
@@ -6,10 +7,11 @@ import { ScanProgress } from '../components/scan/ScanProgress';
 import { SourceChooser } from '../components/scan/SourceChooser';
 import { SourcePreview } from '../components/scan/SourcePreview';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useTextScan } from '../hooks/useTextScan';
+import { useTextScan } from '../hooks/scan/useTextScan';
 
 export function ScanTextScreen({ route }) {
-  const canInsertIntoBlock = route.params?.canInsertIntoBlock ?? false;
+  const targetField = route.params?.targetField;
+  const canInsertIntoBlock = targetField !== undefined;
   const title = useLocalizer().translateMessage('notes.scanText');
   const scan = useTextScan({ canInsertIntoBlock });
 
@@ -29,7 +31,12 @@ export function ScanTextScreen({ route }) {
     return (
       <ScreenLayout
         title={title}
-        footer={<ResultActions scan={scan} canInsertIntoBlock={canInsertIntoBlock} />}
+        footer={
+          <>
+            {targetField && <TargetFieldHint fieldName={targetField} />}
+            <ResultActions scan={scan} canInsertIntoBlock={canInsertIntoBlock} />
+          </>
+        }
       >
         <ResultEditor scan={scan} />
       </ScreenLayout>

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { TargetFieldHint } from '../components/block/TargetFieldHint';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState } from '../components/common/EmptyState';
 import { Notice } from '../components/common/Notice';
@@ -11,16 +12,17 @@ import { SecondaryText } from '../components/common/SecondaryText';
 import { SectionCard } from '../components/common/SectionCard';
 import { RecordButton } from '../components/notes/RecordButton';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useDictation } from '../hooks/useDictation';
+import { useDictation } from '../hooks/notes/useDictation';
 
 function formatElapsedTime(elapsedMs) {
   const seconds = Math.floor(elapsedMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function VoiceRecorderScreen() {
+export function VoiceRecorderScreen({ route }) {
+  const targetField = route.params?.targetField;
   const { translateMessage } = useLocalizer();
-  const dictation = useDictation();
+  const dictation = useDictation({ isForBlock: targetField !== undefined });
   const { status, stopReason, hasText } = dictation;
   const scrollViewRef = useRef(null);
   const isRecording = status !== 'idle';
@@ -32,6 +34,7 @@ export function VoiceRecorderScreen() {
 
   const footer = (
     <View>
+      {targetField && <TargetFieldHint fieldName={targetField} />}
       <Text role="timer" variant="headlineSmall" style={styles.timer}>
         {formatElapsedTime(dictation.elapsedMs)}
       </Text>
@@ -42,7 +45,7 @@ export function VoiceRecorderScreen() {
       {hasText && !isRecording && (
         <ActionButton
           mode="tonal"
-          label={translateMessage('dictation.editText')}
+          label={translateMessage(targetField ? 'scan.insertIntoBlock' : 'dictation.editText')}
           onPress={dictation.editText}
         />
       )}
@@ -50,7 +53,10 @@ export function VoiceRecorderScreen() {
   );
 
   return (
-    <ScreenLayout title={translateMessage('dictation.title')} footer={footer}>
+    <ScreenLayout
+      title={translateMessage(targetField ? 'block.dictate' : 'dictation.title')}
+      footer={footer}
+    >
       <ScrollContent
         ref={scrollViewRef}
         tabIndex={0}

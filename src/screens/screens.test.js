@@ -1,65 +1,28 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
-import { createFakeInterfaceAdapters } from '../../testing/adapters/fakeInterfaceAdapters';
 import { createPhotoJpeg } from '../../testing/fixtures/photos';
 import { createReportWithBlocks, TEST_PROFILE } from '../../testing/fixtures/records';
 import { createRecognition, layOutText } from '../../testing/fixtures/textLayouts';
-import { setUpEnvironment } from '../../testing/setUpEnvironment';
+import {
+  expectLabel,
+  expectText,
+  pressControl,
+  selectTab,
+  setUpScreenTests,
+  typeText,
+} from '../../testing/screenDriver';
+import { allowWarnings } from '../../testing/warnings';
 import { createEmptyBlockInput } from '../domain/blockInput';
-import { getBlockDraftKey } from '../services/editorDraftService';
+import { getBlockEditorDraftKey } from '../domain/editorDrafts';
 
-configure({ asyncUtilTimeout: 20_000 });
-
-const TEST_TIME = new Date(2026, 9, 15, 12);
-
-jest.useFakeTimers({
-  now: TEST_TIME,
-  advanceTimers: true,
-  doNotFake: [
-    'nextTick',
-    'queueMicrotask',
-    'setImmediate',
-    'clearImmediate',
-    'setTimeout',
-    'clearTimeout',
-  ],
-});
-
-const getEnvironment = setUpEnvironment({
-  now: TEST_TIME,
-  profile: null,
-  overrideAdapters: createFakeInterfaceAdapters,
-});
+const getEnvironment = setUpScreenTests();
 let adapters;
 let services;
 
 beforeEach(() => {
   ({ adapters, services } = getEnvironment());
-  // Real file and database operations update state at any time, which `act` cannot enclose.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const expectLabel = async (label) => expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-
-async function pressControl(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
-async function selectTab(label) {
-  // Paper's tab bar ignores touches until it has been measured.
-  fireEvent(await screen.findByTestId('bottom-navigation-bar'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 80 } },
-  });
-  await pressControl(label);
-}
-
-async function typeText(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 async function createPickedPhotos() {
   const bytes = await createPhotoJpeg({ width: 80, height: 60, seed: 1 });
@@ -67,6 +30,7 @@ async function createPickedPhotos() {
 }
 
 test('a failure to open the database shows Retry, which leads to Profile setup and History', async () => {
+  allowWarnings(/database is locked/);
   const openDatabase = jest
     .fn(adapters.openDatabase)
     .mockRejectedValueOnce(new Error('database is locked'));
@@ -210,10 +174,7 @@ describe('with a profile', () => {
   });
 
   test('a photo whose picker outlived the activity is added to the restored editor', async () => {
-    const writeDraft = services.editorDraftService.createDraftWriter(
-      getBlockDraftKey(await createTodaysReport([])),
-    );
-    await writeDraft({
+    await services.editorDraftService.storeContent(getBlockEditorDraftKey('2026-10-15'), {
       input: { ...createEmptyBlockInput([]), output: 'Typed earlier' },
       attachments: [],
       pickerSource: 'camera',

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
+import { throwIfCancelled } from '../domain/errors';
 import { logWarning } from '../utils/logging';
 import { raceWithTimeout } from '../utils/timeout';
 
@@ -24,14 +25,18 @@ export function createAdService({ adProvider, settingsRepository, getCurrentTime
   }
 
   async function loadNativeAd() {
-    const settings = await settingsRepository.getSettings();
+    const settings = await settingsRepository.getValues();
     return isAdFree(settings) ? null : requestAd('loadNative', settings, NATIVE_LOAD_TIMEOUT_MS);
   }
 
-  /** Returns `unavailable`, `dismissed` or `rewarded`. Only a completed view is rewarded. */
-  async function watchRewardedAd() {
-    const settings = await settingsRepository.getSettings();
+  /**
+   * Returns `unavailable`, `dismissed` or `rewarded`. Only a completed view is rewarded. An ad that
+   * loads after `signal` is aborted is not shown.
+   */
+  async function watchRewardedAd({ signal } = {}) {
+    const settings = await settingsRepository.getValues();
     const ad = await requestAd('loadRewarded', settings, REWARDED_LOAD_TIMEOUT_MS);
+    throwIfCancelled(signal);
     if (!ad) {
       return 'unavailable';
     }
@@ -40,7 +45,7 @@ export function createAdService({ adProvider, settingsRepository, getCurrentTime
       return 'dismissed';
     }
     const adsFreeUntil = addHours(getCurrentTime(), AD_FREE_HOURS).toISOString();
-    await settingsRepository.updateSettings({ adsFreeUntil });
+    await settingsRepository.updateValues({ adsFreeUntil });
     return 'rewarded';
   }
 

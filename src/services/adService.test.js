@@ -1,4 +1,5 @@
 import { setUpEnvironment } from '../../testing/setUpEnvironment';
+import { allowWarnings } from '../../testing/warnings';
 
 const NATIVE_AD = { headline: 'Headline', body: 'Body', advertiser: 'Advertiser' };
 const START_TIME = new Date('2026-10-14T05:00:00Z');
@@ -34,6 +35,7 @@ test.each([
   ['unavailable', () => adProvider.loadRewarded.mockResolvedValue(null)],
   ['unavailable', () => adProvider.loadRewarded.mockRejectedValue(new Error('request refused'))],
 ])('the outcome %s grants nothing', async (expectedOutcome, configureProvider) => {
+  allowWarnings(/request refused/);
   configureProvider();
 
   expect(await adService.watchRewardedAd()).toBe(expectedOutcome);

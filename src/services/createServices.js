@@ -3,23 +3,28 @@ import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
 import { createBackupService } from './backup/backupService';
 import { createRestoreService } from './backup/restoreService';
+import { createChangeService } from './changeService';
 import { createDictationService } from './dictation/dictationService';
 import { createEditorDraftService } from './editorDraftService';
 import { createMaintenanceService } from './maintenanceService';
 import { createNoteService } from './noteService';
-import { createPdfService } from './pdf/pdfService';
 import { createProfileService } from './profileService';
 import { createReminderService } from './reminderService';
 import { createBlockService } from './reports/blockService';
 import { createReportService } from './reports/reportService';
+import { createReportWriter } from './reports/reportWriter';
 import { createSuggestionService } from './reports/suggestionService';
 import { createScanService } from './scan/scanService';
 import { createSettingsService } from './settingsService';
 import { createTemporaryFileService } from './temporaryFileService';
 import { openRepositories } from '../database/openRepositories';
+import { createExportService } from './export/exportService';
+import { createStorageReserve } from './storageReserve';
 
 // A factory receives the adapters, the repositories, the clock and the services above it.
 const SERVICE_FACTORIES = {
+  changeService: createChangeService,
+  storageReserve: createStorageReserve,
   temporaryFileService: createTemporaryFileService,
   attachmentStore: createAttachmentStore,
   attachmentService: createAttachmentService,
@@ -27,30 +32,40 @@ const SERVICE_FACTORIES = {
   profileService: createProfileService,
   settingsService: createSettingsService,
   editorDraftService: createEditorDraftService,
+  reportWriter: createReportWriter,
   reportService: createReportService,
   blockService: createBlockService,
   suggestionService: createSuggestionService,
   noteService: createNoteService,
   dictationService: createDictationService,
   scanService: createScanService,
-  pdfService: createPdfService,
+  exportService: createExportService,
   backupService: createBackupService,
   restoreService: createRestoreService,
   adService: createAdService,
   reminderService: createReminderService,
 };
 
+/** Reading a missing dependency throws, so that it fails at startup and not at its first use. */
+function requireDependencies(serviceName, dependencies) {
+  return new Proxy(dependencies, {
+    get(target, name) {
+      if (target[name] === undefined) {
+        throw new ReferenceError(`${serviceName} depends on ${String(name)}, which is undefined`);
+      }
+      return target[name];
+    },
+  });
+}
+
 /** Opens the database and builds every service. `database` is exposed for seeding and tests. */
 export async function createServices(adapters, { getCurrentTime = () => new Date() } = {}) {
   const database = await openRepositories(adapters.openDatabase);
   const services = {};
   for (const [serviceName, createService] of Object.entries(SERVICE_FACTORIES)) {
-    services[serviceName] = createService({
-      ...adapters,
-      ...database,
-      ...services,
-      getCurrentTime,
-    });
+    services[serviceName] = createService(
+      requireDependencies(serviceName, { ...adapters, ...database, ...services, getCurrentTime }),
+    );
   }
   return { ...services, adapters, database };
 }

@@ -3,31 +3,36 @@ import { logWarning } from '../utils/logging';
 // expo-sqlite's default directory, relative to the document directory.
 const DATABASE_PATH = 'SQLite/';
 
-/** Never rejects: a failed task runs again at the next launch. */
-function runBackgroundTask(task) {
-  return task().catch((error) => logWarning(`Background task ${task.name} failed`, error));
+/** Never rejects: a failed operation runs again at the next launch. */
+function runBackgroundOperation(operation) {
+  return operation().catch((error) =>
+    logWarning(`Background operation ${operation.name} failed`, error),
+  );
 }
 
 export function createMaintenanceService({
   attachmentStore,
   temporaryFileService,
+  storageReserve,
   fileSystem,
   device,
 }) {
   async function excludeDataFromCloudBackup() {
     await device.excludeFromCloudBackup(fileSystem.documentDirectory + DATABASE_PATH);
     await attachmentStore.createDirectories();
-    for (const directoryUri of attachmentStore.directoryUris) {
+    await fileSystem.createDirectory(storageReserve.directoryUri);
+    for (const directoryUri of [...attachmentStore.directoryUris, storageReserve.directoryUri]) {
       await device.excludeFromCloudBackup(directoryUri);
     }
   }
 
   /** Runs after the first render. */
-  async function runStartupTasks() {
-    await runBackgroundTask(excludeDataFromCloudBackup);
-    await runBackgroundTask(temporaryFileService.deleteStaleDirectories);
-    await runBackgroundTask(attachmentStore.deleteOrphanedFiles);
+  async function runStartupOperations() {
+    await runBackgroundOperation(excludeDataFromCloudBackup);
+    await runBackgroundOperation(temporaryFileService.deleteStaleDirectories);
+    await runBackgroundOperation(attachmentStore.deleteOrphanedFiles);
+    await storageReserve.allocateReserve();
   }
 
-  return { runStartupTasks };
+  return { runStartupOperations };
 }

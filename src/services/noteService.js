@@ -1,17 +1,14 @@
-import { getNoteDraftKey } from './editorDraftService';
+import { getNoteEditorDraftKey } from '../domain/editorDrafts';
+import { createDefaultTitle } from '../domain/notes';
+import { removeNulCharacters } from '../utils/text';
 
-const MAX_DEFAULT_TITLE_LENGTH = 60;
-
-function createDefaultTitle(body) {
-  const characters = Array.from(body.trim().split('\n', 1)[0].trim());
-  if (characters.length <= MAX_DEFAULT_TITLE_LENGTH) {
-    return characters.join('');
-  }
-  const prefix = characters.slice(0, MAX_DEFAULT_TITLE_LENGTH).join('');
-  return `${prefix.replace(/\s+\S*$/, '')}…`;
-}
-
-export function createNoteService({ noteRepository, runInTransaction, createId, getCurrentTime }) {
+export function createNoteService({
+  noteRepository,
+  runInTransaction,
+  storageReserve,
+  createId,
+  getCurrentTime,
+}) {
   /**
    * Inserts or updates the note `id` and deletes its editor draft. An empty `title` defaults to
    * the first line of `body`.
@@ -19,33 +16,33 @@ export function createNoteService({ noteRepository, runInTransaction, createId, 
   function saveNote({ id = createId(), title = '', body, source }) {
     const updatedAt = getCurrentTime().toISOString();
     return runInTransaction(async (repositories) => {
-      const storedNote = await repositories.noteRepository.findNoteById(id);
+      const storedNote = await repositories.noteRepository.findRecord(id);
       const note = {
         id,
-        title: title.trim() || createDefaultTitle(body),
+        title: removeNulCharacters(title).trim() || createDefaultTitle(removeNulCharacters(body)),
         body,
         source,
         createdAt: storedNote?.createdAt ?? updatedAt,
         updatedAt,
       };
       await (storedNote
-        ? repositories.noteRepository.updateNote(note)
-        : repositories.noteRepository.insertNotes([note]));
-      await repositories.editorDraftRepository.deleteDraft(getNoteDraftKey(id));
+        ? repositories.noteRepository.updateRecord(note)
+        : repositories.noteRepository.insertRecords([note]));
+      await repositories.editorDraftRepository.deleteEditorDraft(getNoteEditorDraftKey(id));
       return note;
     });
   }
 
   function deleteNote(id) {
-    return runInTransaction(async (repositories) => {
-      await repositories.noteRepository.deleteNote(id);
-      await repositories.editorDraftRepository.deleteDraft(getNoteDraftKey(id));
+    return storageReserve.runDeletion(async (repositories) => {
+      await repositories.noteRepository.deleteRecords([id]);
+      await repositories.editorDraftRepository.deleteEditorDraft(getNoteEditorDraftKey(id));
     });
   }
 
   return {
     createNoteId: createId,
-    findNote: noteRepository.findNoteById,
+    findNote: noteRepository.findRecord,
     searchNotes: noteRepository.searchSummaries,
     saveNote,
     deleteNote,

@@ -1,4 +1,5 @@
 import { setUpEnvironment } from '../../testing/setUpEnvironment';
+import { removeRepeatedTitle } from '../domain/notes';
 
 const getEnvironment = setUpEnvironment();
 const getNoteService = () => getEnvironment().services.noteService;
@@ -42,3 +43,28 @@ test.each([
 
   expect(await searchTitles(query)).toEqual(expectedTitles);
 });
+
+test.each([
+  ['"budget meeting"', 'Budget meeting'],
+  ['meeting.', 'Budget meeting'],
+  ['jumat', 'Jum’at'],
+  ["jum'at", 'Jum’at'],
+  ['email', 'e-mail'],
+])('the query %s finds %s', async (query, expectedTitle) => {
+  for (const title of ['Budget meeting', 'Jum’at', 'e-mail']) {
+    await saveNote({ title });
+  }
+
+  expect(await searchTitles(query)).toEqual([expectedTitle]);
+});
+
+test.each([
+  ['', 'Agenda\nItem one', 'Item one'],
+  ['', `${'word '.repeat(12)}and the rest`, 'and the rest'],
+  ['Budget', 'Budget cuts were approved', 'Budget cuts were approved'],
+])(
+  'the preview of a note titled %j with the body %j is %j',
+  async (title, body, expectedPreview) => {
+    expect(removeRepeatedTitle(await saveNote({ title, body }))).toBe(expectedPreview);
+  },
+);

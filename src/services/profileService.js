@@ -5,11 +5,11 @@ export function createProfileService({ profileRepository, createId, getCurrentTi
   /** Creates or updates the profile. The snapshots in existing reports do not change. */
   async function saveProfile(input) {
     const fields = normalizeProfileFields(input);
-    const emptyFields = Object.keys(validateProfile(fields));
-    if (emptyFields.length > 0) {
-      throw new AppError(ErrorCode.PROFILE_INVALID, `required fields are empty: ${emptyFields}`);
-    }
     const storedProfile = await profileRepository.findProfile();
+    const invalidFields = Object.keys(validateProfile(fields, storedProfile));
+    if (invalidFields.length > 0) {
+      throw new AppError(ErrorCode.PROFILE_INVALID, `input has invalid fields: ${invalidFields}`);
+    }
     const profile = {
       id: storedProfile?.id ?? createId(),
       ...fields,

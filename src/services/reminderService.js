@@ -4,7 +4,7 @@ import { createSerialQueue } from '../utils/serialQueue';
 
 export function createReminderService({ notificationClient }) {
   // Overlapping replacements would leave both schedules in place.
-  const enqueueTask = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
 
   /** Asks for the notification permission, and throws if it is denied. */
   async function requirePermission({ translateMessage }) {
@@ -26,7 +26,7 @@ export function createReminderService({ notificationClient }) {
       body: translateMessage('reminder.body'),
     }));
     const channelName = translateMessage('reminder.channelName');
-    return enqueueTask(() => notificationClient.replaceSchedule({ channelName, reminders }));
+    return enqueueOperation(() => notificationClient.replaceSchedule({ channelName, reminders }));
   }
 
   return {

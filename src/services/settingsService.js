@@ -1,9 +1,9 @@
 export function createSettingsService({ settingsRepository }) {
   /** Stores `changes` and returns the complete settings. */
   async function updateSettings(changes) {
-    await settingsRepository.updateSettings(changes);
-    return settingsRepository.getSettings();
+    await settingsRepository.updateValues(changes);
+    return settingsRepository.getValues();
   }
 
-  return { getSettings: settingsRepository.getSettings, updateSettings };
+  return { getSettings: settingsRepository.getValues, updateSettings };
 }

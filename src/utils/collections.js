@@ -24,3 +24,24 @@ export function sumValues(items, getValue) {
 export function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName]]));
 }
+
+export function mapValues(record, getValue) {
+  return Object.fromEntries(
+    Object.entries(record).map(([key, value]) => [key, getValue(value, key)]),
+  );
+}
+
+/** Returns a Map from `getKey(item)`, by default the `id`, to the last item with that key. */
+export function indexItems(items, getKey = ({ id }) => id) {
+  return new Map(items.map((item) => [getKey(item), item]));
+}
+
+export function omitUndefined(record) {
+  return Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
+}
+
+export function omitFields(record, fieldNames) {
+  const result = { ...record };
+  fieldNames.forEach((fieldName) => delete result[fieldName]);
+  return result;
+}

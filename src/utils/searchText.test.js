@@ -1,11 +1,15 @@
-import { parseSearchTerms } from './searchText';
+import { listSearchWords, parseSearchTerms } from './searchText';
 
-test('parseSearchTerms folds case, accents and typographic quotes', () => {
-  expect(parseSearchTerms('  NGUYỄN Đức  Jum’at Straße İzin ')).toEqual([
+test('listSearchWords folds case and accents, and removes punctuation', () => {
+  expect(listSearchWords('  NGUYỄN Đức  Jum’at Straße İzin ')).toEqual([
     'nguyen',
     'duc',
-    "jum'at",
+    'jumat',
     'strasse',
     'izin',
   ]);
+});
+
+test('parseSearchTerms splits at punctuation outside numbers', () => {
+  expect(parseSearchTerms('"budget-meeting" 14.30.')).toEqual(['budget', 'meeting', '1430']);
 });

@@ -1,9 +1,9 @@
-/** Returns `enqueueTask(task)`, which runs tasks one at a time in call order. */
+/** Returns `enqueueOperation(operation)`, which runs operations one at a time in call order. */
 export function createSerialQueue() {
   let lastSettlement = Promise.resolve();
 
-  return function enqueueTask(task) {
-    const result = lastSettlement.then(() => task());
+  return function enqueueOperation(operation) {
+    const result = lastSettlement.then(() => operation());
     // The caller receives the rejection through `result`.
     lastSettlement = Promise.allSettled([result]);
     return result;

@@ -1,5 +1,5 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { useRewardedAd } from '../../hooks/useRewardedAd';
+import { useRewardedAd } from '../../hooks/ads/useRewardedAd';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';

@@ -1,33 +1,49 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TapContext } from '../../contexts/TapContext';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
-const OVERLAY_RADIUS = 16;
+const TAP_RADIUS = 16;
+
+const isSamePosition = (tap, otherTap) =>
+  Math.abs(tap.pageX - otherTap.pageX) < TAP_RADIUS &&
+  Math.abs(tap.pageY - otherTap.pageY) < TAP_RADIUS;
 
 /**
- * Covers the position of a button press with a transparent overlay, so that the second tap of a
- * double tap does not press the control that replaces the button, such as Mark final after Save.
+ * Absorbs the second tap of a double tap on any Touchable, which would repeat the action or press
+ * whatever replaces the control. A transparent overlay covers the position of the first tap, and
+ * `acceptTap` refuses a tap that arrived before the overlay was rendered.
  */
 export function DoubleTapGuard({ children }) {
   const [tap, setTap] = useState(null);
+  const tapRef = useRef(null);
 
   useEffect(() => {
-    const timerId = tap && setTimeout(() => setTap(null), DOUBLE_TAP_INTERVAL_MS);
+    function releaseTap() {
+      tapRef.current = null;
+      setTap(null);
+    }
+    const timerId = tap && setTimeout(releaseTap, DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timerId);
   }, [tap]);
 
+  const acceptTap = useCallback((nextTap) => {
+    if (tapRef.current && isSamePosition(tapRef.current, nextTap)) {
+      return false;
+    }
+    tapRef.current = nextTap;
+    setTap(nextTap);
+    return true;
+  }, []);
+
   return (
-    <TapContext value={setTap}>
+    <TapContext value={acceptTap}>
       {children}
       {tap && (
         <View
           collapsable={false}
-          style={[
-            styles.overlay,
-            { left: tap.pageX - OVERLAY_RADIUS, top: tap.pageY - OVERLAY_RADIUS },
-          ]}
+          style={[styles.overlay, { left: tap.pageX - TAP_RADIUS, top: tap.pageY - TAP_RADIUS }]}
         />
       )}
     </TapContext>
@@ -35,5 +51,5 @@ export function DoubleTapGuard({ children }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: 2 * OVERLAY_RADIUS, height: 2 * OVERLAY_RADIUS },
+  overlay: { position: 'absolute', width: 2 * TAP_RADIUS, height: 2 * TAP_RADIUS },
 });

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Snackbar, Text } from 'react-native-paper';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Snackbar, Text, useTheme } from 'react-native-paper';
 
-import { MAX_CONTENT_WIDTH, SPACE } from '../../constants/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useFeedbackActions, useFeedbackState } from '../../contexts/FeedbackContext';
+import { layoutStyles } from '../common/layoutStyles';
 import { ModalDialog } from '../common/ModalDialog';
+import { Touchable } from '../common/Touchable';
 
 const SNACKBAR_DURATION_MS = 4000;
 const ACTION_SNACKBAR_DURATION_MS = 8000;
@@ -13,7 +15,13 @@ const ACTION_SNACKBAR_DURATION_MS = 8000;
 export function FeedbackHost() {
   const { dialogs, snackbar, snackbarCount, snackbarOffset } = useFeedbackState();
   const { hideMessage } = useFeedbackActions();
+  const { colors } = useTheme();
   const [dialog] = dialogs;
+
+  function handleAction() {
+    hideMessage();
+    snackbar.action.onPress();
+  }
 
   useEffect(() => {
     // The keyboard would cover the snackbar.
@@ -28,12 +36,29 @@ export function FeedbackHost() {
         <Snackbar
           key={snackbarCount}
           visible
-          action={snackbar.action}
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideMessage}
           wrapperStyle={[styles.snackbar, { paddingBottom: snackbarOffset }]}
         >
-          {snackbar.message}
+          <View style={layoutStyles.row}>
+            <Text
+              variant="bodyMedium"
+              style={[layoutStyles.fill, { color: colors.inverseOnSurface }]}
+            >
+              {snackbar.message}
+            </Text>
+            {snackbar.action && (
+              <Touchable
+                aria-label={snackbar.action.label}
+                onPress={handleAction}
+                style={styles.action}
+              >
+                <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+                  {snackbar.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
         </Snackbar>
       )}
       {dialog && (
@@ -57,5 +82,12 @@ export function FeedbackHost() {
 
 const styles = StyleSheet.create({
   snackbar: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  // The negative margin extends the touch target over the snackbar's own padding.
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    marginVertical: -14,
+  },
   message: { paddingHorizontal: SPACE.md },
 });

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { IconAction } from '../common/IconAction';
 import { layoutStyles } from '../common/layoutStyles';
+import { Touchable } from '../common/Touchable';
 
 export function PdfChip({ attachment, removeAction, onPress }) {
   const { colors } = useTheme();
@@ -11,7 +12,7 @@ export function PdfChip({ attachment, removeAction, onPress }) {
     <View
       style={[styles.chip, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
-      <TouchableRipple role="button" onPress={onPress} style={layoutStyles.shrink}>
+      <Touchable role="button" onPress={onPress} style={layoutStyles.shrink}>
         <View style={[layoutStyles.row, styles.label]}>
           <Icon source="file-pdf-box" size={24} color={colors.error} />
           <Text
@@ -23,7 +24,7 @@ export function PdfChip({ attachment, removeAction, onPress }) {
             {attachment.fileName}
           </Text>
         </View>
-      </TouchableRipple>
+      </Touchable>
       {removeAction && <IconAction {...removeAction} />}
     </View>
   );

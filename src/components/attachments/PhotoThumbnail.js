@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../../hooks/common/useQuery';
 import { IconAction } from '../common/IconAction';
+import { Touchable } from '../common/Touchable';
 
 const THUMBNAIL_SIZE = 56;
 const REMOVABLE_THUMBNAIL_SIZE = 100;
@@ -18,15 +19,14 @@ export function PhotoThumbnail({ attachment: { id, localPath, fileName }, remove
       () => attachmentService.getThumbnailDisplayUri({ id, localPath }),
       [attachmentService, id, localPath],
     ),
-    { reloadsOnFocus: false },
+    { isLive: false },
   );
   const size = removeAction ? REMOVABLE_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const dimensions = { width: size, height: size };
 
   return (
     <View>
-      <TouchableRipple
-        borderless
+      <Touchable
         role="button"
         aria-label={fileName}
         onPress={onPress}
@@ -41,7 +41,7 @@ export function PhotoThumbnail({ attachment: { id, localPath, fileName }, remove
             color={colors.onSurfaceVariant}
           />
         )}
-      </TouchableRipple>
+      </Touchable>
       {removeAction && (
         <View style={styles.removeButton}>
           <View style={[styles.removeBackground, { backgroundColor: colors.surface }]} />

@@ -2,7 +2,7 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { ProgressCard } from '../common/ProgressCard';
 import { SecondaryText } from '../common/SecondaryText';
 
-/** `progress` is `{ stage, fraction }`, or null before the task reports `initialStage`. */
+/** `progress` is `{ stage, fraction }`, or null before the operation reports `initialStage`. */
 export function BackupProgress({ progress, initialStage, onCancel }) {
   const { translateMessage } = useLocalizer();
   const stage = progress?.stage ?? initialStage;

@@ -2,32 +2,28 @@ import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { RECORD_TYPES } from '../../services/backup/recordTypes';
 import { layoutStyles } from '../common/layoutStyles';
 
-const ICONS = {
-  reports: 'file-document-outline',
-  blocks: 'clock-outline',
-  attachments: 'paperclip',
-  notes: 'note-text-outline',
-};
-
-/** One row per record type. With `skippedCounts`, `counts` are labelled as added. */
-export function RecordCounts({ counts, skippedCounts }) {
+/** One row per record type. With a `mergeResult`, `counts` are labelled as added. */
+export function RecordCounts({ counts, mergeResult }) {
   const { colors } = useTheme();
   const { translateMessage, formatNumber } = useLocalizer();
 
-  const formatCount = (type) =>
-    skippedCounts
-      ? translateMessage('restore.mergeCounts', {
-          added: formatNumber(counts[type]),
-          skipped: formatNumber(skippedCounts[type]),
-        })
-      : formatNumber(counts[type]);
+  function formatCount(type) {
+    if (!mergeResult) {
+      return formatNumber(counts[type]);
+    }
+    return ['added', 'skipped', 'updated']
+      .filter((outcome) => outcome !== 'updated' || mergeResult.updated[type] > 0)
+      .map((outcome) => translateMessage(`merge.${outcome}`, { count: mergeResult[outcome][type] }))
+      .join(', ');
+  }
 
-  return Object.entries(ICONS).map(([type, icon]) => (
+  return Object.keys(counts).map((type) => (
     <View key={type} accessible style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
       <View style={layoutStyles.row}>
-        <Icon source={icon} size={20} color={colors.primary} />
+        <Icon source={RECORD_TYPES[type].icon} size={20} color={colors.primary} />
         <Text variant="bodyLarge">{translateMessage(`backupRecords.${type}`)}</Text>
       </View>
       <Text variant="titleSmall" style={layoutStyles.bold}>

@@ -1,7 +1,7 @@
+import { OmissionList } from './OmissionList';
 import { RecordCounts } from './RecordCounts';
-import { WarningList } from './WarningList';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { useSettingsEditor } from '../../hooks/useSettingsEditor';
+import { useSettingsEditor } from '../../hooks/profile/useSettingsEditor';
 import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
@@ -9,33 +9,25 @@ import { SectionCard } from '../common/SectionCard';
 export function RestoreResult({ result }) {
   const { translateMessage, formatDate } = useLocalizer();
   const { settings, setReminderEnabled } = useSettingsEditor();
-  const { isMerge, combinedReportCount } = result;
-
-  function formatOmission({ date, reason, count }) {
-    const blockCountText = translateMessage('common.blockCount', { count });
-    const reasonText = translateMessage(`restore.omissionReasons.${reason}`);
-    return `${formatDate(date, 'medium')}, ${blockCountText}: ${reasonText}.`;
-  }
+  const { isMerge, changedDates } = result;
 
   return (
     <>
       <Notice
-        tone="success"
+        tone={result.omissions.length > 0 ? 'info' : 'success'}
         title={translateMessage(isMerge ? 'restore.mergedTitle' : 'restore.replacedTitle')}
       />
       <SectionCard>
-        <RecordCounts counts={result.added} skippedCounts={isMerge ? result.skipped : undefined} />
-        {combinedReportCount > 0 && (
-          <SecondaryText>
-            {translateMessage('restore.combinedReports', { count: combinedReportCount })}
-          </SecondaryText>
-        )}
+        <RecordCounts counts={result.added} mergeResult={isMerge && result} />
       </SectionCard>
-      <WarningList
-        title={translateMessage('restore.omissionsTitle')}
-        items={result.omissions}
-        formatItem={formatOmission}
-      />
+      {changedDates.length > 0 && (
+        <SectionCard title={translateMessage('merge.changedDates', { count: changedDates.length })}>
+          <SecondaryText>
+            {changedDates.map((date) => formatDate(date, 'medium')).join(', ')}
+          </SecondaryText>
+        </SectionCard>
+      )}
+      <OmissionList title={translateMessage('merge.omissions')} omissions={result.omissions} />
       {result.isReminderPending && !settings.reminderEnabled && (
         <Notice
           message={translateMessage('restore.reminderPending')}

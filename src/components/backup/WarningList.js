@@ -1,4 +1,4 @@
-import { useCollapsedList } from '../../hooks/useCollapsedList';
+import { useCollapsedList } from '../../hooks/common/useCollapsedList';
 import { Notice } from '../common/Notice';
 
 /** A warning with one line per item. It renders nothing without `items`. */

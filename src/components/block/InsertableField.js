@@ -23,7 +23,7 @@ export const InsertableField = memo(function InsertableField({
       action={{
         icon: 'note-plus-outline',
         label: translateMessage('block.insertFromNote'),
-        onPress: () => textInsertion.insertFromNote(fieldName),
+        onPress: () => textInsertion.requestText('NotePicker', fieldName),
       }}
       {...fieldProps}
     />

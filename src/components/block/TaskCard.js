@@ -1,39 +1,37 @@
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { InsertableField } from './InsertableField';
 import { TaskSuggestions } from './TaskSuggestions';
 import { UnitSuggestions } from './UnitSuggestions';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { applyTaskSuggestion } from '../../domain/taskSuggestion';
+import { isBlank } from '../../utils/text';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 
-const MemoizedTextField = memo(TextField);
-
 /** The text fields of a block. `editor` is the result of `useBlockEditor`. */
-export function TaskCard({ editor, quantityFieldRef }) {
+export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
   const { input, validationErrors, updateInput, textInsertion } = editor;
   const { translateMessage, getValidationMessage, decimalSeparator } = useLocalizer();
   // Suggestions depend on this and not on the focus: a blur would unmount a row before `onPress`.
   const [lastTypedField, setLastTypedField] = useState(null);
 
-  const changeField = useCallback(
-    (fieldName, text) => {
-      setLastTypedField(fieldName);
-      updateInput(() => ({ [fieldName]: text }));
-    },
-    [updateInput],
-  );
-  const changeQuantity = useCallback((text) => changeField('outputQty', text), [changeField]);
+  function changeField(fieldName, text) {
+    setLastTypedField(fieldName);
+    updateInput(() => ({ [fieldName]: text }));
+  }
 
-  const selectTask = useCallback(
-    (suggestedBlock) => {
-      setLastTypedField(null);
-      updateInput((current) => applyTaskSuggestion(current, suggestedBlock, decimalSeparator));
-    },
-    [updateInput, decimalSeparator],
-  );
+  function selectTask(suggestedBlock) {
+    setLastTypedField(null);
+    textInsertion.resetCursors();
+    updateInput((current) => applyTaskSuggestion(current, suggestedBlock, decimalSeparator));
+  }
+
+  function selectUnit(unit) {
+    textInsertion.resetCursors();
+    changeField('outputUnit', unit);
+  }
 
   const bindField = (fieldName) => ({
     fieldName,
@@ -46,24 +44,37 @@ export function TaskCard({ editor, quantityFieldRef }) {
   return (
     <SectionCard>
       <InsertableField multiline {...bindField('description')} />
-      {lastTypedField === 'description' && (
-        <TaskSuggestions description={input.description} onSelect={selectTask} />
+      {(lastTypedField === 'description' || isBlank(input.description)) && (
+        <TaskSuggestions
+          description={input.description}
+          likelyBlocks={likelyBlocks}
+          onSelect={selectTask}
+        />
       )}
-      <InsertableField multiline minHeight={96} {...bindField('implementationPoints')} />
-      <InsertableField multiline {...bindField('output')} />
+      <InsertableField
+        multiline
+        minHeight={96}
+        placeholder={translateMessage('block.implementationExample')}
+        {...bindField('implementationPoints')}
+      />
+      <InsertableField
+        multiline
+        placeholder={translateMessage('block.outputExample')}
+        {...bindField('output')}
+      />
       <FlexibleRow minItemWidth={120}>
-        <MemoizedTextField
+        <TextField
           ref={quantityFieldRef}
           label={translateMessage('block.outputQty')}
           value={input.outputQty}
           errorMessage={getValidationMessage(validationErrors.outputQty)}
           inputMode="decimal"
-          onChangeText={changeQuantity}
+          onChangeText={(text) => changeField('outputQty', text)}
         />
         <InsertableField autoCapitalize="none" {...bindField('outputUnit')} />
       </FlexibleRow>
       {['outputQty', 'outputUnit'].includes(lastTypedField) && (
-        <UnitSuggestions typedUnit={input.outputUnit} onChangeField={changeField} />
+        <UnitSuggestions typedUnit={input.outputUnit} onSelect={selectUnit} />
       )}
     </SectionCard>
   );

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../../constants/tokens';
-import { useTaskSuggestions } from '../../hooks/useSuggestions';
+import { useTaskSuggestions } from '../../hooks/block/useSuggestions';
+import { isBlank } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
 
-export function TaskSuggestions({ description, onSelect }) {
-  const suggestedBlocks = useTaskSuggestions(description);
+/** The earlier tasks that match `description`, or `likelyBlocks` while it is blank. */
+export function TaskSuggestions({ description, likelyBlocks, onSelect }) {
+  const matchingBlocks = useTaskSuggestions(description);
+  const suggestedBlocks = isBlank(description) ? likelyBlocks : matchingBlocks;
   return (
     suggestedBlocks.length > 0 && (
       <SuggestionRows suggestedBlocks={suggestedBlocks} onSelect={onSelect} />

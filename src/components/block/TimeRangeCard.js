@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateDurationMinutes, hasOverlap } from '../../domain/blocks';
-import { addMinutesToTime, END_OF_DAY, parseTimeRangeInput, START_OF_DAY } from '../../domain/time';
+import { addMinutesToTime, END_OF_DAY, START_OF_DAY } from '../../domain/time';
+import { parseTimeRangeInput, splitTimeRangeInput } from '../../domain/timeInput';
 import { ActionChip } from '../common/ActionChip';
 import { AutoSelectField } from '../common/AutoSelectField';
 import { DateTimeDialog } from '../common/DateTimeDialog';
@@ -14,11 +15,7 @@ import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
 
 const DEFAULT_PICKER_TIME = '08:00';
-const DURATION_CHIPS = [
-  { minutes: 30, labelKey: 'block.minutesChip', count: 30 },
-  { minutes: 60, labelKey: 'block.hoursChip', count: 1 },
-  { minutes: 120, labelKey: 'block.hoursChip', count: 2 },
-];
+const COMMON_DURATION_MINUTES = [30, 60, 120];
 
 /** `startText` and `endText` are the typed text; each error is a message. */
 export const TimeRangeCard = memo(function TimeRangeCard({
@@ -37,11 +34,13 @@ export const TimeRangeCard = memo(function TimeRangeCard({
     durationMinutes > 0 ? otherBlocks.filter((block) => hasOverlap(block, range)) : [];
   const pickerTime = range[pickerField] ?? range.startTime ?? DEFAULT_PICKER_TIME;
 
-  /** Sets the field to `text`, or by default to its own text, in the stored `HH:mm` form. */
+  /** Sets the field to the optional `text`, and shows both times in their stored `HH:mm` form. */
   const commitTime = (fieldName, text) =>
     updateInput((input) => {
-      const nextInput = { ...input, [fieldName]: text ?? input[fieldName] };
-      return { [fieldName]: parseTimeRangeInput(nextInput)[fieldName] ?? nextInput[fieldName] };
+      const texts = { ...splitTimeRangeInput(input), ...(text && { [fieldName]: text }) };
+      const times = parseTimeRangeInput(texts);
+      // The meaning of an end hour depends on the start.
+      return times.startTime ? { ...times, endTime: times.endTime ?? texts.endTime } : texts;
     });
 
   const renderField = (fieldName, value, errorMessage) => (
@@ -67,10 +66,10 @@ export const TimeRangeCard = memo(function TimeRangeCard({
         {renderField('endTime', endText, endError)}
       </FlexibleRow>
       <View style={layoutStyles.chipRow}>
-        {DURATION_CHIPS.map(({ minutes, labelKey, count }) => (
+        {COMMON_DURATION_MINUTES.map((minutes) => (
           <ActionChip
             key={minutes}
-            label={translateMessage(labelKey, { count })}
+            label={formatDuration(minutes)}
             isSelected={minutes === durationMinutes}
             disabled={!range.startTime}
             onPress={() => commitTime('endTime', addMinutesToTime(range.startTime, minutes))}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text, useTheme } from 'react-native-paper';
 
+import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
-import { usePressHandler } from '../../contexts/TapContext';
 
 const ICON_SIZE = 20;
 
@@ -42,7 +42,6 @@ export function ActionButton({
   style,
 }) {
   const { colors } = useTheme();
-  const handlePress = usePressHandler(onPress);
   const { containerColor, contentColor, borderColor } = getButtonColors(colors, {
     mode,
     isDestructive,
@@ -50,13 +49,12 @@ export function ActionButton({
   });
 
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={onPress}
       style={[
         styles.button,
         { backgroundColor: containerColor, borderColor, borderWidth: mode === 'outlined' ? 1 : 0 },
@@ -74,7 +72,7 @@ export function ActionButton({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

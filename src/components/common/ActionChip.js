@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { layoutStyles } from './layoutStyles';
+import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 
 /** A Material chip inside a touch target of full height; Paper's Chip is 32 dp high. */
-export function ActionChip({ label, isSelected, disabled, onPress }) {
+export function ActionChip({ label, icon, isSelected, disabled, ...touchableProps }) {
   const { colors } = useTheme();
   const enabledColor = isSelected ? colors.onPrimaryContainer : colors.onSurface;
   const chipColors = isSelected
@@ -12,22 +14,20 @@ export function ActionChip({ label, isSelected, disabled, onPress }) {
     : { borderColor: disabled ? colors.surfaceDisabled : colors.outline };
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
+    <Touchable disabled={disabled} style={styles.target} {...touchableProps}>
       <View style={[styles.chip, chipColors]}>
+        {icon && <Icon source={icon} size={18} color={colors.primary} />}
         <Text
           variant="labelLarge"
-          style={{ color: disabled ? colors.onSurfaceDisabled : enabledColor }}
+          style={[
+            layoutStyles.shrink,
+            { color: disabled ? colors.onSurfaceDisabled : enabledColor },
+          ]}
         >
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -41,7 +41,10 @@ const styles = StyleSheet.create({
   },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.sm + SPACE.xs,
     paddingVertical: 6,
     borderWidth: 1,

@@ -1,9 +1,9 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/common/useToday';
 
 /** The platform's picker, open while mounted. `onClose` is called on every outcome. */
-export function DateTimeDialog({ mode, title, value, onConfirm, onClose }) {
+export function DateTimeDialog({ mode, title, value, allowsFuture, onConfirm, onClose }) {
   const { DateTimePicker } = useServices().adapters;
   const { language, translateMessage } = useLocalizer();
   const today = useToday();
@@ -12,7 +12,7 @@ export function DateTimeDialog({ mode, title, value, onConfirm, onClose }) {
     <DateTimePicker
       mode={mode}
       value={value}
-      maximumDate={mode === 'date' ? today : undefined}
+      maximumDate={mode === 'date' && !allowsFuture ? today : undefined}
       language={language}
       labels={{
         title,

@@ -1,17 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
+import { Icon, useTheme } from 'react-native-paper';
 
+import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens';
 
-export function IconAction({ icon, label, onPress, disabled }) {
+export function IconAction({ icon, label, disabled, ...touchableProps }) {
+  const { colors } = useTheme();
   return (
-    <IconButton
-      icon={icon}
-      accessibilityLabel={label}
-      onPress={() => onPress()}
-      disabled={disabled}
-      style={styles.button}
-    />
+    <Touchable aria-label={label} disabled={disabled} style={styles.button} {...touchableProps}>
+      <Icon
+        source={icon}
+        size={24}
+        color={disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
+      />
+    </Touchable>
   );
 }
 
@@ -19,7 +21,8 @@ const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: MIN_TOUCH_SIZE / 2,
-    margin: 0,
   },
 });

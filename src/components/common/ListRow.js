@@ -1,48 +1,48 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, List, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
+import { layoutStyles } from './layoutStyles';
+import { SecondaryText } from './SecondaryText';
+import { Touchable } from './Touchable';
 
 /** A pressable row whose text wraps. `trailing` is decorative and defaults to a chevron. */
-export function ListRow({ title, description, icon, iconColor, trailing, ...itemProps }) {
+export function ListRow({
+  title,
+  description,
+  icon,
+  iconColor,
+  trailing,
+  titleNumberOfLines,
+  descriptionStyle,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
-  const chevron = <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />;
-
   return (
-    <List.Item
-      role="button"
+    <Touchable
       aria-label={title}
       accessibilityHint={description}
-      title={title}
-      description={description}
-      titleNumberOfLines={0}
-      descriptionNumberOfLines={0}
-      style={styles.row}
-      left={() =>
-        icon && (
-          <View style={styles.accessory}>
-            <Icon source={icon} size={24} color={iconColor ?? colors.primary} />
-          </View>
-        )
-      }
-      right={() =>
-        trailing !== null && (
-          <View aria-hidden style={styles.accessory}>
-            {trailing ?? chevron}
-          </View>
-        )
-      }
-      {...itemProps}
-    />
+      style={layoutStyles.listRow}
+      {...touchableProps}
+    >
+      {icon && <Icon source={icon} size={24} color={iconColor ?? colors.primary} />}
+      <View style={layoutStyles.fill}>
+        <Text variant="bodyLarge" numberOfLines={titleNumberOfLines} style={styles.text}>
+          {title}
+        </Text>
+        {Boolean(description) && (
+          <SecondaryText style={[styles.text, descriptionStyle]}>{description}</SecondaryText>
+        )}
+      </View>
+      {trailing !== null && (
+        <View aria-hidden style={styles.trailing}>
+          {trailing ?? <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />}
+        </View>
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingVertical: SPACE.xs,
-    paddingRight: SPACE.md,
-  },
-  accessory: { justifyContent: 'center', paddingLeft: SPACE.md, pointerEvents: 'none' },
+  text: { letterSpacing: 0 },
+  trailing: { pointerEvents: 'none' },
 });

@@ -12,6 +12,7 @@ export function PeriodNavigator({ period, onChange }) {
   return (
     <View style={layoutStyles.row}>
       <IconAction
+        isRepeatable
         icon="chevron-left"
         label={translateMessage('periods.previous')}
         onPress={() => onChange(shiftPeriod(period, -1))}
@@ -24,6 +25,7 @@ export function PeriodNavigator({ period, onChange }) {
         {formatPeriod(period)}
       </Text>
       <IconAction
+        isRepeatable
         icon="chevron-right"
         label={translateMessage('periods.next')}
         onPress={() => onChange(shiftPeriod(period, 1))}

@@ -1,16 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { SectionCard } from './SectionCard';
+import { Touchable } from './Touchable';
 import { SPACE } from '../../constants/tokens';
 
 /** A card that is one button. Controls go in `accessories`, which is outside that button. */
 export function PressableCard({ accessories, children, ...touchableProps }) {
   return (
     <SectionCard isPadded={false}>
-      <TouchableRipple role="button" {...touchableProps}>
-        <View style={styles.content}>{children}</View>
-      </TouchableRipple>
+      <Touchable style={styles.content} {...touchableProps}>
+        {children}
+      </Touchable>
       {accessories}
     </SectionCard>
   );

@@ -6,6 +6,7 @@ import { ActionButton } from './ActionButton';
 import { IconAction } from './IconAction';
 import { layoutStyles } from './layoutStyles';
 import { OverflowMenu } from './OverflowMenu';
+import { SecondaryText } from './SecondaryText';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
@@ -17,7 +18,7 @@ const MAX_TITLE_FONT_SCALE = 1.4;
  * An action is `{ icon, label, onPress }`, or `{ label, menuItems }` for an overflow menu. With
  * `showsLabel`, it is a text button where that fits.
  */
-export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton }) {
+export function ScreenHeader({ title, subtitle, leadingAction, actions = [], hasBackButton }) {
   const navigation = useNavigation();
   const { translateMessage } = useLocalizer();
   const backAction = {
@@ -32,15 +33,27 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
   return (
     <View style={[layoutStyles.centeredColumn, styles.header]}>
       <View style={sideStyle}>{firstAction && <HeaderAction {...firstAction} />}</View>
-      <Text
-        role="heading"
-        variant="titleLarge"
-        testID="screen-title"
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={layoutStyles.shrink}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          testID="screen-title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {subtitle && (
+          <SecondaryText
+            variant="bodySmall"
+            testID="screen-subtitle"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={layoutStyles.centeredText}
+          >
+            {subtitle}
+          </SecondaryText>
+        )}
+      </View>
       <View style={[sideStyle, styles.actions]}>
         {actions.map((action) => (
           <HeaderAction key={action.label} {...action} />
@@ -50,12 +63,12 @@ export function ScreenHeader({ title, leadingAction, actions = [], hasBackButton
   );
 }
 
-function HeaderAction(action) {
+function HeaderAction({ showsLabel, ...action }) {
   const { width, fontScale } = useWindowDimensions();
   if (action.menuItems) {
     return <OverflowMenu {...action} />;
   }
-  return action.showsLabel && width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
+  return showsLabel && width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
     <ActionButton mode="text" label={action.label} onPress={action.onPress} />
   ) : (
     <IconAction {...action} />
@@ -66,5 +79,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACE.xs },
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0 },
   actions: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, fontSize: 20, fontWeight: '700', textAlign: 'center' },
+  title: { fontSize: 20, fontWeight: '700', textAlign: 'center' },
 });

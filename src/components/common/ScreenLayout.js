@@ -3,9 +3,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useContext, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { FAB, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FloatingButton } from './FloatingButton';
 import { layoutStyles } from './layoutStyles';
 import { ScreenHeader } from './ScreenHeader';
 import { FAB_SIZE, SPACE } from '../../constants/tokens';
@@ -15,14 +16,16 @@ const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 /**
  * The frame of every screen: background, header, insets and keyboard avoidance. `footer` stays
- * above the keyboard. `fab` is `{ icon, label, onPress }`.
+ * above the keyboard. `fab` and `secondaryFab` are `{ icon, label, onPress }`.
  */
 export function ScreenLayout({
   title,
+  subtitle,
   leadingAction,
   actions,
   footer,
   fab,
+  secondaryFab,
   hasBackButton = true,
   children,
 }) {
@@ -56,6 +59,7 @@ export function ScreenLayout({
         <View style={[layoutStyles.fill, sideInsets, { paddingTop: insets.top }]}>
           <ScreenHeader
             title={title}
+            subtitle={subtitle}
             leadingAction={leadingAction}
             actions={actions}
             hasBackButton={hasBackButton && !isTabScreen}
@@ -63,13 +67,10 @@ export function ScreenLayout({
           <View style={layoutStyles.fill}>
             {children}
             {fab && (
-              <FAB
-                icon={fab.icon}
-                accessibilityLabel={fab.label}
-                onPress={fab.onPress}
-                color={colors.onPrimary}
-                style={[styles.fab, { backgroundColor: colors.primary }]}
-              />
+              <View style={[layoutStyles.row, styles.fabs]}>
+                {secondaryFab && <FloatingButton isSecondary {...secondaryFab} />}
+                <FloatingButton {...fab} />
+              </View>
             )}
           </View>
         </View>
@@ -91,7 +92,7 @@ export function ScreenLayout({
 }
 
 const styles = StyleSheet.create({
-  fab: { position: 'absolute', right: SPACE.md, bottom: SPACE.md, borderRadius: FAB_SIZE / 2 },
+  fabs: { position: 'absolute', right: SPACE.md, bottom: SPACE.md, gap: SPACE.sm + SPACE.xs },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { layoutStyles } from './layoutStyles';
 import { RADIUS, SPACE } from '../../constants/tokens';
@@ -7,30 +7,26 @@ import { RADIUS, SPACE } from '../../constants/tokens';
 /** The rounded gray card. Without `isPadded`, list rows can span its whole width. */
 export function SectionCard({ title, isPadded = true, children }) {
   const { colors } = useTheme();
+  const cardColors = { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant };
   return (
-    <Card
-      mode="outlined"
-      style={{ backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant }}
-    >
-      <View style={[styles.content, isPadded && styles.padded]}>
-        {title && (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="titleMedium"
-            style={[layoutStyles.bold, !isPadded && styles.insetTitle]}
-          >
-            {title}
-          </Text>
-        )}
-        {children}
-      </View>
-    </Card>
+    <View style={[styles.card, isPadded && styles.padded, cardColors]}>
+      {title && (
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="titleMedium"
+          style={[layoutStyles.bold, !isPadded && styles.insetTitle]}
+        >
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  padded: { padding: SPACE.md, gap: SPACE.sm },
+  card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  padded: { padding: SPACE.md - 1, gap: SPACE.sm },
   insetTitle: { padding: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACE } from '../../constants/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 
 const centeredColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
 
@@ -18,6 +18,14 @@ export const layoutStyles = StyleSheet.create({
     gap: SPACE.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  listRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   // A chip's touch target already has vertical padding.
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },

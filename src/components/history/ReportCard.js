@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { SearchExcerpt } from './SearchExcerpt';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { layoutStyles } from '../common/layoutStyles';
 import { PressableCard } from '../common/PressableCard';
@@ -25,9 +26,13 @@ export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summar
         </Text>
         <StatusChip status={summary.status} />
       </View>
-      <Text variant="bodyMedium" numberOfLines={2}>
-        {summary.preview ?? translateMessage('report.emptyTitle')}
-      </Text>
+      {summary.excerpt?.length > 0 ? (
+        <SearchExcerpt words={summary.excerpt} />
+      ) : (
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {summary.preview ?? translateMessage('report.emptyTitle')}
+        </Text>
+      )}
       <SecondaryText variant="bodySmall">
         {blockCountText} · {formatDuration(summary.totalMinutes)}
       </SecondaryText>

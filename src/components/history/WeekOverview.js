@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { STATUS_APPEARANCES } from '../../constants/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
@@ -7,6 +7,7 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { listDayStatuses } from '../../domain/dayStatus';
 import { layoutStyles } from '../common/layoutStyles';
+import { Touchable } from '../common/Touchable';
 
 // Seven cells share one row, so their text cannot double in size.
 const MAX_FONT_SCALE = 1.25;
@@ -36,8 +37,7 @@ function DayCell({ date, status, today, onPress }) {
   const isToday = date === today;
 
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={`${formatDate(date, 'full')}: ${translateMessage(`statuses.${status}`)}`}
       aria-current={isToday ? 'date' : undefined}
@@ -64,7 +64,7 @@ function DayCell({ date, status, today, onPress }) {
         </Text>
         <Icon source={icon} size={18} color={color} />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { removeRepeatedTitle } from '../../domain/notes';
 import { layoutStyles } from '../common/layoutStyles';
 import { PressableCard } from '../common/PressableCard';
 import { SecondaryText } from '../common/SecondaryText';
@@ -23,11 +24,7 @@ export const NoteCard = memo(function NoteCard({
 }) {
   const { colors } = useTheme();
   const { translateMessage, formatDate } = useLocalizer();
-  // A default title is the body's first line, which the preview need not repeat.
-  const [firstLine, ...otherLines] = preview.trim().split('\n');
-  const previewText = (firstLine === title ? otherLines.join(' ') : preview)
-    .replace(/\s+/g, ' ')
-    .trim();
+  const previewText = removeRepeatedTitle({ title, body: preview }).replace(/\s+/g, ' ');
 
   return (
     <PressableCard onPress={() => onSelect(id)}>

@@ -1,7 +1,7 @@
 import { NoteCard } from './NoteCard';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearch } from '../../hooks/common/useSearch';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { SearchField } from '../common/SearchField';
@@ -20,10 +20,9 @@ export function NoteSearchList({ header, onSelect }) {
         onChangeText={search.changeSearchText}
       />
       <CardList
-        query={search.query}
+        {...search.listProps}
         ListHeaderComponent={search.isFiltered ? null : header}
         renderItem={({ item }) => <NoteCard {...item} onSelect={onSelect} />}
-        onEndReached={search.loadMore}
         emptyState={
           <EmptyState
             icon={search.isFiltered ? 'magnify' : 'note-text-outline'}

@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Avatar, Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { usePressHandler } from '../../contexts/TapContext';
+import { Touchable } from '../common/Touchable';
 
 export function RecordButton({ isRecording, onPress }) {
   const { colors } = useTheme();
-  const handlePress = usePressHandler(onPress);
   const label = useLocalizer().translateMessage(
     isRecording ? 'dictation.stop' : 'dictation.record',
   );
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
-      onPress={handlePress}
-      style={styles.button}
-    >
+    <Touchable role="button" aria-label={label} onPress={onPress} style={styles.button}>
       <View style={styles.content}>
         <Avatar.Icon
           icon={isRecording ? 'stop' : 'microphone'}
@@ -28,7 +21,7 @@ export function RecordButton({ isRecording, onPress }) {
         />
         <Text variant="labelLarge">{label}</Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { ActionChip } from '../common/ActionChip';
+import { layoutStyles } from '../common/layoutStyles';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
@@ -8,20 +11,22 @@ import { TextField } from '../common/TextField';
 const FIELDS_BY_SECTION = {
   employeeSection: ['fullName', 'employeeId', 'position', 'unit'],
   supervisorSection: ['supervisorName', 'supervisorEmployeeId'],
-  signatureSection: ['supervisorPosition', 'city'],
+  signatureSection: ['rank', 'supervisorPosition', 'city', 'idLabel'],
 };
+const COMMON_ID_LABELS = ['NIP', 'NIK'];
 const ID_FIELDS = ['employeeId', 'supervisorEmployeeId'];
 
 /** `form` is the result of `useProfileForm`. `sections` are keys of FIELDS_BY_SECTION. */
-export function ProfileForm({ form, sections, children }) {
+export function ProfileForm({ form, sections, children, trailingContent }) {
   const { translateMessage, getValidationMessage } = useLocalizer();
-  const scrollViewRef = useRef(null);
   const inputsRef = useRef({});
   const fieldNames = sections.flatMap((section) => FIELDS_BY_SECTION[section]);
 
-  // The required fields are at the top.
+  const focusFirstError = useEffectEvent(() =>
+    inputsRef.current[fieldNames.find((name) => form.validationErrors[name])]?.focus(),
+  );
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: 0 });
+    focusFirstError();
   }, [form.failedSaveCount]);
 
   function renderField(fieldName) {
@@ -46,13 +51,26 @@ export function ProfileForm({ form, sections, children }) {
   }
 
   return (
-    <ScrollContent ref={scrollViewRef}>
+    <ScrollContent>
       {children}
       {sections.map((section) => (
         <SectionCard key={section} title={translateMessage(`profile.${section}`)}>
           {FIELDS_BY_SECTION[section].map(renderField)}
+          {FIELDS_BY_SECTION[section].includes('idLabel') && (
+            <View style={layoutStyles.chipRow}>
+              {COMMON_ID_LABELS.map((label) => (
+                <ActionChip
+                  key={label}
+                  label={label}
+                  isSelected={form.input.idLabel === label}
+                  onPress={() => form.setField('idLabel', label)}
+                />
+              ))}
+            </View>
+          )}
         </SectionCard>
       ))}
+      {trailingContent}
     </ScrollContent>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
@@ -13,7 +14,14 @@ import { SecondaryText } from '../common/SecondaryText';
 const PREVIEW_LINE_COUNT = 3;
 
 /** With `isFinal` no text is truncated, because the editor opens only for a Draft. */
-export function BlockCard({ block, isFinal, isOverlapping, onOpen, onDuplicate, onDelete }) {
+export const BlockCard = memo(function BlockCard({
+  block,
+  isFinal,
+  isOverlapping,
+  onOpen,
+  onDuplicate,
+  onDelete,
+}) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatQuantity, formatTimeRange } = useLocalizer();
   const outputText = [block.output, formatQuantity(block)].filter(Boolean).join(' · ');
@@ -22,14 +30,18 @@ export function BlockCard({ block, isFinal, isOverlapping, onOpen, onDuplicate, 
     {
       icon: 'content-duplicate',
       label: translateMessage('report.duplicate'),
-      onPress: onDuplicate,
+      onPress: () => onDuplicate(block.id),
     },
-    { icon: 'delete-outline', label: translateMessage('block.deleteBlock'), onPress: onDelete },
+    {
+      icon: 'delete-outline',
+      label: translateMessage('block.deleteBlock'),
+      onPress: () => onDelete(block.id),
+    },
   ];
 
   return (
     <PressableCard
-      onPress={onOpen}
+      onPress={() => onOpen(block.id)}
       accessories={
         <>
           <View style={styles.menu}>
@@ -68,7 +80,7 @@ export function BlockCard({ block, isFinal, isOverlapping, onOpen, onDuplicate, 
       )}
     </PressableCard>
   );
-}
+});
 
 function DetailLine({ icon, color, text, numberOfLines }) {
   return (

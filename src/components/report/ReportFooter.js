@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateTotalMinutes } from '../../domain/blocks';
+import { MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
 import { ActionButton } from '../common/ActionButton';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { layoutStyles } from '../common/layoutStyles';
@@ -16,16 +17,21 @@ export function ReportFooter({ report, editor }) {
 
   return (
     <>
-      <View
-        accessible
-        testID="daily-total"
-        style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}
-      >
-        <SecondaryText>{translateMessage('report.dailyTotal')}</SecondaryText>
-        <Text variant="titleMedium" style={layoutStyles.bold}>
-          {formatDuration(calculateTotalMinutes(report.blocks))}
-        </Text>
-      </View>
+      <FlexibleRow>
+        <View accessible testID="daily-total">
+          <SecondaryText>{translateMessage('report.dailyTotal')}</SecondaryText>
+          <Text variant="titleMedium" style={layoutStyles.bold}>
+            {formatDuration(calculateTotalMinutes(report.blocks))}
+          </Text>
+        </View>
+        <ActionButton
+          mode={isEmpty ? 'contained' : 'tonal'}
+          icon="plus"
+          label={translateMessage('report.addBlock')}
+          disabled={report.blocks.length >= MAX_BLOCKS_PER_REPORT}
+          onPress={editor.openBlock}
+        />
+      </FlexibleRow>
       <FlexibleRow>
         <ActionButton
           mode={isFinal ? 'contained' : 'outlined'}

@@ -1,3 +1,4 @@
+import { assertAttachmentCount, ATTACHMENT_DEFAULTS } from '../../domain/attachments';
 import { AppError, convertToAppError, ErrorCode } from '../../domain/errors';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS_PER_BLOCK } from '../../domain/limits';
 import { openPicker } from '../filePickers';
@@ -10,20 +11,21 @@ const DEFAULT_METADATA = {
 const PDF_HEADER_RANGE_BYTES = 1024;
 
 export function createAttachmentService({
+  attachmentRepository,
   attachmentStore,
   temporaryFileService,
   fileSystem,
   filePicker,
   getCurrentTime,
 }) {
-  /** Opens the picker of `source`: `library`, `camera`, `documents` or `pending`. */
-  async function pickFiles(source, attachmentCount) {
-    const kind = source === 'documents' ? 'pdf' : 'photo';
+  /** `pickerName` is `library`, `camera`, `documents` or `pending`. */
+  async function pickFiles(pickerName, attachmentCount) {
+    const kind = pickerName === 'documents' ? 'pdf' : 'photo';
     return {
       kind,
       pickedFiles: await openPicker(
         filePicker,
-        source,
+        pickerName,
         MAX_ATTACHMENTS_PER_BLOCK - attachmentCount,
       ),
     };
@@ -38,12 +40,7 @@ export function createAttachmentService({
         `sizeBytes must be at most ${MAX_ATTACHMENT_BYTES}, received ${sizeBytes}`,
       );
     }
-    if (attachmentCount >= MAX_ATTACHMENTS_PER_BLOCK) {
-      throw new AppError(
-        ErrorCode.ATTACHMENT_LIMIT_REACHED,
-        `the block already has ${attachmentCount} attachments`,
-      );
-    }
+    assertAttachmentCount(attachmentCount + 1);
     if (kind === 'pdf' && !(await hasPdfHeader(uri))) {
       throw new AppError(ErrorCode.PDF_UNREADABLE, `${uri} has no PDF header`);
     }
@@ -63,6 +60,7 @@ export function createAttachmentService({
   async function importFile({ pickedFile, kind, attachmentCount, onImported }) {
     const sizeBytes = await validateFile(pickedFile.uri, kind, attachmentCount);
     const attachment = {
+      ...ATTACHMENT_DEFAULTS,
       ...attachmentStore.allocateFile(kind),
       kind,
       fileName: pickedFile.fileName || DEFAULT_METADATA[kind].fileName,
@@ -72,21 +70,22 @@ export function createAttachmentService({
     };
     try {
       await attachmentStore.createDirectories();
-      await fileSystem.moveFile(pickedFile.uri, attachmentStore.getFileUri(attachment));
+      // Decoding is slow, so it comes first: an import that is terminated then can be repeated.
       if (kind === 'photo') {
-        await attachmentStore.ensureThumbnail(attachment);
+        await attachmentStore.ensureThumbnail(attachment, pickedFile.uri);
       }
+      await fileSystem.moveFile(pickedFile.uri, attachmentStore.getFileUri(attachment));
     } catch (error) {
       await attachmentStore.deleteFiles([attachment]);
       throw error;
     }
-    await onImported?.(attachment);
+    await onImported?.(attachment, pickedFile);
     return attachment;
   }
 
   /**
    * Moves `pickedFiles` into app storage for a block that has `attachmentCount` attachments.
-   * `onImported(attachment)` must reference the file from an editor draft. Returns the
+   * `onImported(attachment, pickedFile)` must reference the file from an editor draft. Returns the
    * `attachments`, and `rejectedFiles` as `{ fileName, error }`.
    */
   function importFiles({ pickedFiles, kind, attachmentCount = 0, onImported }) {
@@ -119,5 +118,13 @@ export function createAttachmentService({
     return attachment.kind === 'photo' ? fileSystem.getDisplayUri(fileUri) : fileUri;
   }
 
-  return { pickFiles, importFiles, getThumbnailDisplayUri, getViewerUri };
+  return {
+    pickFiles,
+    importFiles,
+    getThumbnailDisplayUri,
+    getViewerUri,
+    findAttachment: attachmentRepository.findRecord,
+    // It changes how evidence prints and not the recorded work, so a Final report stays Final.
+    setFullPage: (id, isFullPage) => attachmentRepository.updateRecord({ id, isFullPage }),
+  };
 }

@@ -6,8 +6,8 @@ import { createTestEnvironment } from '../../../testing/createTestEnvironment';
 import { createPhotoJpeg } from '../../../testing/fixtures/photos';
 import { createBlockContent, createReportWithBlocks } from '../../../testing/fixtures/records';
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
+import { getBlockEditorDraftKey } from '../../domain/editorDrafts';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
-import { getBlockDraftKey } from '../editorDraftService';
 
 const getEnvironment = setUpEnvironment();
 let photoBytes;
@@ -132,7 +132,7 @@ test.each([
     'removing it and saving',
     (reportId, blockId) =>
       services.blockService.saveBlock({
-        reportId,
+        date: '2026-10-01',
         blockId,
         content: createBlockContent(),
         attachments: [],
@@ -140,7 +140,7 @@ test.each([
   ],
   [
     'deleting its block',
-    (reportId, blockId) => services.blockService.deleteBlocks(reportId, [blockId]),
+    (reportId, blockId) => services.blockService.deleteBlocks({ date: '2026-10-01' }, [blockId]),
   ],
   ['deleting its report', (reportId) => services.reportService.deleteReport(reportId)],
 ])('%s deletes the row and the files of an attachment', async (_, deleteAttachment) => {
@@ -148,7 +148,7 @@ test.each([
 
   await deleteAttachment(reportId, block.id);
 
-  expect(await services.database.attachmentRepository.listAttachmentIds()).toEqual([]);
+  expect(await services.database.attachmentRepository.listIds()).toEqual([]);
   expect(await listStoredFiles()).toEqual([]);
 });
 
@@ -156,9 +156,9 @@ test('a copied block has a new id, the same content and no attachments', async (
   const source = await createReportWithPhoto();
   const reportId = await createReportWithBlocks(services, '2026-10-05', []);
   await createReportWithBlocks(services, '2026-10-02', []);
-  const previousReport = await services.reportService.findPreviousReport('2026-10-05');
+  const [previousReport] = await services.suggestionService.suggestReports('2026-10-05');
 
-  const [id] = await services.blockService.copyBlocks(reportId, previousReport.id);
+  const [id] = await services.blockService.copyBlocks({ date: '2026-10-05' }, previousReport.id);
 
   expect(id).not.toBe(source.block.id);
   expect((await services.reportService.getReport(reportId)).blocks).toEqual([
@@ -167,9 +167,9 @@ test('a copied block has a new id, the same content and no attachments', async (
 });
 
 test('startup deletes only the files that no row and no editor draft references', async () => {
-  const { reportId, attachment } = await createReportWithPhoto();
+  const { attachment } = await createReportWithPhoto();
   const { attachments } = await importFiles({ 'draft.jpg': photoBytes, 'orphan.jpg': photoBytes });
-  await services.editorDraftService.createDraftWriter(getBlockDraftKey(reportId))({
+  await services.editorDraftService.storeContent(getBlockEditorDraftKey('2026-10-01'), {
     attachments: [attachments[0]],
   });
 

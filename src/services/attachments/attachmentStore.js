@@ -24,7 +24,7 @@ export function createAttachmentStore({
   // Held from writing a file until a row or an editor draft references it.
   const runExclusively = createSerialQueue();
   // A photo is decoded at full size, so only one is in memory at a time.
-  const enqueueImageTask = createSerialQueue();
+  const enqueueImageOperation = createSerialQueue();
 
   // localPath is relative because the iOS container path changes on update.
   const getFileUri = ({ localPath }) => fileSystem.documentDirectory + localPath;
@@ -49,8 +49,7 @@ export function createAttachmentStore({
     return getFileUri(attachment);
   }
 
-  async function generateThumbnail(attachment) {
-    const sourceUri = await requireFile(attachment);
+  async function generateThumbnail(attachment, sourceUri) {
     const jpeg = await imageProcessor.createJpeg({ sourceUri, ...THUMBNAIL_ENCODING });
     try {
       await fileSystem.moveFile(jpeg.uri, getThumbnailUri(attachment));
@@ -60,14 +59,14 @@ export function createAttachmentStore({
     }
   }
 
-  /** Returns the URI of a photo's thumbnail, and generates the file if it is missing. */
-  async function ensureThumbnail(attachment) {
+  /** Returns the URI of a photo's thumbnail, and generates it, if missing, from `sourceUri` or the stored file. */
+  async function ensureThumbnail(attachment, sourceUri) {
     const thumbnailUri = getThumbnailUri(attachment);
     if (!(await hasFile(thumbnailUri))) {
-      await enqueueImageTask(async () => {
-        // An earlier task in the queue can have generated it.
+      await enqueueImageOperation(async () => {
+        // An earlier operation in the queue can have generated it.
         if (!(await hasFile(thumbnailUri))) {
-          await generateThumbnail(attachment);
+          await generateThumbnail(attachment, sourceUri ?? (await requireFile(attachment)));
         }
       });
     }
@@ -85,17 +84,17 @@ export function createAttachmentStore({
 
   function listReferencedIds() {
     return runInTransaction(async ({ attachmentRepository, editorDraftRepository }) => {
-      const editorDrafts = await editorDraftRepository.listDrafts();
-      const draftAttachments = editorDrafts.flatMap(({ content }) => content.attachments ?? []);
-      const storedIds = await attachmentRepository.listAttachmentIds();
-      return new Set([...storedIds, ...draftAttachments.map(({ id }) => id)]);
+      const editorDrafts = await editorDraftRepository.listEditorDrafts();
+      const unsavedAttachments = editorDrafts.flatMap(({ content }) => content.attachments ?? []);
+      const storedIds = await attachmentRepository.listIds();
+      return new Set([...storedIds, ...unsavedAttachments.map(({ id }) => id)]);
     });
   }
 
   /** Deletes the files of those `attachments` that nothing references. Never rejects. */
   async function deleteUnreferencedFiles(attachments) {
     try {
-      const referencedIds = await listReferencedIds();
+      const referencedIds = attachments.length > 0 && (await listReferencedIds());
       await deleteFiles(attachments.filter(({ id }) => !referencedIds.has(id)));
     } catch (error) {
       logWarning('Listing the referenced attachment ids failed', error);

@@ -1,12 +1,11 @@
 import { getMaxDecodedBytes, readAttachmentData } from './attachmentData';
-import { listAttachments } from './backupFormat';
 import { createBackupReader } from './backupReader';
 import { validateBackup } from './backupValidation';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
 import { logWarning } from '../../utils/logging';
 
 /** Calls `callback(backupReader)` while the file `uri` is open. */
-export async function runWithReader(fileSystem, uri, callback) {
+async function runWithReader(fileSystem, uri, callback) {
   const fileBytes = await fileSystem.getFileSize(uri);
   const reader = await fileSystem.openReader(uri);
   try {
@@ -23,7 +22,7 @@ async function readBackup(backupReader, reportProgress) {
   const backup = await validateBackup(parseResult, (fraction) =>
     reportProgress('validating', fraction),
   );
-  for (const attachment of listAttachments(backup.reports.flatMap(({ blocks }) => blocks))) {
+  for (const attachment of backup.records.attachments) {
     // Only decoding tells whether the content or its encoding exceeds the limit.
     if (getMaxDecodedBytes(attachment) > MAX_ATTACHMENT_BYTES) {
       await readAttachmentData(backupReader, attachment, () => reportProgress('validating', 1));
@@ -32,7 +31,17 @@ async function readBackup(backupReader, reportProgress) {
   return backup;
 }
 
-/** Returns the validated records of the file `uri`, without the content of its attachments. */
-export function readBackupFile(fileSystem, uri, reportProgress) {
-  return runWithReader(fileSystem, uri, (backupReader) => readBackup(backupReader, reportProgress));
+/**
+ * Returns the validated content of the file `uri`. Its `runWithAttachmentReader(callback)` calls
+ * `callback(readAttachment)`, where `readAttachment(attachment, onChunk)` gives `{ base64, sizeBytes }`.
+ */
+export async function readBackupFile(fileSystem, uri, reportProgress) {
+  const backup = await runWithReader(fileSystem, uri, (reader) =>
+    readBackup(reader, reportProgress),
+  );
+  const runWithAttachmentReader = (callback) =>
+    runWithReader(fileSystem, uri, (reader) =>
+      callback((attachment, onChunk) => readAttachmentData(reader, attachment, onChunk)),
+    );
+  return { ...backup, runWithAttachmentReader };
 }

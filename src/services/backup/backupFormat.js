@@ -1,8 +1,6 @@
 import { AppError, ErrorCode } from '../../domain/errors';
-import { sumValues } from '../../utils/collections';
 
 export const FORMAT_MARKER = 'daily-journal-backup';
-export const SCHEMA_VERSION = 1;
 export const ATTACHMENT_DATA_KEY = 'dataBase64';
 
 /** The limit on the bytes of a backup outside its ATTACHMENT_DATA_KEY values. */
@@ -21,17 +19,3 @@ export function createInvalidBackupError(reason, details = {}, cause) {
     cause,
   });
 }
-
-/** Counts the records of a backup by type. */
-export function countRecords({ reports, notes }) {
-  const blocks = reports.flatMap((report) => report.blocks);
-  return {
-    reports: reports.length,
-    blocks: blocks.length,
-    attachments: sumValues(blocks, (block) => block.attachments.length),
-    notes: notes.length,
-  };
-}
-
-export const listAttachments = (blocks) =>
-  blocks.flatMap(({ id, attachments }) => attachments.map((item) => ({ ...item, blockId: id })));

@@ -1,5 +1,7 @@
 import { createInvalidBackupError, MAX_TEXT_BYTES } from './backupFormat';
 import { createJsonScanner, decodeUnicodeEscapes, LOOKBEHIND_BYTES } from './jsonScanner';
+import { isString } from '../../domain/valueDefinitions';
+import { removeNulCharacters } from '../../utils/text';
 
 const CHUNK_BYTES = 512 * 1024;
 const HEAD_BYTES = 64 * 1024;
@@ -8,9 +10,12 @@ const TOP_LEVEL_KEY_PATTERN =
 const MAX_PARTIAL_ESCAPE_LENGTH = 5;
 const MAX_ARGUMENT_COUNT = 4096;
 
+const removeNulFromValue = (_, value) => (isString(value) ? removeNulCharacters(value) : value);
+
 function parseJson(text) {
   try {
-    return JSON.parse(text);
+    // The database does not store NUL, so validation and Merge must not see it either.
+    return JSON.parse(text, text.includes('\\u0000') ? removeNulFromValue : undefined);
   } catch (error) {
     throw createInvalidBackupError('syntaxInvalid', {}, error);
   }

@@ -1,22 +1,12 @@
-import { ATTACHMENT_DATA_KEY, FORMAT_MARKER, SCHEMA_VERSION } from './backupFormat';
-import { pickFields } from '../../utils/collections';
+import { ATTACHMENT_DATA_KEY, FORMAT_MARKER } from './backupFormat';
+import { listChildTypeNames, RECORD_TYPES } from './recordTypes';
+import { SCHEMA_VERSION } from '../../domain/settings';
+import { groupItems, mapValues, omitFields } from '../../utils/collections';
 
 const SEGMENT_LENGTH = 64 * 1024;
-const ATTACHMENT_FIELDS = ['fileName', 'kind', 'mimeType', 'sizeBytes', 'addedAt'];
-const SETTING_NAMES = [
-  'defaultTemplateId',
-  'nonPersonalizedAds',
-  'themeMode',
-  'language',
-  'paperSize',
-  'maxPdfBytes',
-  'workingDays',
-  'reminderEnabled',
-  'reminderTime',
-];
 
-/** Returns the JSON of `fields` with one more key, up to where the value of `lastKey` starts. */
-const openObject = (fields, lastKey) => `${JSON.stringify(fields).slice(0, -1)},"${lastKey}":`;
+/** Returns the JSON of the non-empty `fields` without its closing brace. */
+const serializeObjectPrefix = (fields) => JSON.stringify(fields).slice(0, -1);
 
 function* serializeArray(items, serializeItem) {
   yield '[';
@@ -27,36 +17,35 @@ function* serializeArray(items, serializeItem) {
   yield ']';
 }
 
-function* serializeAttachment(attachment) {
-  yield `${openObject(pickFields(attachment, ATTACHMENT_FIELDS), ATTACHMENT_DATA_KEY)}"`;
-  yield attachment;
-  yield '"}';
-}
+function* serializeDocument({ records, ...header }, includesAttachments) {
+  const recordsByParentId = mapValues(RECORD_TYPES, ({ parent, hasFile }, typeName) =>
+    groupItems(
+      hasFile && !includesAttachments ? [] : records[typeName],
+      (record) => record[parent?.key],
+    ),
+  );
 
-function* serializeDocument(snapshot, includesAttachments) {
-  function* serializeBlock({ attachments, ...fields }) {
-    yield openObject(fields, 'attachments');
-    yield* serializeArray(includesAttachments ? attachments : [], serializeAttachment);
+  function* serializeChildren(parentName, parentId) {
+    for (const typeName of listChildTypeNames(parentName)) {
+      yield `,"${typeName}":`;
+      yield* serializeArray(recordsByParentId[typeName].get(parentId) ?? [], (record) =>
+        serializeRecord(typeName, record),
+      );
+    }
+  }
+
+  function* serializeRecord(typeName, record) {
+    const { hasFile, unexportedFields = [] } = RECORD_TYPES[typeName];
+    yield serializeObjectPrefix(omitFields(record, unexportedFields));
+    if (hasFile) {
+      yield* [`,"${ATTACHMENT_DATA_KEY}":"`, record, '"'];
+    }
+    yield* serializeChildren(typeName, record.id);
     yield '}';
   }
 
-  function* serializeReport({ blocks, ...fields }) {
-    yield openObject(fields, 'blocks');
-    yield* serializeArray(blocks, serializeBlock);
-    yield '}';
-  }
-
-  const header = {
-    format: FORMAT_MARKER,
-    schemaVersion: SCHEMA_VERSION,
-    exportedAt: snapshot.exportedAt,
-    profile: snapshot.profile,
-    settings: pickFields(snapshot.settings, SETTING_NAMES),
-  };
-  yield openObject(header, 'reports');
-  yield* serializeArray(snapshot.reports, serializeReport);
-  yield ',"notes":';
-  yield* serializeArray(snapshot.notes, (note) => [JSON.stringify(note)]);
+  yield serializeObjectPrefix({ format: FORMAT_MARKER, schemaVersion: SCHEMA_VERSION, ...header });
+  yield* serializeChildren(undefined, undefined);
   yield '}\n';
 }
 

@@ -1,21 +1,16 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import {
-  countRecords,
-  createInvalidBackupError,
-  getBase64Length,
-  MAX_TEXT_BYTES,
-} from './backupFormat';
+import { createInvalidBackupError, getBase64Length, MAX_TEXT_BYTES } from './backupFormat';
 import { serializeBackup } from './backupSerializer';
+import { countRecords, loadRecords, VALUE_TYPES } from './recordTypes';
 import { requireFreeSpace, verifyFileSize } from './storageChecks';
 import { writeTextFile } from './textFileWriter';
 import { createYieldingReporter } from './yieldingReporter';
-import { splitIntoChunks } from '../../utils/collections';
+import { pickExportedValues } from '../../domain/valueDefinitions';
+import { indexItems } from '../../utils/collections';
 import { joinFileUri } from '../../utils/fileNames';
-import { loadReports } from '../reports/reportAggregate';
 
 const SIZE_WARNING_BYTES = 200_000_000;
-const REPORTS_PER_QUERY = 100;
 
 function createFileName(exportedAt, includesAttachments) {
   const timestamp = lightFormat(new Date(exportedAt), 'yyyy-MM-dd-HHmm');
@@ -29,41 +24,39 @@ export function createBackupService({
   fileSystem,
   getCurrentTime,
 }) {
-  function loadSnapshot(reportProgress) {
+  function loadSnapshot() {
     return runInTransaction(async (repositories) => {
-      const reportIds = (await repositories.reportRepository.listReportKeys()).map(({ id }) => id);
-      const reports = [];
-      for (const chunk of splitIntoChunks(reportIds, REPORTS_PER_QUERY)) {
-        await reportProgress('loading', reports.length / reportIds.length);
-        reports.push(...(await loadReports(repositories, chunk)));
-      }
-      return {
+      const snapshot = {
         exportedAt: getCurrentTime().toISOString(),
         profile: await repositories.profileRepository.findProfile(),
-        settings: await repositories.settingsRepository.getSettings(),
-        reports,
-        notes: await repositories.noteRepository.listNotes(),
+        records: await loadRecords(repositories),
       };
+      for (const [typeName, { repositoryName, definitions }] of Object.entries(VALUE_TYPES)) {
+        snapshot[typeName] = pickExportedValues(
+          definitions,
+          await repositories[repositoryName].getValues(),
+        );
+      }
+      return snapshot;
     });
   }
 
   /** Sets each attachment's measured size. Removes those without a file and returns their names. */
-  async function measureAttachments(reports, reportProgress) {
-    const missingFiles = [];
-    for (const [reportIndex, { date, blocks }] of reports.entries()) {
-      await reportProgress('measuring', reportIndex / reports.length);
-      for (const block of blocks) {
-        for (const attachment of block.attachments) {
-          attachment.sizeBytes = await fileSystem.getFileSize(
-            attachmentStore.getFileUri(attachment),
-          );
-          if (attachment.sizeBytes === null) {
-            missingFiles.push({ date, fileName: attachment.fileName });
-          }
-        }
-        block.attachments = block.attachments.filter(({ sizeBytes }) => sizeBytes !== null);
-      }
+  async function measureAttachments(records, reportProgress) {
+    const { attachments } = records;
+    for (const [index, attachment] of attachments.entries()) {
+      await reportProgress('measuring', index / attachments.length);
+      attachment.sizeBytes = await fileSystem.getFileSize(attachmentStore.getFileUri(attachment));
     }
+    const blocksById = indexItems(records.blocks);
+    const reportsById = indexItems(records.reports);
+    const missingFiles = attachments
+      .filter(({ sizeBytes }) => sizeBytes === null)
+      .map(({ blockId, fileName }) => ({
+        date: reportsById.get(blocksById.get(blockId).reportId).date,
+        fileName,
+      }));
+    records.attachments = attachments.filter(({ sizeBytes }) => sizeBytes !== null);
     return missingFiles;
   }
 
@@ -88,10 +81,11 @@ export function createBackupService({
    * `writeBackup`. `isLarge` means that `sizeBytes` exceeds SIZE_WARNING_BYTES; only such a plan
    * has `sizeWithoutAttachmentsBytes` and can be written without attachments.
    */
-  async function prepareBackup(taskOptions) {
-    const reportProgress = createYieldingReporter(taskOptions);
-    const snapshot = await loadSnapshot(reportProgress);
-    const missingFiles = await measureAttachments(snapshot.reports, reportProgress);
+  async function prepareBackup(operationOptions) {
+    const reportProgress = createYieldingReporter(operationOptions);
+    await reportProgress('loading', 0);
+    const snapshot = await loadSnapshot();
+    const missingFiles = await measureAttachments(snapshot.records, reportProgress);
     const sizeBytes = await calculateFileSize(snapshot, true, reportProgress);
     const isLarge = sizeBytes > SIZE_WARNING_BYTES;
     const sizeWithoutAttachmentsBytes = isLarge
@@ -115,7 +109,7 @@ export function createBackupService({
   }
 
   /** Writes the backup of `plan` to the cache. A failure leaves no file. */
-  async function writeBackup(plan, { includesAttachments = true, ...taskOptions } = {}) {
+  async function writeBackup(plan, { includesAttachments = true, ...operationOptions } = {}) {
     const { snapshot } = plan;
     const sizeBytes = includesAttachments ? plan.sizeBytes : plan.sizeWithoutAttachmentsBytes;
     await requireFreeSpace(fileSystem, sizeBytes);
@@ -126,11 +120,11 @@ export function createBackupService({
         uri,
         segments: serializeBackup(snapshot, includesAttachments),
         sizeBytes,
-        reportProgress: createYieldingReporter(taskOptions),
+        reportProgress: createYieldingReporter(operationOptions),
       });
       return { uri, mimeType: 'application/json' };
     });
-    const counts = countRecords(snapshot);
+    const counts = countRecords(snapshot.records);
     return {
       file,
       fileName,

@@ -234,7 +234,7 @@ test.each([
 test('more text than a restore accepts is refused before writing', async () => {
   const { services, clock } = await createEnvironment();
   const notes = Array(101).fill({ body: 'a'.repeat(1_000_000) });
-  const repositories = { ...services.database, noteRepository: { listNotes: async () => notes } };
+  const repositories = { ...services.database, noteRepository: { listRecords: async () => notes } };
   const backupService = createBackupService({
     runInTransaction: (callback) => callback(repositories),
     getCurrentTime: () => clock.now,

@@ -1,8 +1,9 @@
-import { createInvalidBackupError, FORMAT_MARKER, SCHEMA_VERSION } from './backupFormat';
-import { validateBlock } from '../../domain/blocks';
+import { ATTACHMENT_DATA_KEY, createInvalidBackupError, FORMAT_MARKER } from './backupFormat';
+import { listChildTypeNames, RECORD_TYPES } from './recordTypes';
 import { validateProfile } from '../../domain/profile';
+import { SCHEMA_VERSION } from '../../domain/settings';
+import { mapValues, omitFields, sumValues } from '../../utils/collections';
 
-const NAME_FIELDS = { report: 'date', attachment: 'fileName', note: 'title' };
 const MAX_NAME_LENGTH = 60;
 const REASONS_BY_VALIDATION_CODE = {
   endAfterMidnight: 'endNotAfterStart',
@@ -18,7 +19,7 @@ function loadSchemas() {
 
 /** Returns the location of the unvalidated `record`, which is at `index` in its array. */
 function locateRecord(type, record, index, parentLocation = []) {
-  const name = NAME_FIELDS[type] && record?.[NAME_FIELDS[type]];
+  const name = record?.[RECORD_TYPES[type].nameField];
   const shortName = typeof name === 'string' ? name.trim().slice(0, MAX_NAME_LENGTH) : '';
   return [...parentLocation, { type, number: index + 1, name: shortName }];
 }
@@ -55,67 +56,61 @@ function validateVersion({ format, schemaVersion }) {
 }
 
 /**
- * Validates the result of `readContent` and returns the backup's records in their stored form, or
- * throws BACKUP_INVALID for the first invalid one. An attachment has the `dataRange` of its
- * content and its `location`.
+ * Validates the result of `readContent`, or throws BACKUP_INVALID for the first invalid record.
+ * Returns the backup's header and its `records` as `loadRecords` would. An attachment has the
+ * `dataRange` of its content and its `location`.
  */
 export async function validateBackup({ content, dataRanges }, onRecord) {
   validateVersion(content);
   const backup = parseRecord('backup', content, []);
-  const uniqueKeys = new Set();
-
-  function requireUnique(key, reason, location) {
-    if (uniqueKeys.has(key)) {
-      throw createInvalidBackupError(reason, { location });
-    }
-    uniqueKeys.add(key);
-  }
-
-  function parseUniqueRecord(type, record, location) {
-    const parsedRecord = parseRecord(type, record, location);
-    requireUnique(`${type}:${parsedRecord.id}`, 'idDuplicated', location);
-    return parsedRecord;
-  }
-
-  function parseAttachment(record, index, blockLocation) {
-    const location = locateRecord('attachment', record, index, blockLocation);
-    const { dataBase64, addedAt, ...fields } = parseRecord('attachment', record, location);
-    const dataRange = dataRanges[Number(dataBase64)];
-    return { ...fields, addedAt: addedAt ?? backup.exportedAt, dataRange, location };
-  }
-
-  function parseBlock(record, index, reportLocation) {
-    const location = locateRecord('block', record, index, reportLocation);
-    const block = parseUniqueRecord('block', record, location);
-    throwIfInvalid(validateBlock(block), location);
-    block.attachments = block.attachments.map((item, itemIndex) =>
-      parseAttachment(item, itemIndex, location),
-    );
-    return block;
-  }
-
-  function parseReport(record, index) {
-    const location = locateRecord('report', record, index);
-    const report = parseUniqueRecord('report', record, location);
-    requireUnique(`date:${report.date}`, 'dateDuplicated', location);
-    report.blocks = report.blocks.map((item, itemIndex) => parseBlock(item, itemIndex, location));
-    return report;
-  }
-
   const profileLocation = [{ type: 'profile' }];
   const profile = parseRecord('profile', backup.profile, profileLocation);
   throwIfInvalid(validateProfile(profile), profileLocation);
 
-  const recordCount = backup.reports.length + backup.notes.length;
-  const reports = [];
-  for (const record of backup.reports) {
-    await onRecord(reports.length / recordCount);
-    reports.push(parseReport(record, reports.length));
+  const records = mapValues(RECORD_TYPES, () => []);
+  const childTypeNames = mapValues(RECORD_TYPES, (_, typeName) => listChildTypeNames(typeName));
+  const uniqueKeys = new Set();
+
+  function addRecord(typeName, input, index, parentRecord, parentLocation) {
+    const {
+      parent,
+      hasFile,
+      uniqueFields = ['id'],
+      validateRecord,
+      completeRecord,
+    } = RECORD_TYPES[typeName];
+    const location = locateRecord(typeName, input, index, parentLocation);
+    const record = parseRecord(typeName, input, location);
+    for (const fieldName of uniqueFields) {
+      const key = `${typeName}.${fieldName}:${record[fieldName]}`;
+      if (uniqueKeys.has(key)) {
+        throw createInvalidBackupError(`${fieldName}Duplicated`, { location });
+      }
+      uniqueKeys.add(key);
+    }
+    throwIfInvalid(validateRecord?.(record) ?? {}, location);
+    records[typeName].push({
+      ...omitFields(record, childTypeNames[typeName]),
+      ...(parent && { [parent.key]: parentRecord.id }),
+      ...(hasFile && { dataRange: dataRanges[Number(record[ATTACHMENT_DATA_KEY])], location }),
+      ...completeRecord?.(record, parentRecord, backup),
+    });
+    for (const childName of childTypeNames[typeName]) {
+      record[childName].forEach((child, childIndex) =>
+        addRecord(childName, child, childIndex, record, location),
+      );
+    }
   }
-  const notes = [];
-  for (const record of backup.notes) {
-    await onRecord((reports.length + notes.length) / recordCount);
-    notes.push(parseUniqueRecord('note', record, locateRecord('note', record, notes.length)));
+
+  const topLevelNames = listChildTypeNames(undefined);
+  const totalCount = sumValues(topLevelNames, (typeName) => backup[typeName].length);
+  let validatedCount = 0;
+  for (const typeName of topLevelNames) {
+    for (const [index, input] of backup[typeName].entries()) {
+      await onRecord(validatedCount / totalCount);
+      addRecord(typeName, input, index);
+      validatedCount += 1;
+    }
   }
-  return { ...backup, profile, reports, notes };
+  return { ...omitFields(backup, topLevelNames), profile, records };
 }

@@ -1,32 +1,15 @@
-import { getMaxDecodedBytes, readAttachmentData } from './attachmentData';
-import { readBackupFile, runWithReader } from './backupFile';
-import { countRecords, listAttachments } from './backupFormat';
-import { EMPTY_KEYS, loadLocalKeys, planRestore } from './restorePlan';
-import {
-  assertReportsUnchanged,
-  deleteAllRecords,
-  insertRecords,
-  replaceProfileAndSettings,
-} from './restoreTransaction';
+import { getMaxDecodedBytes } from './attachmentData';
+import { readBackupFile } from './backupFile';
+import { createMergePlanner } from './merge/mergePlanner';
+import { countRecords, loadRecords } from './recordTypes';
+import { createRestorePlan, summarizeRestore } from './restorePlan';
+import { applyPlan, prepareMerge, prepareReplacement } from './restoreTransaction';
 import { requireFreeSpace, verifyFileSize } from './storageChecks';
 import { createYieldingReporter } from './yieldingReporter';
-import { sumValues } from '../../utils/collections';
+import { pickFields, sumValues } from '../../utils/collections';
 import { logWarning } from '../../utils/logging';
 
-function summarizeRestore(counts, plan, attachments) {
-  const added = {
-    reports: plan.reports.length,
-    blocks: plan.blocks.length,
-    attachments: attachments.length,
-    notes: plan.notes.length,
-  };
-  const skipped = Object.fromEntries(
-    Object.keys(added).map((type) => [type, counts[type] - added[type]]),
-  );
-  const combinedReportCount = plan.reportChanges.length;
-  skipped.reports -= combinedReportCount;
-  return { added, skipped, combinedReportCount, omissions: plan.omissions };
-}
+const keepLocalVersion = () => false;
 
 export function createRestoreService({
   runInTransaction,
@@ -34,8 +17,9 @@ export function createRestoreService({
   temporaryFileService,
   fileSystem,
   filePicker,
-  getCurrentTime,
 }) {
+  const createMergePlan = createMergePlanner({ runInTransaction, attachmentStore, fileSystem });
+
   /** Returns the picked file, or null. Android can give a JSON file any type, so none is excluded. */
   async function pickBackupFile() {
     const [pickedFile] = await filePicker.pickDocuments({ mimeType: '*/*', allowsMultiple: false });
@@ -46,15 +30,20 @@ export function createRestoreService({
    * The first pass: validates `pickedFile` and changes no data. Returns the backup's records and
    * their `counts`. `closeBackup`, a failure or the next launch deletes the picked copy.
    */
-  async function openBackup(pickedFile, taskOptions) {
-    const reportProgress = createYieldingReporter(taskOptions);
+  async function openBackup(pickedFile, operationOptions) {
+    const reportProgress = createYieldingReporter(operationOptions);
     let { uri } = pickedFile;
     try {
       const temporaryUri = `${await temporaryFileService.createTemporaryDirectory()}backup.json`;
       await fileSystem.moveFile(uri, temporaryUri);
       uri = temporaryUri;
       const backup = await readBackupFile(fileSystem, uri, reportProgress);
-      return { ...backup, uri, fileName: pickedFile.fileName, counts: countRecords(backup) };
+      return {
+        ...backup,
+        uri,
+        fileName: pickedFile.fileName,
+        counts: countRecords(backup.records),
+      };
     } catch (error) {
       await temporaryFileService.deleteTemporaryEntry(uri);
       throw error;
@@ -62,21 +51,16 @@ export function createRestoreService({
   }
 
   /** Counts what Replace all would delete. */
-  function countLocalRecords() {
-    return runInTransaction(async (repositories) => ({
-      reports: (await repositories.reportRepository.listReportKeys()).length,
-      attachments: (await repositories.attachmentRepository.listAttachmentIds()).length,
-      notes: (await repositories.noteRepository.listNoteIds()).length,
-    }));
+  async function countLocalRecords() {
+    return countRecords(await runInTransaction(loadRecords));
   }
 
-  /** Writes the attachment files of `blocks`. Adds each row to `stagedRows` before its file exists. */
-  async function stageFiles(backupReader, { blocks, stagedRows, reportProgress }) {
-    const attachments = listAttachments(blocks);
+  /** Writes the files of `attachments`. Adds each row to `stagedRows` before its file exists. */
+  async function stageFiles(readAttachment, { attachments, stagedRows, reportProgress }) {
     await requireFreeSpace(fileSystem, sumValues(attachments, getMaxDecodedBytes));
     await attachmentStore.createDirectories();
     for (const [index, attachment] of attachments.entries()) {
-      const { base64, sizeBytes } = await readAttachmentData(backupReader, attachment, (fraction) =>
+      const { base64, sizeBytes } = await readAttachment(attachment, (fraction) =>
         reportProgress('staging', (index + fraction) / attachments.length),
       );
       // A new id gives a new path, so no file of a local attachment is overwritten.
@@ -87,56 +71,76 @@ export function createRestoreService({
     }
   }
 
-  async function importRecords(backup, { isMerge, taskOptions }) {
-    const reportProgress = createYieldingReporter(taskOptions);
-    await reportProgress('staging', 0);
-    const localKeys = isMerge ? await runInTransaction(loadLocalKeys) : EMPTY_KEYS;
-    const plan = planRestore(backup, localKeys);
-    const attachments = [];
-    try {
-      await runWithReader(fileSystem, backup.uri, (reader) =>
-        stageFiles(reader, { blocks: plan.blocks, stagedRows: attachments, reportProgress }),
-      );
-      return await runInTransaction(async (repositories) => {
-        await (isMerge
-          ? assertReportsUnchanged(repositories, localKeys)
-          : deleteAllRecords(repositories));
-        const keepsProfile =
-          isMerge && (await repositories.profileRepository.findProfile()) !== null;
-        const isReminderPending =
-          !keepsProfile && (await replaceProfileAndSettings(repositories, backup));
-        await insertRecords(repositories, {
-          plan,
-          attachments,
-          updatedAt: getCurrentTime().toISOString(),
-          onBatch: (fraction) => reportProgress('saving', fraction),
+  /** Stages the files of `plan`, then runs `prepareDatabase` and the plan in one transaction. */
+  function executePlan({ backup, plan, prepareDatabase, reportProgress }) {
+    return attachmentStore.runExclusively(async () => {
+      await reportProgress('staging', 0);
+      const stagedRows = [];
+      try {
+        await backup.runWithAttachmentReader((readAttachment) =>
+          stageFiles(readAttachment, {
+            attachments: plan.inserts.attachments,
+            stagedRows,
+            reportProgress,
+          }),
+        );
+        return await runInTransaction(async (repositories) => {
+          const outcome = await prepareDatabase(repositories, backup, plan);
+          const inserts = { ...plan.inserts, attachments: stagedRows };
+          await applyPlan(repositories, { ...plan, inserts }, (fraction) =>
+            reportProgress('saving', fraction),
+          );
+          return { ...summarizeRestore(backup.counts, plan), ...outcome };
         });
-        return {
-          ...summarizeRestore(backup.counts, plan, attachments),
-          isMerge,
-          isReminderPending,
-        };
-      });
-    } catch (error) {
-      await attachmentStore.deleteUnreferencedFiles(attachments);
-      throw error;
-    }
+      } catch (error) {
+        await attachmentStore.deleteUnreferencedFiles(stagedRows);
+        throw error;
+      }
+    });
   }
 
-  /** The second pass of Merge. A failure or cancellation changes no data. */
-  function mergeBackup(backup, taskOptions) {
-    return attachmentStore.runExclusively(() =>
-      importRecords(backup, { isMerge: true, taskOptions }),
+  /** Returns the `differences` and `omissions` that `mergeBackup` would have. Writes nothing. */
+  async function reviewMerge(
+    backup,
+    { prefersBackup = keepLocalVersion, ...operationOptions } = {},
+  ) {
+    const plan = await createMergePlan(
+      backup,
+      prefersBackup,
+      createYieldingReporter(operationOptions),
     );
+    return pickFields(plan, ['differences', 'omissions']);
+  }
+
+  /**
+   * The second pass of Merge. A difference takes the backup's version if
+   * `prefersBackup(differenceId)`. A failure or cancellation changes no data.
+   */
+  async function mergeBackup(
+    backup,
+    { prefersBackup = keepLocalVersion, ...operationOptions } = {},
+  ) {
+    const reportProgress = createYieldingReporter(operationOptions);
+    const plan = await createMergePlan(backup, prefersBackup, reportProgress);
+    const result = await executePlan({
+      backup,
+      plan,
+      prepareDatabase: prepareMerge,
+      reportProgress,
+    });
+    return { ...result, isMerge: true };
   }
 
   /** The second pass of Replace all. A failure or cancellation changes no data. */
-  async function replaceAllData(backup, taskOptions) {
-    const result = await attachmentStore.runExclusively(() =>
-      importRecords(backup, { isMerge: false, taskOptions }),
-    );
+  async function replaceAllData(backup, operationOptions) {
+    const result = await executePlan({
+      backup,
+      plan: createRestorePlan(backup.records),
+      prepareDatabase: prepareReplacement,
+      reportProgress: createYieldingReporter(operationOptions),
+    });
     // The transaction is committed, so this stage ignores the signal and cannot fail.
-    await createYieldingReporter({ onProgress: taskOptions?.onProgress })('finishing', 1);
+    await createYieldingReporter({ onProgress: operationOptions?.onProgress })('finishing', 1);
     await attachmentStore
       .deleteOrphanedFiles()
       .catch((error) => logWarning('Deleting the replaced attachment files failed', error));
@@ -148,6 +152,7 @@ export function createRestoreService({
     openBackup,
     closeBackup: (backup) => temporaryFileService.deleteTemporaryEntry(backup.uri),
     countLocalRecords,
+    reviewMerge,
     mergeBackup,
     replaceAllData,
   };

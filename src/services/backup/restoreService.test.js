@@ -12,8 +12,8 @@ import {
 } from '../../../testing/fixtures/backups';
 import { createReportWithBlocks } from '../../../testing/fixtures/records';
 import { manageEnvironments } from '../../../testing/manageEnvironments';
+import { getNoteEditorDraftKey } from '../../domain/editorDrafts';
 import { ErrorCode } from '../../domain/errors';
-import { getNoteDraftKey } from '../editorDraftService';
 
 const createEnvironment = manageEnvironments();
 
@@ -68,7 +68,13 @@ test('fills in the optional fields that a file omits', async () => {
 
   const { profile, settings, reports } = await restoreOnFreshInstall(content);
 
-  expect(profile).toEqual({ ...content.profile, supervisorPosition: '', city: '' });
+  expect(profile).toEqual({
+    ...content.profile,
+    supervisorPosition: '',
+    city: '',
+    rank: '',
+    idLabel: '',
+  });
   expect(settings.defaultTemplateId).toBe('classic');
   expect(reports[0].blocks[0].attachments).toMatchObject([
     { sizeBytes: reports[0].blocks[0].id.length, addedAt: content.exportedAt },
@@ -148,9 +154,10 @@ test('Replace all deletes the local records, files and editor drafts', async () 
   const environment = await createEnvironment();
   const { editorDraftService, restoreService } = environment.services;
   await restoreContent(environment, createBackupDocument());
-  await editorDraftService.createDraftWriter(getNoteDraftKey('note-1'))({ body: 'Unsaved' });
+  await editorDraftService.storeContent(getNoteEditorDraftKey('note-1'), { body: 'Unsaved' });
   expect(await restoreService.countLocalRecords()).toEqual({
     reports: 2,
+    blocks: 2,
     attachments: 2,
     notes: 1,
   });

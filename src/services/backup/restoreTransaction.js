@@ -1,57 +1,85 @@
+import { listChildTypeNames, loadRecords, RECORD_TYPES } from './recordTypes';
+import { MAX_ROWS_PER_STATEMENT } from '../../database/statements';
 import { AppError, ErrorCode } from '../../domain/errors';
+import { isSameEmployee } from '../../domain/profile';
+import { REPORT_FORMAT_DEFINITIONS } from '../../domain/reportFormat';
+import { getDefaultValues } from '../../domain/valueDefinitions';
 import { splitIntoChunks, sumValues } from '../../utils/collections';
+import { isDeepEqual } from '../../utils/structuralSharing';
 
-const ROWS_PER_BATCH = 200;
+const getRepository = (repositories, typeName) =>
+  repositories[RECORD_TYPES[typeName].repositoryName];
 
-export async function deleteAllRecords(repositories) {
-  await repositories.editorDraftRepository.deleteAllDrafts();
-  await repositories.reportRepository.deleteAllReports();
-  await repositories.noteRepository.deleteAllNotes();
-}
-
-/** A reminder can open the Report editor while files are staged, which would invalidate the plan. */
-export async function assertReportsUnchanged({ reportRepository }, localKeys) {
-  const reportKeys = await reportRepository.listReportKeys();
-  if (JSON.stringify(reportKeys) !== JSON.stringify(localKeys.reports)) {
-    throw new AppError(ErrorCode.UNEXPECTED, 'the local reports changed after localKeys was read');
-  }
-}
+const replaceReportFormat = ({ reportFormatRepository }, { reportFormat }) =>
+  reportFormatRepository.updateValues({
+    ...getDefaultValues(REPORT_FORMAT_DEFINITIONS),
+    ...reportFormat,
+  });
 
 /**
- * Stores the profile and settings of a backup. The notification permission belongs to the phone, so
- * this never switches the reminder on. Returns whether it is on in the backup and off here.
+ * Stores the profile, settings and report format of a backup. The notification permission belongs to
+ * the phone, so this never switches the reminder on. Returns `{ isReminderPending }`.
  */
-export async function replaceProfileAndSettings(repositories, { profile, settings }) {
-  const { reminderEnabled: isLocallyEnabled } = await repositories.settingsRepository.getSettings();
-  const isEnabledInBackup = settings.reminderEnabled ?? isLocallyEnabled;
-  await repositories.profileRepository.replaceProfile(profile);
-  await repositories.settingsRepository.updateSettings({
-    ...settings,
+async function replacePreferences(repositories, backup) {
+  const { reminderEnabled: isLocallyEnabled } = await repositories.settingsRepository.getValues();
+  const isEnabledInBackup = backup.settings.reminderEnabled ?? isLocallyEnabled;
+  await repositories.profileRepository.replaceProfile(backup.profile);
+  await replaceReportFormat(repositories, backup);
+  await repositories.settingsRepository.updateValues({
+    ...backup.settings,
     reminderEnabled: isEnabledInBackup && isLocallyEnabled,
   });
-  return isEnabledInBackup && !isLocallyEnabled;
+  return { isReminderPending: isEnabledInBackup && !isLocallyEnabled };
 }
 
-/** Inserts the records of `plan`. Awaits `onBatch(fraction)` between the statements. */
-export async function insertRecords(repositories, { plan, attachments, updatedAt, onBatch }) {
-  const { reportRepository, blockRepository, attachmentRepository, noteRepository } = repositories;
-  const tables = [
-    { rows: plan.reports, insertRows: reportRepository.insertReports },
-    { rows: plan.blocks, insertRows: blockRepository.insertBlocks },
-    { rows: attachments, insertRows: attachmentRepository.insertAttachments },
-    { rows: plan.notes, insertRows: noteRepository.insertNotes },
-  ];
-  const rowCount = sumValues(tables, ({ rows }) => rows.length);
+/** The start of Replace all's transaction. */
+export async function prepareReplacement(repositories, backup) {
+  await repositories.editorDraftRepository.deleteAllRecords();
+  for (const typeName of listChildTypeNames(undefined).reverse()) {
+    await getRepository(repositories, typeName).deleteAllRecords();
+  }
+  return replacePreferences(repositories, backup);
+}
+
+/** The start of Merge's transaction. The phone keeps whatever preferences it has set up. */
+export async function prepareMerge(repositories, backup, plan) {
+  if (!isDeepEqual(await loadRecords(repositories), plan.localRecords)) {
+    throw new AppError(ErrorCode.UNEXPECTED, 'the local records changed after the plan was made');
+  }
+  const profile = await repositories.profileRepository.findProfile();
+  if (!profile) {
+    return replacePreferences(repositories, backup);
+  }
+  const reportFormat = await repositories.reportFormatRepository.getValues();
+  // The format can hold the employee's signature.
+  if (
+    isSameEmployee(profile, backup.profile) &&
+    isDeepEqual(reportFormat, getDefaultValues(REPORT_FORMAT_DEFINITIONS))
+  ) {
+    await replaceReportFormat(repositories, backup);
+  }
+  return { isReminderPending: false };
+}
+
+/** Applies `plan`. Awaits `onBatch(fraction)` between the insertions. */
+export async function applyPlan(repositories, { deletedIds, updates, inserts }, onBatch) {
+  // Reports can exchange their dates, which are unique after every statement.
+  for (const { id } of updates.reports) {
+    await repositories.reportRepository.updateRecord({ id, date: `moving:${id}` });
+  }
+  const rowCount = sumValues(Object.values(inserts), ({ length }) => length);
   let insertedCount = 0;
-  for (const { rows, insertRows } of tables) {
-    for (const batch of splitIntoChunks(rows, ROWS_PER_BATCH)) {
+  for (const typeName of Object.keys(RECORD_TYPES)) {
+    const repository = getRepository(repositories, typeName);
+    await repository.deleteRecords(deletedIds[typeName]);
+    for (const record of updates[typeName]) {
+      await repository.updateRecord(record);
+    }
+    for (const batch of splitIntoChunks(inserts[typeName], MAX_ROWS_PER_STATEMENT)) {
       await onBatch(insertedCount / rowCount);
-      await insertRows(batch);
+      await repository.insertRecords(batch);
       insertedCount += batch.length;
     }
-  }
-  for (const changes of plan.reportChanges) {
-    await reportRepository.updateReport({ ...changes, updatedAt });
   }
   await onBatch(1);
 }

@@ -1,9 +1,9 @@
-import { createDraftReportEditor, loadReport } from './reportAggregate';
-import { BLOCK_CONTENT_FIELDS, getNextPosition, validateBlock } from '../../domain/blocks';
+import { loadReport } from './reportAggregate';
+import { assertAttachmentCount } from '../../domain/attachments';
+import { validateBlock } from '../../domain/blocks';
+import { getBlockEditorDraftKey } from '../../domain/editorDrafts';
 import { AppError, ErrorCode } from '../../domain/errors';
-import { MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
-import { pickFields } from '../../utils/collections';
-import { getBlockDraftKey } from '../editorDraftService';
+import { isDeepEqual } from '../../utils/structuralSharing';
 
 const excludeById = (records, excludedRecords) =>
   records.filter((record) => !excludedRecords.some(({ id }) => id === record.id));
@@ -16,63 +16,50 @@ function requireBlock(report, blockId) {
   return block;
 }
 
+/** A `target` is the `{ date, reopensReport }` of `reportWriter.beginEdit`. */
 export function createBlockService({
   runInTransaction,
+  reportWriter,
+  storageReserve,
   attachmentStore,
-  createId,
   getCurrentTime,
 }) {
-  const editDraftReport = createDraftReportEditor({ runInTransaction, getCurrentTime });
-
-  /** Inserts one block with a new id per item of `contents`. Returns the ids. */
-  async function appendBlocks({ blockRepository }, report, contents) {
-    const blockCount = report.blocks.length + contents.length;
-    if (blockCount > MAX_BLOCKS_PER_REPORT) {
-      throw new AppError(
-        ErrorCode.BLOCK_LIMIT_REACHED,
-        `blockCount must be at most ${MAX_BLOCKS_PER_REPORT}, received ${blockCount}`,
-      );
-    }
-    const firstPosition = getNextPosition(report.blocks);
-    const blocks = contents.map((content, index) => ({
-      ...pickFields(content, BLOCK_CONTENT_FIELDS),
-      id: createId(),
-      reportId: report.id,
-      position: firstPosition + index,
-    }));
-    await blockRepository.insertBlocks(blocks);
-    return blocks.map(({ id }) => id);
-  }
-
   /** Returns the block's `id` and the `attachments` that it had before. */
   async function writeContent(repositories, report, blockId, content) {
-    if (blockId === undefined) {
-      const [id] = await appendBlocks(repositories, report, [content]);
+    const block = report.blocks.find(({ id }) => id === blockId);
+    if (!block) {
+      const [id] = await reportWriter.appendBlocks(repositories, report, [content]);
       return { id, attachments: [] };
     }
-    const block = requireBlock(report, blockId);
-    await repositories.blockRepository.updateBlock({ ...content, id: blockId });
+    if (!isDeepEqual(block, { ...block, ...content })) {
+      const updatedAt = getCurrentTime().toISOString();
+      await repositories.blockRepository.updateRecord({ ...block, ...content, updatedAt });
+    }
     return block;
   }
 
   /**
-   * Updates the block `blockId`, or inserts one if that is undefined, and deletes its editor
-   * draft. `attachments` is the complete list, with files already in storage. Returns the id.
+   * Updates the block `blockId`, or inserts one if the report has none with that id, and deletes its
+   * editor draft. `attachments` is the complete list, with files already in storage. With
+   * `freesStorage`, it also succeeds on a full volume. Returns the id.
    */
-  async function saveBlock({ reportId, blockId, content, attachments = [] }) {
+  async function saveBlock({ blockId, content, attachments = [], freesStorage, ...target }) {
     const invalidFields = Object.keys(validateBlock(content));
     if (invalidFields.length > 0) {
       throw new AppError(ErrorCode.BLOCK_INVALID, `content has invalid fields: ${invalidFields}`);
     }
-    const result = await editDraftReport(reportId, async (report, repositories) => {
+    assertAttachmentCount(attachments.length);
+    const runTransaction = freesStorage ? storageReserve.runDeletion : runInTransaction;
+    const result = await runTransaction(async (repositories) => {
       const { attachmentRepository, editorDraftRepository } = repositories;
+      const report = await reportWriter.beginEdit(repositories, target);
       const block = await writeContent(repositories, report, blockId, content);
       const removedAttachments = excludeById(block.attachments, attachments);
-      await attachmentRepository.deleteAttachments(removedAttachments.map(({ id }) => id));
-      await attachmentRepository.insertAttachments(
+      await attachmentRepository.deleteRecords(removedAttachments.map(({ id }) => id));
+      await attachmentRepository.insertRecords(
         excludeById(attachments, block.attachments).map((item) => ({ ...item, blockId: block.id })),
       );
-      await editorDraftRepository.deleteDraft(getBlockDraftKey(reportId, blockId));
+      await editorDraftRepository.deleteEditorDraft(getBlockEditorDraftKey(target.date, blockId));
       return { id: block.id, removedAttachments };
     });
     await attachmentStore.deleteFiles(result.removedAttachments);
@@ -80,36 +67,43 @@ export function createBlockService({
   }
 
   /** Deletes the blocks, their editor drafts and the files of both. */
-  async function deleteBlocks(reportId, blockIds) {
-    const obsoleteAttachments = await editDraftReport(reportId, async (report, repositories) => {
+  async function deleteBlocks(target, blockIds) {
+    const obsoleteAttachments = await storageReserve.runDeletion(async (repositories) => {
       const { blockRepository, editorDraftRepository } = repositories;
+      const report = await reportWriter.beginEdit(repositories, target);
       const attachments = [];
       for (const block of report.blocks.filter(({ id }) => blockIds.includes(id))) {
-        const draftKey = getBlockDraftKey(reportId, block.id);
-        const editorDraft = await editorDraftRepository.findDraft(draftKey);
+        const editorDraftKey = getBlockEditorDraftKey(target.date, block.id);
+        const editorDraft = await editorDraftRepository.findEditorDraft(editorDraftKey);
         attachments.push(...block.attachments, ...(editorDraft?.content.attachments ?? []));
-        await editorDraftRepository.deleteDraft(draftKey);
+        await editorDraftRepository.deleteEditorDraft(editorDraftKey);
       }
-      await blockRepository.deleteBlocks(blockIds);
+      await blockRepository.deleteRecords(blockIds);
       return attachments;
     });
     await attachmentStore.deleteFiles(obsoleteAttachments);
   }
 
-  /** Copies the times and text of the block, without attachments. Returns the new ids. */
-  function duplicateBlock(reportId, blockId) {
-    return editDraftReport(reportId, (report, repositories) =>
-      appendBlocks(repositories, report, [requireBlock(report, blockId)]),
-    );
-  }
-
-  /** Copies every block of `sourceReportId` as `duplicateBlock` does. Returns the new ids. */
-  function copyBlocks(reportId, sourceReportId) {
-    return editDraftReport(reportId, async (report, repositories) => {
-      const sourceReport = await loadReport(repositories, sourceReportId);
-      return appendBlocks(repositories, report, sourceReport.blocks);
+  /** Appends copies of `listBlocks(repositories, report)`, without attachments. Returns the ids. */
+  function insertCopies(target, listBlocks) {
+    return runInTransaction(async (repositories) => {
+      const report = await reportWriter.beginEdit(repositories, target);
+      return reportWriter.appendBlocks(
+        repositories,
+        report,
+        await listBlocks(repositories, report),
+      );
     });
   }
+
+  const duplicateBlock = (target, blockId) =>
+    insertCopies(target, (_, report) => [requireBlock(report, blockId)]);
+
+  const copyBlocks = (target, copiedReportId) =>
+    insertCopies(
+      target,
+      async (repositories) => (await loadReport(repositories, copiedReportId)).blocks,
+    );
 
   return { saveBlock, deleteBlocks, duplicateBlock, copyBlocks };
 }

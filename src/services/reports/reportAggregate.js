@@ -1,17 +1,31 @@
 import { AppError, ErrorCode } from '../../domain/errors';
 import { groupItems } from '../../utils/collections';
 
-/** Loads reports in date order, each with sorted `blocks`, each of those with `attachments`. */
-export async function loadReports(repositories, reportIds) {
-  const reports = await repositories.reportRepository.listReportsByIds(reportIds);
-  const blocks = await repositories.blockRepository.listBlocksByReportIds(reportIds);
-  const attachments = await repositories.attachmentRepository.listAttachmentsByReportIds(reportIds);
+/** Nests flat records: each report gets its `blocks`, and each of those its `attachments`. */
+export function assembleReports({ reports, blocks, attachments }) {
   const attachmentsByBlockId = groupItems(attachments, (attachment) => attachment.blockId);
   const blocksByReportId = groupItems(
     blocks.map((block) => ({ ...block, attachments: attachmentsByBlockId.get(block.id) ?? [] })),
     (block) => block.reportId,
   );
   return reports.map((report) => ({ ...report, blocks: blocksByReportId.get(report.id) ?? [] }));
+}
+
+async function loadChildren(repositories, reports) {
+  const reportIds = reports.map(({ id }) => id);
+  const [blocks, attachments] = await Promise.all([
+    repositories.blockRepository.listBlocksByReportIds(reportIds),
+    repositories.attachmentRepository.listAttachmentsByReportIds(reportIds),
+  ]);
+  return assembleReports({ reports, blocks, attachments });
+}
+
+/** Loads nested reports in date order, with sorted blocks. */
+export async function loadReports(repositories, reportIds) {
+  return loadChildren(
+    repositories,
+    await repositories.reportRepository.listReportsByIds(reportIds),
+  );
 }
 
 export async function loadReport(repositories, reportId) {
@@ -22,20 +36,18 @@ export async function loadReport(repositories, reportId) {
   return report;
 }
 
-/**
- * Returns `editDraftReport(reportId, callback)`. It calls `callback(report, repositories)` in a
- * transaction and sets `updatedAt`, or throws REPORT_FINAL.
- */
-export function createDraftReportEditor({ runInTransaction, getCurrentTime }) {
-  return function editDraftReport(reportId, callback) {
-    return runInTransaction(async (repositories) => {
-      const report = await loadReport(repositories, reportId);
-      if (report.status === 'final') {
-        throw new AppError(ErrorCode.REPORT_FINAL, `report ${reportId} has status final`);
-      }
-      const updatedAt = getCurrentTime().toISOString();
-      await repositories.reportRepository.updateReport({ id: reportId, updatedAt });
-      return callback(report, repositories);
-    });
+/** Loads the report of `date`. If none is stored, returns an empty Draft whose `id` is null. */
+export async function loadReportOnDate(repositories, date) {
+  const report = await repositories.reportRepository.findReportByDate(date);
+  if (report) {
+    return (await loadChildren(repositories, [report]))[0];
+  }
+  return {
+    id: null,
+    date,
+    templateId: (await repositories.settingsRepository.getValues()).defaultTemplateId,
+    status: 'draft',
+    profileSnapshot: await repositories.profileRepository.findProfile(),
+    blocks: [],
   };
 }

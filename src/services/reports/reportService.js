@@ -1,107 +1,97 @@
-import { createDraftReportEditor, loadReport, loadReports } from './reportAggregate';
+import { loadReport, loadReportOnDate, loadReports } from './reportAggregate';
 import { formatIsoDate } from '../../domain/dates';
 import { AppError, ErrorCode } from '../../domain/errors';
+import { createSearchExcerpt } from '../../utils/searchExcerpt';
 
+/** An edit's `target` is the `{ date, reopensReport }` of `reportWriter.beginEdit`. */
 export function createReportService({
   reportRepository,
   runInTransaction,
+  reportWriter,
+  storageReserve,
   attachmentStore,
-  createId,
   getCurrentTime,
 }) {
-  const editDraftReport = createDraftReportEditor({ runInTransaction, getCurrentTime });
-  const getToday = () => formatIsoDate(getCurrentTime());
-
-  function assertNotInFuture(date) {
-    if (date > getToday()) {
-      throw new AppError(
-        ErrorCode.DATE_IN_FUTURE,
-        `date must be at most ${getToday()}, received ${date}`,
-      );
-    }
+  /** Stores the fields that `getChanges(repositories, report)` resolves to. */
+  function updateReport(target, getChanges) {
+    return runInTransaction(async (repositories) => {
+      const report = await reportWriter.beginEdit(repositories, target);
+      const changes = await getChanges(repositories, report);
+      await repositories.reportRepository.updateRecord({ id: report.id, ...changes });
+    });
   }
 
   /** Returns the id of the report for `date`, and creates a Draft if there is none. */
   function findOrCreateReport(date) {
     return runInTransaction(async (repositories) => {
       const storedReport = await repositories.reportRepository.findReportByDate(date);
-      if (storedReport) {
-        return storedReport.id;
-      }
-      assertNotInFuture(date);
-      const { defaultTemplateId } = await repositories.settingsRepository.getSettings();
-      const createdAt = getCurrentTime().toISOString();
-      const report = {
-        id: createId(),
-        date,
-        templateId: defaultTemplateId,
-        status: 'draft',
-        profileSnapshot: await repositories.profileRepository.findProfile(),
-        createdAt,
-        updatedAt: createdAt,
-      };
-      await repositories.reportRepository.insertReports([report]);
-      return report.id;
+      return (storedReport ?? (await reportWriter.beginEdit(repositories, { date }))).id;
     });
   }
 
-  function setStatus(reportId, status) {
+  function setStatus(reportIds, status) {
     return runInTransaction(async (repositories) => {
-      const { blocks } = await loadReport(repositories, reportId);
-      if (status === 'final' && blocks.length === 0) {
-        throw new AppError(ErrorCode.REPORT_EMPTY, `report ${reportId} has no blocks`);
-      }
       const updatedAt = getCurrentTime().toISOString();
-      await repositories.reportRepository.updateReport({ id: reportId, status, updatedAt });
-    });
-  }
-
-  function setTemplate(reportId, templateId) {
-    return editDraftReport(reportId, ({ id }, repositories) =>
-      repositories.reportRepository.updateReport({ id, templateId }),
-    );
-  }
-
-  function refreshProfileSnapshot(reportId) {
-    return editDraftReport(reportId, async ({ id }, repositories) => {
-      const profileSnapshot = await repositories.profileRepository.findProfile();
-      await repositories.reportRepository.updateReport({ id, profileSnapshot });
-    });
-  }
-
-  function changeDate(reportId, date) {
-    return editDraftReport(reportId, async ({ id }, repositories) => {
-      assertNotInFuture(date);
-      const reportOnDate = await repositories.reportRepository.findReportByDate(date);
-      if (reportOnDate && reportOnDate.id !== id) {
-        throw new AppError(ErrorCode.DATE_NOT_UNIQUE, `date ${date} already has a report`);
+      for (const id of reportIds) {
+        const { blocks } = await loadReport(repositories, id);
+        if (status === 'final' && blocks.length === 0) {
+          throw new AppError(ErrorCode.REPORT_EMPTY, `report ${id} has no blocks`);
+        }
+        await repositories.reportRepository.updateRecord({ id, status, updatedAt });
       }
-      await repositories.reportRepository.updateReport({ id, date });
+    });
+  }
+
+  /** An empty report on `date` is deleted. */
+  function changeDate(target, date) {
+    return updateReport(target, async (repositories, report) => {
+      reportWriter.assertNotInFuture(date);
+      const otherReport = await loadReportOnDate(repositories, date);
+      if (otherReport.id !== report.id) {
+        if (otherReport.blocks.length > 0) {
+          throw new AppError(ErrorCode.DATE_NOT_UNIQUE, `date ${date} already has a report`);
+        }
+        await repositories.reportRepository.deleteRecords([otherReport.id]);
+      }
+      return { date };
     });
   }
 
   async function deleteReport(reportId) {
-    const { blocks } = await runInTransaction(async (repositories) => {
+    const { blocks } = await storageReserve.runDeletion(async (repositories) => {
       const report = await loadReport(repositories, reportId);
-      await repositories.reportRepository.deleteReport(reportId);
+      await repositories.reportRepository.deleteRecords([reportId]);
       return report;
     });
     await attachmentStore.deleteFiles(blocks.flatMap((block) => block.attachments));
   }
 
+  /** Returns summaries with the `excerpt` of `createSearchExcerpt`. */
+  async function searchReports(query, limit, excludedDate) {
+    const summaries = await reportRepository.searchSummaries(query, limit, excludedDate);
+    return summaries.map(({ matchedText, ...summary }) => ({
+      ...summary,
+      excerpt: createSearchExcerpt(matchedText, query),
+    }));
+  }
+
   return {
-    getToday,
+    getToday: () => formatIsoDate(getCurrentTime()),
     listSummaries: reportRepository.listSummaries,
     listProfileSnapshots: reportRepository.listProfileSnapshots,
-    searchReports: reportRepository.searchSummaries,
-    findPreviousReport: reportRepository.findPreviousReport,
+    searchReports,
     getReport: (id) => runInTransaction((repositories) => loadReport(repositories, id)),
     getReports: (ids) => runInTransaction((repositories) => loadReports(repositories, ids)),
+    getReportOnDate: (date) =>
+      runInTransaction((repositories) => loadReportOnDate(repositories, date)),
     findOrCreateReport,
-    markFinal: (reportId) => setStatus(reportId, 'final'),
-    reopenReport: (reportId) => setStatus(reportId, 'draft'),
-    setTemplate,
-    refreshProfileSnapshot,
+    markFinal: (...reportIds) => setStatus(reportIds, 'final'),
+    reopenReport: (reportId) => setStatus([reportId], 'draft'),
+    setTemplate: (target, templateId) => updateReport(target, () => ({ templateId })),
+    refreshProfileSnapshot: (target) =>
+      updateReport(target, async ({ profileRepository }) => ({
+        profileSnapshot: await profileRepository.findProfile(),
+      })),
     changeDate,
     deleteReport,
   };

@@ -1,10 +1,12 @@
+import { createEmptyBlockInput } from '../../domain/blockInput';
 import { formatIsoDate } from '../../domain/dates';
+import { findLikelyTasks, findUsualStartTime } from '../../domain/routine';
 
 const MAX_TASK_SUGGESTIONS = 4;
 const MAX_UNIT_SUGGESTIONS = 100;
 
 /** Ranks earlier input by frequency and recency. */
-export function createSuggestionService({ blockRepository, getCurrentTime }) {
+export function createSuggestionService({ blockRepository, reportRepository, getCurrentTime }) {
   const getReferenceDate = () => formatIsoDate(getCurrentTime());
 
   /** Returns the latest block content of each task whose description matches `query`. */
@@ -18,5 +20,27 @@ export function createSuggestionService({ blockRepository, getCurrentTime }) {
     return blockRepository.listRankedUnits({ referenceDate, limit: MAX_UNIT_SUGGESTIONS });
   }
 
-  return { suggestTasks, suggestUnits };
+  /** Returns the reports to offer for copying into `date`, as `{ id, date, isSameWeekday }`. */
+  async function suggestReports(date) {
+    const options = [];
+    for (const isSameWeekday of [false, true]) {
+      const report = await reportRepository.findPreviousReport(date, { isSameWeekday });
+      if (report && report.id !== options[0]?.id) {
+        options.push({ id: report.id, date: report.date, isSameWeekday });
+      }
+    }
+    return options;
+  }
+
+  /** Returns the `input` that a new block of `report` starts with, and its `likelyBlocks`. */
+  async function suggestNewBlock(report) {
+    const recentBlocks = await blockRepository.listRecentBlocks(report.date);
+    const input = createEmptyBlockInput(
+      report.blocks,
+      findUsualStartTime(recentBlocks, report.date),
+    );
+    return { input, likelyBlocks: findLikelyTasks(recentBlocks, report, input.startTime) };
+  }
+
+  return { suggestTasks, suggestUnits, suggestReports, suggestNewBlock };
 }

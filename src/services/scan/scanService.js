@@ -18,7 +18,7 @@ export function createScanService({
 }) {
   const { populateTemporaryDirectory, consumeFile, deleteTemporaryEntry } = temporaryFileService;
   // A native call cannot be aborted, so deleting a source waits for the scan that reads it.
-  const enqueueTask = createSerialQueue();
+  const enqueueOperation = createSerialQueue();
 
   async function consumeNormalizedImage(options, callback) {
     const jpeg = await imageProcessor.createJpeg({ ...options, ...RECOGNITION_ENCODING });
@@ -113,12 +113,12 @@ export function createScanService({
    * from `parsePageRange`, and `source.pageCount` from PdfViewer.
    */
   function scanSource(source, options = {}) {
-    return enqueueTask(() => (source.kind === 'pdf' ? scanPdf : scanImage)(source, options));
+    return enqueueOperation(() => (source.kind === 'pdf' ? scanPdf : scanImage)(source, options));
   }
 
   /** Never rejects. */
   function deleteSource({ directoryUri }) {
-    return enqueueTask(() => deleteTemporaryEntry(directoryUri));
+    return enqueueOperation(() => deleteTemporaryEntry(directoryUri));
   }
 
   return { pickSource, scanSource, deleteSource };

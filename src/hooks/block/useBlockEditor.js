@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { useTextInsertion } from './useTextInsertion';
+import { useServices } from '../../contexts/ServicesContext';
+import { parseBlockInput } from '../../domain/blockInput';
+import { selectVisibleErrors } from '../../domain/limits';
+import { useAttachmentEditor } from '../attachments/useAttachmentEditor';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useEditorDraft } from '../common/useEditorDraft';
+import { useEditorReload } from '../common/useEditorReload';
+import { useFeedback } from '../common/useFeedback';
+import { useOperation } from '../common/useOperation';
+
+/** `initialState` is the data of `useInitialBlockState`. */
+export function useBlockEditor(initialState) {
+  const { date, blockId, block, savedContent, restoredContent } = initialState;
+  const { blockService, attachmentStore } = useServices();
+  const { confirmDeletion } = useFeedback();
+  const { runOperation } = useOperation();
+  const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  const { content, hasChanges, updateContent, closeEditorDraft, discardEditorDraft } =
+    useEditorDraft(initialState);
+  const { input, attachments } = content;
+  const parsedInput = parseBlockInput(input, block && { block, input: savedContent.input });
+  const attachmentEditor = useAttachmentEditor({ attachments, updateContent, restoredContent });
+  const reloadEditor = useEditorReload();
+  const leaveScreen = useDiscardGuard(hasChanges || attachmentEditor.isImporting, async () => {
+    await discardEditorDraft();
+    attachmentStore.deleteUnreferencedFiles(attachments);
+  });
+
+  const updateInput = (getChanges) =>
+    updateContent((current) => ({ input: { ...current.input, ...getChanges(current.input) } }));
+
+  /** Saves, then leaves or with `addsNext` starts a new block. Otherwise calls `onInvalid(errors)`. */
+  function saveBlock({ addsNext, onInvalid }) {
+    setHasAttemptedSave(true);
+    if (Object.keys(parsedInput.validationErrors).length > 0) {
+      onInvalid(parsedInput.validationErrors);
+      return;
+    }
+    const freesStorage = savedContent.attachments.some(
+      (saved) => !attachments.some(({ id }) => id === saved.id),
+    );
+    runOperation(async () => {
+      const savedId = await closeEditorDraft(() =>
+        blockService.saveBlock({
+          date,
+          blockId,
+          content: parsedInput.content,
+          attachments,
+          freesStorage,
+        }),
+      );
+      if (addsNext || !leaveScreen()) {
+        reloadEditor({ blockId: addsNext ? undefined : savedId });
+      }
+    });
+  }
+
+  const deleteBlock = () =>
+    runOperation(async () => {
+      if (await confirmDeletion('block')) {
+        await closeEditorDraft(() => blockService.deleteBlocks({ date }, [blockId]));
+        if (!leaveScreen()) {
+          reloadEditor({ blockId: undefined });
+        }
+      }
+    });
+
+  return {
+    input,
+    validationErrors: selectVisibleErrors(parsedInput.validationErrors, hasAttemptedSave),
+    attachmentEditor,
+    textInsertion: useTextInsertion(updateInput),
+    updateInput,
+    saveBlock,
+    deleteBlock,
+  };
+}

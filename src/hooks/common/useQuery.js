@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { logWarning } from '../../utils/logging';
+import { shareStructure } from '../../utils/structuralSharing';
+
+async function settleQuery(loadData) {
+  try {
+    return { data: await loadData(), error: null };
+  } catch (error) {
+    logWarning('loadData failed', error);
+    return { data: undefined, error };
+  }
+}
+
+/**
+ * Calls the memoized `loadData` when it changes and, if `isLive`, after each committed write. A
+ * covered screen catches up when it gains the focus. `data` is undefined until the first result, and
+ * keeps the previous result during a later load.
+ */
+export function useQuery(loadData, { isLive = true } = {}) {
+  const { changeService } = useServices();
+  const [state, setState] = useState({ data: undefined, error: null });
+  const latestRequestRef = useRef(null);
+
+  const reloadData = useCallback(async () => {
+    const request = { loadData, revision: changeService.getRevision() };
+    latestRequestRef.current = request;
+    const nextState = await settleQuery(loadData);
+    if (request === latestRequestRef.current) {
+      setState((currentState) => shareStructure(currentState, nextState));
+    }
+  }, [changeService, loadData]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const request = latestRequestRef.current;
+      if (
+        request?.loadData !== loadData ||
+        (isLive && request.revision !== changeService.getRevision())
+      ) {
+        reloadData();
+      }
+      return isLive ? changeService.addChangeListener(reloadData) : undefined;
+    }, [changeService, isLive, loadData, reloadData]),
+  );
+
+  return { ...state, reloadData };
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+/** Returns `openReport(date)`. A day without a report opens empty, and nothing is stored. */
+export function useOpenReport() {
+  const navigation = useNavigation();
+  return useCallback(
+    (date) => {
+      const { routes } = (navigation.getParent() ?? navigation).getState();
+      if (!routes.some(({ name, params }) => name === 'ReportEditor' && params.date === date)) {
+        navigation.push('ReportEditor', { date });
+      }
+    },
+    [navigation],
+  );
+}

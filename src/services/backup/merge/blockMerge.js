@@ -1,0 +1,68 @@
+import { mergeAttachments } from './attachmentMerge';
+import { BLOCK_CONTENT_FIELDS, listSearchableTexts } from '../../../domain/blockFields';
+import { indexItems, pickFields } from '../../../utils/collections';
+import { listSearchWords } from '../../../utils/searchText';
+
+/** Blocks of one day with the same key were typed on both phones. */
+const getBlockKey = (block) =>
+  JSON.stringify([
+    block.startTime,
+    block.endTime,
+    listSearchableTexts({ ...block, outputUnit: null }).map(listSearchWords),
+  ]);
+
+/** Returns the block as it will be stored. */
+async function mergeBlockPair(context, localBlock, incomingBlock) {
+  const { plan, resolveDifference } = context;
+  // A backup from before the block was categorized has nothing that the phone lacks.
+  const backupBlock = incomingBlock.categoryId
+    ? incomingBlock
+    : { ...incomingBlock, ...pickFields(localBlock, ['categoryId', 'categoryName']) };
+  const isEqual = BLOCK_CONTENT_FIELDS.every((name) => localBlock[name] === backupBlock[name]);
+  const isReplaced = !isEqual && resolveDifference('blocks', localBlock, backupBlock);
+  const mergedBlock = {
+    ...localBlock,
+    ...(isReplaced && pickFields(backupBlock, [...BLOCK_CONTENT_FIELDS, 'updatedAt'])),
+    attachments: await mergeAttachments(context, localBlock, backupBlock.attachments),
+  };
+  if (isReplaced) {
+    plan.updates.blocks.push(mergedBlock);
+    plan.changedDates.add(localBlock.date);
+  }
+  return mergedBlock;
+}
+
+/**
+ * Merges each block of `backupReport` that the phone has, by id or as a duplicate in `localReport`.
+ * Returns the other blocks.
+ */
+export async function mergeKnownBlocks(context, { localReport, backupReport, localBlocksById }) {
+  const mergedBlocksById = indexItems(localReport?.blocks ?? []);
+  const unknownBlocks = [];
+  for (const backupBlock of backupReport.blocks) {
+    const localBlock = localBlocksById.get(backupBlock.id);
+    const mergedBlock = localBlock && (await mergeBlockPair(context, localBlock, backupBlock));
+    if (!localBlock) {
+      unknownBlocks.push(backupBlock);
+    } else if (mergedBlocksById.has(localBlock.id)) {
+      mergedBlocksById.set(localBlock.id, mergedBlock);
+    } else {
+      context.omitRecord('blocks', backupBlock, 'blockElsewhere');
+    }
+  }
+
+  const newBlocks = [];
+  const blocksByKey = indexItems(
+    unknownBlocks.length > 0 ? [...mergedBlocksById.values()] : [],
+    getBlockKey,
+  );
+  for (const backupBlock of unknownBlocks) {
+    const key = blocksByKey.size > 0 && getBlockKey(backupBlock);
+    if (blocksByKey.has(key)) {
+      blocksByKey.set(key, await mergeBlockPair(context, blocksByKey.get(key), backupBlock));
+    } else {
+      newBlocks.push(backupBlock);
+    }
+  }
+  return newBlocks;
+}
