@@ -100,6 +100,9 @@ export function createLocalizer(language) {
     formatQuantity,
     formatTimeRange: ({ startTime, endTime }) => `${startTime}–${endTime}`,
     formatWeekday: (isoWeekday, width) => dateLocale.localize.day(isoWeekday % 7, { width }),
+    /** Labels each of `values` with its message under `tableKey`. */
+    createOptions: (values, tableKey) =>
+      values.map((value) => ({ value, label: translateMessage(`${tableKey}.${value}`) })),
     getErrorMessage,
     getValidationMessage,
   };

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NativeAdCard } from '../components/ads/NativeAdCard';
+import { BackupNotice } from '../components/backup/BackupNotice';
 import { ActionButton } from '../components/common/ActionButton';
 import { CardList } from '../components/common/CardList';
 import { DateTimeDialog } from '../components/common/DateTimeDialog';
@@ -16,12 +17,14 @@ import { SPACE } from '../constants/tokens';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { PERIOD_TYPES } from '../domain/periods';
 import { useHistory } from '../hooks/history/useHistory';
+import { usePhotoImportAction } from '../hooks/photoImport/usePhotoImportAction';
 
 const ROW_INDEX_BEFORE_AD = 2;
 
 export function HistoryScreen({ navigation }) {
-  const { translateMessage } = useLocalizer();
+  const { translateMessage, createOptions } = useLocalizer();
   const history = useHistory();
+  const photoImportAction = usePhotoImportAction();
   const { today, period, loadedPeriod, query, nativeAd, openReport } = history;
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const openDatePicker = () => setIsDatePickerOpen(true);
@@ -49,10 +52,7 @@ export function HistoryScreen({ navigation }) {
       <View>
         <SegmentedControl
           label={translateMessage('periods.label')}
-          options={PERIOD_TYPES.map((value) => ({
-            value,
-            label: translateMessage(`periods.${value}`),
-          }))}
+          options={createOptions(PERIOD_TYPES, 'periods')}
           value={period.type}
           onChange={history.setPeriodType}
         />
@@ -74,6 +74,7 @@ export function HistoryScreen({ navigation }) {
     <ScreenLayout
       title={translateMessage('tabs.history')}
       leadingAction={searchAction}
+      secondaryFab={photoImportAction}
       actions={[monthlyPdfAction]}
       fab={{ icon: 'plus', label: translateMessage('history.newReport'), onPress: openDatePicker }}
     >
@@ -84,6 +85,7 @@ export function HistoryScreen({ navigation }) {
         renderItem={({ item, index }) => (
           <>
             <ReportCard {...item} onOpen={openSummary} onDelete={history.deleteReport} />
+            {index === 0 && <BackupNotice />}
             {nativeAd && index === ROW_INDEX_BEFORE_AD && <NativeAdCard ad={nativeAd} />}
           </>
         )}

@@ -1,0 +1,4 @@
+/** History's one message about backups. */
+export function BackupNotice() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Returns the `secondaryFab` of History. */
+export function usePhotoImportAction() {
+  return undefined;
+}

@@ -1,0 +1,33 @@
+export default {
+  history: {
+    newReport: 'New report',
+    reportDate: 'Report date',
+    monthlyPdf: 'Monthly PDF',
+    emptyTitle: 'No reports in this period',
+    emptyMessage: 'Record a day’s work in time blocks, then export it as a PDF to sign.',
+    createReport: 'Create report',
+    reports: { one: 'Report', other: 'Reports' },
+    duration: 'Hours',
+    blocks: { one: 'Block', other: 'Blocks' },
+    longPressHint: 'Long press to delete',
+  },
+  statuses: {
+    draft: 'Draft',
+    final: 'Final',
+    missing: 'Missing',
+    nonWorking: 'Non-working day',
+    upcoming: 'Upcoming',
+    sick: 'Sick',
+    leave: 'Leave',
+    permission: 'Permission',
+    holiday: 'Holiday',
+  },
+  reminder: {
+    label: 'Daily reminder',
+    hint: 'A notification on working days',
+    time: 'Reminder time',
+    channelName: 'Daily reminder',
+    title: 'Time for today’s report',
+    body: 'Record your work while it is fresh.',
+  },
+};

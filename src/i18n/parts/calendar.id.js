@@ -1,0 +1,33 @@
+export default {
+  history: {
+    newReport: 'Laporan baru',
+    reportDate: 'Tanggal laporan',
+    monthlyPdf: 'PDF Bulanan',
+    emptyTitle: 'Tidak ada laporan pada periode ini',
+    emptyMessage: 'Catat kegiatan harian Anda, lalu ekspor sebagai PDF untuk ditandatangani.',
+    createReport: 'Buat laporan',
+    reports: { one: 'Laporan', other: 'Laporan' },
+    duration: 'Jam kerja',
+    blocks: { one: 'Kegiatan', other: 'Kegiatan' },
+    longPressHint: 'Tekan lama untuk menghapus',
+  },
+  statuses: {
+    draft: 'Draf',
+    final: 'Final',
+    missing: 'Belum diisi',
+    nonWorking: 'Hari libur',
+    upcoming: 'Mendatang',
+    sick: 'Sakit',
+    leave: 'Cuti',
+    permission: 'Izin',
+    holiday: 'Libur',
+  },
+  reminder: {
+    label: 'Pengingat harian',
+    hint: 'Notifikasi pada hari kerja',
+    time: 'Waktu pengingat',
+    channelName: 'Pengingat harian',
+    title: 'Saatnya mengisi laporan hari ini',
+    body: 'Catat kegiatan Anda selagi masih ingat.',
+  },
+};
