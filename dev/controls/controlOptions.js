@@ -4,6 +4,7 @@ export const CONTROL_OPTIONS = [
   { name: 'microphone', value: 'denied', label: 'Microphone denied' },
   { name: 'speech', value: 'unavailable', label: 'No speech recognizer' },
   { name: 'speech', value: 'network-error', label: 'Speech loses its connection' },
+  { name: 'speech', value: 'no-model', label: 'No on-device speech model' },
   { name: 'ads', value: 'none', label: 'No ads to show' },
   { name: 'ads', value: 'slow', label: 'Ads load too slowly' },
   { name: 'storage', value: 'full', label: 'Storage full' },
