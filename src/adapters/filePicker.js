@@ -16,13 +16,16 @@ const CAMERA_ERROR_CODES = {
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: ErrorCode.CAMERA_UNAVAILABLE,
 };
 
-/** Both pickers copy the selection to the cache, so `launchPicker` can fail with STORAGE_FULL. */
-async function pickFiles(launchPicker) {
+const PHOTO_OPTIONS = { mediaTypes: ['images'], exif: true };
+
+/** The picker copies the selection to the cache, so `launchPicker` can fail with STORAGE_FULL. */
+async function collectPhotos(launchPicker) {
   const result = await runWriteOperation(launchPicker);
   return (result?.assets ?? []).map((asset) => ({
     uri: asset.uri,
-    fileName: asset.fileName ?? asset.name ?? null,
+    fileName: asset.fileName ?? null,
     mimeType: asset.mimeType ?? null,
+    exifDateTime: asset.exif?.DateTimeOriginal ?? null,
   }));
 }
 
@@ -32,7 +35,7 @@ async function launchCamera() {
     throw new AppError(ErrorCode.CAMERA_PERMISSION_DENIED, `camera permission is ${status}`);
   }
   try {
-    return await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], quality: CAMERA_QUALITY });
+    return await ImagePicker.launchCameraAsync({ ...PHOTO_OPTIONS, quality: CAMERA_QUALITY });
   } catch (error) {
     const code = CAMERA_ERROR_CODES[error.code];
     throw code ? convertToAppError(error, code) : error;
@@ -41,9 +44,9 @@ async function launchCamera() {
 
 export const filePicker = {
   pickPhotos({ selectionLimit }) {
-    return pickFiles(() =>
+    return collectPhotos(() =>
       ImagePicker.launchImageLibraryAsync({
-        mediaTypes: ['images'],
+        ...PHOTO_OPTIONS,
         allowsMultipleSelection: selectionLimit > 1,
         selectionLimit,
         orderedSelection: true,
@@ -55,16 +58,21 @@ export const filePicker = {
   },
 
   takePhoto() {
-    return pickFiles(launchCamera);
+    return collectPhotos(launchCamera);
   },
 
   getPendingPhotos() {
-    return pickFiles(ImagePicker.getPendingResultAsync);
+    return collectPhotos(ImagePicker.getPendingResultAsync);
   },
 
-  pickDocuments({ mimeType, allowsMultiple }) {
-    return pickFiles(() =>
+  async pickDocuments({ mimeType, allowsMultiple }) {
+    const { assets } = await runWriteOperation(() =>
       getDocumentAsync({ type: mimeType, multiple: allowsMultiple, copyToCacheDirectory: true }),
     );
+    return (assets ?? []).map((asset) => ({
+      uri: asset.uri,
+      fileName: asset.name ?? null,
+      mimeType: asset.mimeType ?? null,
+    }));
   },
 };

@@ -8,8 +8,14 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
-const PHOTO = { uri: 'file:///cache/1.jpeg', fileName: 'IMG_1.heic', mimeType: 'image/heic' };
-const PHOTO_RESULT = { canceled: false, assets: [{ ...PHOTO, width: 4, height: 3, fileSize: 9 }] };
+const ASSET = { uri: 'file:///cache/1.jpeg', fileName: 'IMG_1.heic', mimeType: 'image/heic' };
+const PHOTO = { ...ASSET, exifDateTime: '2026:10:16 06:30:00' };
+
+/** The library reads the EXIF data only if the `exif` option is set. */
+const createPhotoResult = async ({ exif }) => ({
+  canceled: false,
+  assets: [{ ...ASSET, fileSize: 9, exif: exif ? { DateTimeOriginal: PHOTO.exifDateTime } : null }],
+});
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -23,7 +29,7 @@ test.each([
 ])(
   'requests original photos with selectionLimit %d',
   async (selectionLimit, allowsMultipleSelection) => {
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue(PHOTO_RESULT);
+    ImagePicker.launchImageLibraryAsync.mockImplementation(createPhotoResult);
 
     expect(await filePicker.pickPhotos({ selectionLimit })).toEqual([PHOTO]);
     expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
@@ -46,14 +52,20 @@ test('returns no files after a cancellation', async () => {
   expect(await filePicker.pickDocuments({ mimeType: '*/*', allowsMultiple: false })).toEqual([]);
 });
 
-test('uses null for a missing name or type', async () => {
+test('returns the capture time of a camera photo', async () => {
+  ImagePicker.launchCameraAsync.mockImplementation(createPhotoResult);
+
+  expect(await filePicker.takePhoto()).toEqual([PHOTO]);
+});
+
+test('uses null for a missing name, type or capture time', async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri: PHOTO.uri }],
   });
 
   expect(await filePicker.takePhoto()).toEqual([
-    { uri: PHOTO.uri, fileName: null, mimeType: null },
+    { uri: PHOTO.uri, fileName: null, mimeType: null, exifDateTime: null },
   ]);
 });
 
@@ -75,7 +87,9 @@ test.each([
 });
 
 test('returns the pending result, or no files if there is none', async () => {
-  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(PHOTO_RESULT).mockResolvedValue(null);
+  ImagePicker.getPendingResultAsync
+    .mockReturnValueOnce(createPhotoResult({ exif: true }))
+    .mockResolvedValue(null);
 
   expect(await filePicker.getPendingPhotos()).toEqual([PHOTO]);
   expect(await filePicker.getPendingPhotos()).toEqual([]);
