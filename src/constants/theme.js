@@ -115,5 +115,6 @@ export const STATUS_APPEARANCES = {
   draft: { ...TONES.warning, icon: 'pencil' },
   missing: { ...TONES.error, icon: 'alert-circle-outline' },
   nonWorking: { ...TONES.neutral, icon: 'minus' },
+  pending: { ...TONES.neutral, icon: 'plus' },
   upcoming: { ...TONES.neutral, icon: 'clock-outline' },
 };

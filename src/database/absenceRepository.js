@@ -6,5 +6,15 @@ const TABLE = {
 };
 
 export function createAbsenceRepository(executor) {
-  return createTableAccess(executor, TABLE);
+  const table = createTableAccess(executor, TABLE);
+
+  /** Returns the absences that have a date in the period, in date order. */
+  function listAbsencesInPeriod({ startDate, endDate }) {
+    return table.selectRecords('WHERE endDate >= ? AND startDate <= ? ORDER BY startDate, id', [
+      startDate,
+      endDate,
+    ]);
+  }
+
+  return { ...table, listAbsencesInPeriod };
 }

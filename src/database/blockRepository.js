@@ -1,4 +1,9 @@
-import { createPlaceholders, createSearchCondition, createSearchText } from './statements';
+import {
+  createPlaceholders,
+  createSearchCondition,
+  createSearchText,
+  MAX_ROWS_PER_STATEMENT,
+} from './statements';
 import { createTableAccess } from './tableAccess';
 import {
   BLOCK_CONTENT_FIELDS,
@@ -6,6 +11,7 @@ import {
   listSearchableTexts,
 } from '../domain/blockFields';
 import { calculateDurationMinutes, getTaskKey } from '../domain/blocks';
+import { splitIntoChunks } from '../utils/collections';
 
 const TABLE = {
   tableName: 'blocks',
@@ -87,5 +93,64 @@ export function createBlockRepository(executor) {
     );
   }
 
-  return { ...table, listBlocksByReportIds, listRecentBlocks, listRankedTasks, listRankedUnits };
+  /** Returns the period's blocks in order of time, with the fields that `calculateSummary` reads. */
+  function listSummaryBlocks({ startDate, endDate }) {
+    return executor.selectRows(
+      `SELECT date, startTime, endTime, description, taskKey, outputQty, outputUnit, categoryId
+       FROM reports CROSS JOIN blocks ON reports.id = reportId
+       WHERE date BETWEEN ? AND ? ORDER BY date, startTime, position`,
+      [startDate, endDate],
+    );
+  }
+
+  /** Returns the period's `{ categoryId, outputUnit, outputQty }` sums, per unit as it was typed. */
+  function listCategoryQuantities({ startDate, endDate }) {
+    return executor.selectRows(
+      `SELECT categoryId, outputUnit, total(outputQty) AS outputQty
+       FROM reports CROSS JOIN blocks ON reports.id = reportId
+       WHERE date BETWEEN ? AND ? AND categoryId IS NOT NULL GROUP BY categoryId, outputUnit`,
+      [startDate, endDate],
+    );
+  }
+
+  /**
+   * Returns `{ taskKey, description, lastUsedDate, blockCount, assignedCount, otherCategoryCount }`
+   * for each task that matches `query`, latest first. `assignedCount` blocks are in `categoryId`.
+   */
+  function searchTasks(query, limit, categoryId) {
+    const { sql, parameters } = createSearchCondition('taskKey', query);
+    return executor.selectRows(
+      `SELECT taskKey, description, max(date) AS lastUsedDate, count(*) AS blockCount,
+         count(*) FILTER (WHERE categoryId = ?) AS assignedCount,
+         count(*) FILTER (WHERE categoryId != ?) AS otherCategoryCount
+       FROM blocks JOIN reports ON reports.id = reportId WHERE ${sql}
+       GROUP BY taskKey ORDER BY lastUsedDate DESC, blockCount DESC, taskKey LIMIT ?`,
+      [categoryId, categoryId, ...parameters, limit],
+    );
+  }
+
+  /** Sets the category of the blocks of `taskKeys`: all, or those with a defined `previousCategoryId`. */
+  async function updateTaskCategory({ taskKeys, previousCategoryId, categoryId, updatedAt }) {
+    const previousParameters = [previousCategoryId === undefined, previousCategoryId ?? null];
+    for (const chunk of splitIntoChunks(taskKeys, MAX_ROWS_PER_STATEMENT)) {
+      await executor.executeStatement(
+        `UPDATE blocks SET categoryId = ?, updatedAt = ?
+         WHERE categoryId IS NOT ? AND (? OR categoryId IS ?)
+           AND taskKey IN (${createPlaceholders(chunk)})`,
+        [categoryId, updatedAt, categoryId, ...previousParameters, ...chunk],
+      );
+    }
+  }
+
+  return {
+    ...table,
+    listSummaryBlocks,
+    listCategoryQuantities,
+    searchTasks,
+    updateTaskCategory,
+    listBlocksByReportIds,
+    listRecentBlocks,
+    listRankedTasks,
+    listRankedUnits,
+  };
 }

@@ -2,6 +2,8 @@ import { createPlaceholders, createSearchCondition } from './statements';
 import { createTableAccess } from './tableAccess';
 import { SEARCHABLE_BLOCK_FIELDS } from '../domain/blockFields';
 import { normalizeProfile } from '../domain/profile';
+import { listOtherTasks } from '../domain/taskPreview';
+import { omitFields } from '../utils/collections';
 
 const TABLE = {
   tableName: 'reports',
@@ -18,7 +20,19 @@ const TABLE = {
 
 const SUMMARY_COLUMNS = `id, date, status,
   (SELECT count(*) FROM blocks WHERE reportId = reports.id) AS blockCount,
-  (SELECT total(durationMinutes) FROM blocks WHERE reportId = reports.id) AS totalMinutes`;
+  (SELECT total(durationMinutes) FROM blocks WHERE reportId = reports.id) AS totalMinutes,
+  (SELECT count(*) FROM blocks CROSS JOIN attachments ON blockId = blocks.id
+   WHERE reportId = reports.id) AS attachmentCount`;
+
+// More than one line of a card holds.
+const TASK_PREVIEW_LENGTH = 150;
+const TASK_PREVIEWS_JSON = `(SELECT json_group_array(json_object(
+    'startTime', startTime, 'position', position,
+    'taskKey', substr(taskKey, 1, ${TASK_PREVIEW_LENGTH}),
+    'description', substr(description, 1, ${TASK_PREVIEW_LENGTH})))
+  FROM blocks WHERE reportId = reports.id)`;
+
+const HAS_BLOCKS = 'EXISTS (SELECT 1 FROM blocks WHERE reportId = reports.id)';
 
 const selectFromFirstBlock = (expression, condition = 'TRUE') =>
   `(SELECT ${expression} FROM blocks WHERE reportId = reports.id AND ${condition}
@@ -31,19 +45,35 @@ export function createReportRepository(executor) {
   function findPreviousReport(date, { isSameWeekday = false } = {}) {
     return table.selectRecord(
       `WHERE date < ? AND (NOT ? OR strftime('%w', date) = strftime('%w', ?))
-         AND EXISTS (SELECT 1 FROM blocks WHERE reportId = reports.id)
-       ORDER BY date DESC`,
+         AND ${HAS_BLOCKS} ORDER BY date DESC`,
       [date, isSameWeekday, date],
     );
   }
 
-  /** Returns `{ id, date, status, blockCount, totalMinutes, preview }` rows, newest first. */
-  function listSummaries({ startDate, endDate }) {
-    return executor.selectRows(
-      `SELECT ${SUMMARY_COLUMNS}, ${selectFromFirstBlock('description')} AS preview
+  /** Returns the date of the earliest report that has blocks, or null. */
+  async function findFirstReportDate() {
+    const [row] = await executor.selectRows(
+      `SELECT date FROM reports WHERE ${HAS_BLOCKS} ORDER BY date LIMIT 1`,
+    );
+    return row?.date ?? null;
+  }
+
+  /**
+   * Returns `{ id, date, status, blockCount, totalMinutes, attachmentCount, preview, otherTasks }`
+   * rows, newest first. `otherTasks` is a result of `listOtherTasks`.
+   */
+  async function listSummaries({ startDate, endDate }) {
+    const rows = await executor.selectRows(
+      `SELECT ${SUMMARY_COLUMNS}, ${selectFromFirstBlock('description')} AS preview,
+         ${TASK_PREVIEWS_JSON} AS blocksJson
        FROM reports WHERE date BETWEEN ? AND ? ORDER BY date DESC`,
       [startDate, endDate],
     );
+    const taskLists = listOtherTasks(rows.map(({ blocksJson }) => JSON.parse(blocksJson)));
+    return rows.map((row, index) => ({
+      ...omitFields(row, ['blocksJson']),
+      otherTasks: taskLists[index],
+    }));
   }
 
   /**
@@ -66,8 +96,17 @@ export function createReportRepository(executor) {
     return reports.map((report) => report.profileSnapshot);
   }
 
+  function deleteEmptyReports({ startDate, endDate }) {
+    return executor.executeStatement(
+      `DELETE FROM reports WHERE date BETWEEN ? AND ? AND NOT ${HAS_BLOCKS}`,
+      [startDate, endDate],
+    );
+  }
+
   return {
     ...table,
+    deleteEmptyReports,
+    findFirstReportDate,
     findReportByDate: (date) => table.selectRecord('WHERE date = ?', [date]),
     findPreviousReport,
     listReportsByIds: (ids) =>

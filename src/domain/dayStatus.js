@@ -1,32 +1,79 @@
-import { getISODay } from 'date-fns/getISODay';
+import { sortByPrecedence } from './absences';
+import { getIsoWeekday, getMonthStart } from './dates';
+import { ABSENCE_KINDS, REPORT_STATUSES } from './options';
+import { isDateInPeriod, listPeriodDates } from './periods';
+import { indexItems } from '../utils/collections';
 
-import { parseIsoDate } from './dates';
-import { listPeriodDates } from './periods';
-
-function getDayStatus({ date, summary, workingDays, today }) {
-  if (summary?.blockCount > 0) {
-    return summary.status;
+/** The status of a working day that has neither blocks nor an absence. */
+function getUnreportedStatus({ date, hasEmptyReport, today, firstReportDate }) {
+  if (date >= today) {
+    return date === today ? 'pending' : 'upcoming';
   }
-  if (!workingDays.includes(getISODay(parseIsoDate(date)))) {
-    return 'nonWorking';
-  }
-  return date > today ? 'upcoming' : 'missing';
+  const isTracked = firstReportDate !== null && date >= getMonthStart(firstReportDate);
+  return isTracked || hasEmptyReport ? 'missing' : 'untracked';
 }
 
 /**
- * Returns `{ date, status }` for each day of `period`. `status` is `final`, `draft`, `missing`,
- * `nonWorking` or `upcoming`. A report without blocks counts as no report.
+ * Returns `{ date, weekday, status, absence }` for each date of `period`. `status` is the first of
+ * these that applies:
+ *
+ * - `final` or `draft`: the date has blocks.
+ * - `nonWorking`: its ISO `weekday` is not in `workingDays`.
+ * - One of ABSENCE_KINDS. `absence` is then its record, and otherwise null.
+ * - `pending` for `today`, and `upcoming` after it.
+ * - `untracked`: its month precedes that of `firstReportDate`, which is null without any report.
+ * - `missing`.
  */
-export function listDayStatuses({ period, summaries, workingDays, today }) {
-  return listPeriodDates(period).map((date) => {
-    const summary = summaries.find((candidate) => candidate.date === date);
-    return { date, status: getDayStatus({ date, summary, workingDays, today }) };
+export function listDayStatuses({
+  period,
+  reportSummaries,
+  absences,
+  workingDays,
+  today,
+  firstReportDate,
+}) {
+  const summariesByDate = indexItems(reportSummaries, ({ date }) => date);
+  const sortedAbsences = sortByPrecedence(absences);
+  const firstWeekday = getIsoWeekday(period.startDate);
+
+  return listPeriodDates(period).map((date, dayIndex) => {
+    const weekday = ((firstWeekday - 1 + dayIndex) % 7) + 1;
+    const reportSummary = summariesByDate.get(date);
+    if (reportSummary?.blockCount > 0) {
+      return { date, weekday, status: reportSummary.status, absence: null };
+    }
+    if (!workingDays.includes(weekday)) {
+      return { date, weekday, status: 'nonWorking', absence: null };
+    }
+    const absence = sortedAbsences.find((candidate) => isDateInPeriod(date, candidate)) ?? null;
+    const hasEmptyReport = reportSummary !== undefined;
+    const status =
+      absence?.kind ?? getUnreportedStatus({ date, hasEmptyReport, today, firstReportDate });
+    return { date, weekday, status, absence };
   });
 }
 
-/** Returns the working days of `period` before `today` that have no report. */
-export function findMissingDates({ period, summaries, workingDays, today }) {
-  return listDayStatuses({ period, summaries, workingDays, today })
-    .filter(({ date, status }) => status === 'missing' && date < today)
+export const isWorkedDay = ({ status }) => REPORT_STATUSES.includes(status);
+
+/** Returns the number of `days` that are `worked`, `missing`, `absent`, and of each absence kind. */
+export function countDays(days) {
+  const countStatuses = (statuses) => days.filter(({ status }) => statuses.includes(status)).length;
+  return {
+    worked: countStatuses(REPORT_STATUSES),
+    missing: countStatuses(['missing']),
+    absent: countStatuses(ABSENCE_KINDS),
+    ...Object.fromEntries(ABSENCE_KINDS.map((kind) => [kind, countStatuses([kind])])),
+  };
+}
+
+/** Ignores absences. The `missing` days of `summaryService.getCalendar` replace it. */
+export function findMissingDates({ summaries, ...inputs }) {
+  return listDayStatuses({
+    ...inputs,
+    reportSummaries: summaries,
+    absences: [],
+    firstReportDate: inputs.period.startDate,
+  })
+    .filter(({ status }) => status === 'missing')
     .map(({ date }) => date);
 }

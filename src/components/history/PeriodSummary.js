@@ -10,7 +10,7 @@ export function PeriodSummary({ summaries }) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatNumber } = useLocalizer();
   const totals = {
-    reports: summaries.length,
+    daysWorked: summaries.filter(({ blockCount }) => blockCount > 0).length,
     duration: sumValues(summaries, (summary) => summary.totalMinutes),
     blocks: sumValues(summaries, (summary) => summary.blockCount),
   };
@@ -26,7 +26,7 @@ export function PeriodSummary({ summaries }) {
             {totalName === 'duration' ? formatDuration(count) : formatNumber(count)}
           </Text>
           <Text variant="labelMedium" style={{ color: colors.onBrand }}>
-            {translateMessage(`history.${totalName}`, { count })}
+            {translateMessage(`summary.${totalName}`, { count })}
           </Text>
         </View>
       ))}

@@ -16,7 +16,14 @@ export function WeekOverview({ period, summaries, today, onSelectDate }) {
   const { workingDays } = useSettings().settings;
   return (
     <View testID="week-overview" style={styles.row}>
-      {listDayStatuses({ period, summaries, workingDays, today }).map(({ date, status }) => (
+      {listDayStatuses({
+        period,
+        reportSummaries: summaries,
+        absences: [],
+        firstReportDate: period.startDate,
+        workingDays,
+        today,
+      }).map(({ date, status }) => (
         <DayCell
           key={date}
           date={date}

@@ -1,6 +1,7 @@
 import { loadReport } from './reportAggregate';
 import { assertAttachmentCount } from '../../domain/attachments';
 import { validateBlock } from '../../domain/blocks';
+import { clearArchivedCategories } from '../../domain/categories';
 import { getBlockEditorDraftKey } from '../../domain/editorDrafts';
 import { AppError, ErrorCode } from '../../domain/errors';
 import { isDeepEqual } from '../../utils/structuralSharing';
@@ -88,11 +89,11 @@ export function createBlockService({
   function insertCopies(target, listBlocks) {
     return runInTransaction(async (repositories) => {
       const report = await reportWriter.beginEdit(repositories, target);
-      return reportWriter.appendBlocks(
-        repositories,
-        report,
+      const contents = clearArchivedCategories(
         await listBlocks(repositories, report),
+        await repositories.categoryRepository.listRecords(),
       );
+      return reportWriter.appendBlocks(repositories, report, contents);
     });
   }
 

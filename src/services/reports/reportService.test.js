@@ -56,7 +56,9 @@ test('a summary has the count, the total and the earliest block', async () => {
       status: 'draft',
       blockCount: 2,
       totalMinutes: 270,
+      attachmentCount: 0,
       preview: 'Morning briefing',
+      otherTasks: ['Night duty'],
     },
   ]);
 });

@@ -1,4 +1,5 @@
 import { createEmptyBlockInput } from '../../domain/blockInput';
+import { clearArchivedCategories } from '../../domain/categories';
 import { formatIsoDate } from '../../domain/dates';
 import { findLikelyTasks, findUsualStartTime } from '../../domain/routine';
 
@@ -6,13 +7,21 @@ const MAX_TASK_SUGGESTIONS = 4;
 const MAX_UNIT_SUGGESTIONS = 100;
 
 /** Ranks earlier input by frequency and recency. */
-export function createSuggestionService({ blockRepository, reportRepository, getCurrentTime }) {
+export function createSuggestionService({
+  blockRepository,
+  reportRepository,
+  categoryRepository,
+  getCurrentTime,
+}) {
   const getReferenceDate = () => formatIsoDate(getCurrentTime());
 
   /** Returns the latest block content of each task whose description matches `query`. */
-  function suggestTasks(query) {
+  async function suggestTasks(query) {
     const referenceDate = getReferenceDate();
-    return blockRepository.listRankedTasks({ query, referenceDate, limit: MAX_TASK_SUGGESTIONS });
+    return clearArchivedCategories(
+      await blockRepository.listRankedTasks({ query, referenceDate, limit: MAX_TASK_SUGGESTIONS }),
+      await categoryRepository.listRecords(),
+    );
   }
 
   function suggestUnits() {
@@ -39,7 +48,11 @@ export function createSuggestionService({ blockRepository, reportRepository, get
       report.blocks,
       findUsualStartTime(recentBlocks, report.date),
     );
-    return { input, likelyBlocks: findLikelyTasks(recentBlocks, report, input.startTime) };
+    const likelyBlocks = clearArchivedCategories(
+      findLikelyTasks(recentBlocks, report, input.startTime),
+      await categoryRepository.listRecords(),
+    );
+    return { input, likelyBlocks };
   }
 
   return { suggestTasks, suggestUnits, suggestReports, suggestNewBlock };
