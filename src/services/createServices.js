@@ -1,8 +1,10 @@
+import { createAbsenceService } from './absenceService';
 import { createAdService } from './adService';
 import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
 import { createBackupService } from './backup/backupService';
 import { createRestoreService } from './backup/restoreService';
+import { createCategoryService } from './categoryService';
 import { createChangeService } from './changeService';
 import { createDictationService } from './dictation/dictationService';
 import { createEditorDraftService } from './editorDraftService';
@@ -20,6 +22,7 @@ import { createTemporaryFileService } from './temporaryFileService';
 import { openRepositories } from '../database/openRepositories';
 import { createExportService } from './export/exportService';
 import { createStorageReserve } from './storageReserve';
+import { createSummaryService } from './summaryService';
 
 // A factory receives the adapters, the repositories, the clock and the services above it.
 const SERVICE_FACTORIES = {
@@ -31,6 +34,9 @@ const SERVICE_FACTORIES = {
   maintenanceService: createMaintenanceService,
   profileService: createProfileService,
   settingsService: createSettingsService,
+  summaryService: createSummaryService,
+  absenceService: createAbsenceService,
+  categoryService: createCategoryService,
   editorDraftService: createEditorDraftService,
   reportWriter: createReportWriter,
   reportService: createReportService,

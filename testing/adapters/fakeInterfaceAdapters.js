@@ -41,6 +41,7 @@ export function createFakeInterfaceAdapters({ fileSystem, device, createId }) {
       requestPermission: async () => false,
     },
     notificationClient: {
+      hasPermission: async () => true,
       replaceSchedule: async () => {},
       addPressListener: jest.fn(() => () => {}),
     },
