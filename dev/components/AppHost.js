@@ -1,7 +1,19 @@
+import { useEffect, useState } from 'react';
+
 import { FullScreenNotice } from './FullScreenNotice';
 import { RewardedAd } from './RewardedAd';
 import { App } from '../../App';
 import { useDevState } from '../controls/devState';
+
+/** App keeps one set of services per `adapters` object, so a mount after seeding gets a copy. */
+function RelaunchedApp({ adapters }) {
+  const [launchAdapters] = useState({ ...adapters });
+  // For the adapter contract tests.
+  useEffect(() => {
+    window.devAdapters = adapters;
+  }, [adapters]);
+  return <App adapters={launchAdapters} />;
+}
 
 export function AppHost({ adapters, devState }) {
   const phase = useDevState(devState, 'phase');
@@ -25,7 +37,7 @@ export function AppHost({ adapters, devState }) {
     default:
       return (
         <>
-          <App adapters={adapters} />
+          <RelaunchedApp adapters={adapters} />
           {onRewardedAdClose && <RewardedAd onClose={onRewardedAdClose} />}
         </>
       );

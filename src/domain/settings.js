@@ -35,6 +35,7 @@ export const SETTING_DEFINITIONS = {
   themeMode: defineChoice('system', THEME_MODES),
   language: defineChoice('system', LANGUAGE_SETTINGS),
   nonPersonalizedAds: defineFlag(true),
+  allowsOnlineSpeech: excludeFromBackup(defineFlag(false)),
   adsFreeUntil: excludeFromBackup(defineNullable(isString)),
   lastBackupAt: excludeFromBackup(defineNullable(isString)),
   schemaVersion: excludeFromBackup(defineChoice(SCHEMA_VERSION, [SCHEMA_VERSION])),

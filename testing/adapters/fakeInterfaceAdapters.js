@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { Button, View } from 'react-native';
 
+import { createSpeechRecognizer } from '../../dev/adapters/speechRecognizer';
+import { createDevState } from '../../dev/controls/devState';
 import { adProvider } from '../../src/adapters/adProvider';
 import { loadPdfLib } from '../../src/utils/pdfLib';
 
@@ -35,11 +37,7 @@ export function createFakeInterfaceAdapters({ fileSystem, device, createId }) {
       getPendingPhotos: jest.fn(async () => []),
     },
     textRecognizer: { recognizeText: jest.fn() },
-    speechRecognizer: {
-      isAvailable: () => true,
-      hasOnDeviceModel: async () => true,
-      requestPermission: async () => false,
-    },
+    speechRecognizer: createSpeechRecognizer(createDevState({ microphone: 'denied' })),
     notificationClient: {
       hasPermission: async () => true,
       replaceSchedule: async () => {},
