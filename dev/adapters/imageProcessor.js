@@ -1,39 +1,56 @@
 import { createCacheUri } from './cacheFiles';
 import { drawJpeg } from './canvasJpeg';
 import { AppError, ErrorCode } from '../../src/domain/errors';
+import {
+  getBoundedSize,
+  getCropRectangle,
+  getOutputSize,
+  rotateSize,
+} from '../../src/utils/imageGeometry';
+
+/** The browser applies the EXIF orientation, and decodes the pixels when they are first drawn. */
+function loadImageElement(bytes) {
+  const image = new window.Image();
+  return new Promise((resolve, reject) => {
+    image.onload = () => resolve(image);
+    image.onerror = () => reject(new Error('the image element failed to load'));
+    image.src = URL.createObjectURL(new Blob([bytes]));
+  }).finally(() => URL.revokeObjectURL(image.src));
+}
 
 export function createImageProcessor(fileSystem) {
-  /** The browser applies the EXIF orientation while it decodes. */
-  async function decodeImage(uri) {
+  async function loadImage(uri) {
     try {
-      return await createImageBitmap(new Blob([await fileSystem.readBytes(uri)]));
+      return await loadImageElement(await fileSystem.readBytes(uri));
     } catch (cause) {
       throw new AppError(ErrorCode.IMAGE_UNDECODABLE, `cannot decode image: ${uri}`, { cause });
     }
   }
 
-  async function createJpeg(options) {
-    const { sourceUri, longEdge, quality, allowsEnlargement, rotationDegrees = 0 } = options;
-    const bitmap = await decodeImage(sourceUri);
-    const requestedScale = longEdge / Math.max(bitmap.width, bitmap.height);
-    const scale = allowsEnlargement ? requestedScale : Math.min(requestedScale, 1);
-    const scaledWidth = Math.max(1, Math.round(bitmap.width * scale));
-    const scaledHeight = Math.max(1, Math.round(bitmap.height * scale));
-    const [width, height] =
-      rotationDegrees % 180 === 0 ? [scaledWidth, scaledHeight] : [scaledHeight, scaledWidth];
+  async function getImageSize(uri) {
+    const { width, height } = await loadImage(uri);
+    return { width, height };
+  }
 
-    const jpegBytes = drawJpeg({ width, height, quality }, (context) => {
+  async function createJpeg(options) {
+    const { sourceUri, quality, crop, rotationDegrees = 0 } = options;
+    const image = await loadImage(sourceUri);
+    const { left, top, width, height } = getCropRectangle(image, crop);
+    const outputSize = getOutputSize(getBoundedSize(image, options) ?? image, options);
+    const canvasSize = rotateSize(outputSize, rotationDegrees);
+
+    const jpegBytes = drawJpeg({ ...canvasSize, quality }, (context) => {
       context.imageSmoothingQuality = 'high';
-      context.translate(width / 2, height / 2);
+      context.translate(canvasSize.width / 2, canvasSize.height / 2);
       context.rotate((rotationDegrees * Math.PI) / 180);
-      context.drawImage(bitmap, -scaledWidth / 2, -scaledHeight / 2, scaledWidth, scaledHeight);
+      context.translate(-outputSize.width / 2, -outputSize.height / 2);
+      context.drawImage(image, left, top, width, height, 0, 0, outputSize.width, outputSize.height);
     });
-    bitmap.close();
 
     const uri = createCacheUri(fileSystem, '.jpg');
     await fileSystem.writeBytes(uri, jpegBytes);
-    return { uri, width, height };
+    return { uri, ...canvasSize };
   }
 
-  return { createJpeg };
+  return { getImageSize, createJpeg };
 }

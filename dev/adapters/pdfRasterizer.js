@@ -2,17 +2,21 @@ import { createCacheUri } from './cacheFiles';
 import { AppError, ErrorCode } from '../../src/domain/errors';
 
 export function createPdfRasterizer({ fileSystem, renderPdfPage }) {
-  async function renderPage(pdfUri, pageIndex) {
+  async function renderPage(pdfUri, pageIndex, longEdge) {
     try {
-      return await renderPdfPage(await fileSystem.readBytes(pdfUri), { pageIndex });
+      return await renderPdfPage(await fileSystem.readBytes(pdfUri), { pageIndex, longEdge });
     } catch (cause) {
       const message = `cannot render pageIndex ${pageIndex} of ${pdfUri}`;
       throw new AppError(ErrorCode.PDF_UNREADABLE, message, { cause });
     }
   }
 
-  async function rasterizePage(pdfUri, pageIndex) {
-    const { jpegBase64, width, height } = await renderPage(pdfUri, pageIndex);
+  async function rasterizePage(pdfUri, pageIndex, { longEdge }) {
+    const image = await renderPage(pdfUri, pageIndex, longEdge);
+    if (!image) {
+      return null;
+    }
+    const { jpegBase64, width, height } = image;
     const uri = createCacheUri(fileSystem, '.jpg');
     await fileSystem.writeBase64(uri, jpegBase64);
     return { uri, width, height };

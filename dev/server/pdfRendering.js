@@ -1,6 +1,6 @@
 const { runWithPdfDocument } = require('./pdfDocument');
 
-const JPEG_QUALITY = 90;
+const JPEG_QUALITY = 95;
 
 /** Resolves to each page's displayed `{ width, height }` in points. Its length is the page count. */
 function getPdfPageSizes(bytes) {
@@ -15,10 +15,15 @@ function getPdfPageSizes(bytes) {
   );
 }
 
-/** Resolves to `{ jpegBase64, width, height }` of one page on white. A `scale` of 1 is 72 dpi. */
-function renderPdfPage(bytes, { pageIndex, scale = 1 }) {
+/** Resolves to `{ jpegBase64, width, height }` of one page on white, or null past the last page. */
+function renderPdfPage(bytes, { pageIndex, longEdge = 1600 }) {
   return runWithPdfDocument(bytes, async (pdfDocument) => {
+    if (pageIndex >= pdfDocument.numPages) {
+      return null;
+    }
     const page = await pdfDocument.getPage(pageIndex + 1);
+    const pageSize = page.getViewport({ scale: 1 });
+    const scale = longEdge / Math.max(pageSize.width, pageSize.height);
     const viewport = page.getViewport({ scale });
     const width = Math.round(viewport.width);
     const height = Math.round(viewport.height);

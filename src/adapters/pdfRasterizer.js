@@ -6,13 +6,26 @@ import { ErrorCode } from '../domain/errors';
 // Above the library's default of 80, because the image is the input of text recognition.
 const JPEG_QUALITY_PERCENT = 95;
 
+function handleLibraryError(error) {
+  if (error.code !== 'INVALID_PAGE') {
+    throw error;
+  }
+  return null;
+}
+
 export const pdfRasterizer = {
-  async rasterizePage(pdfUri, pageIndex) {
-    const { uri, width, height } = await runWriteOperation(
-      () => PdfThumbnail.generate(pdfUri, pageIndex, JPEG_QUALITY_PERCENT),
+  async rasterizePage(pdfUri, pageIndex, { longEdge }) {
+    const image = await runWriteOperation(
+      // `longEdge` is a parameter of the patched library.
+      () =>
+        PdfThumbnail.generate(pdfUri, pageIndex, JPEG_QUALITY_PERCENT, longEdge).catch(
+          handleLibraryError,
+        ),
       { fallbackCode: ErrorCode.PDF_UNREADABLE },
     );
-    assertJpegWritten(uri);
-    return { uri, width, height };
+    if (image) {
+      assertJpegWritten(image.uri);
+    }
+    return image;
   },
 };

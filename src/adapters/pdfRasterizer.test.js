@@ -1,31 +1,39 @@
 import { File, Paths } from 'expo-file-system';
-import PdfThumbnail from 'react-native-pdf-thumbnail';
+import { NativeModules } from 'react-native';
 
 import { pdfRasterizer } from './pdfRasterizer';
 import { createCodedError } from '../../testing/createCodedError';
 
-jest.mock('react-native-pdf-thumbnail', () => ({ generate: jest.fn() }));
-
-const PDF_URI = 'file:///cache/page.pdf';
-
-test('passes the zero-based index and a percentage quality', async () => {
-  const jpegFile = new File(Paths.cache, 'page.jpg');
-  jpegFile.write('jpeg');
-  const expectedImage = { uri: jpegFile.uri, width: 595, height: 842 };
-  PdfThumbnail.generate.mockResolvedValue(expectedImage);
-
-  expect(await pdfRasterizer.rasterizePage(PDF_URI, 0)).toEqual(expectedImage);
-  expect(PdfThumbnail.generate).toHaveBeenCalledWith(PDF_URI, 0, 95);
+// Runs the patched entry point that Metro bundles; Jest would resolve the unpatched `main`.
+jest.mock('react-native-pdf-thumbnail', () => {
+  require('react-native').NativeModules.PdfThumbnail = { generate: jest.fn() };
+  return jest.requireActual('react-native-pdf-thumbnail/src/index.tsx');
 });
 
-test.each(['FILE_NOT_FOUND', 'INVALID_PAGE', 'INTERNAL_ERROR', 'PASSWORD_REQUIRED'])(
+const PDF_URI = 'file:///cache/page.pdf';
+const { generate } = NativeModules.PdfThumbnail;
+const rasterizePage = () => pdfRasterizer.rasterizePage(PDF_URI, 3, { longEdge: 2500 });
+
+test('the patched library passes longEdge to its native module', async () => {
+  const jpegFile = new File(Paths.cache, 'page.jpg');
+  jpegFile.write('jpeg');
+  generate.mockResolvedValue({ uri: jpegFile.uri, width: 1766, height: 2500 });
+
+  expect(await rasterizePage()).toHaveProperty('uri', jpegFile.uri);
+  expect(generate).toHaveBeenCalledWith(PDF_URI, 3, 95, 2500);
+});
+
+test('resolves to null for a pageIndex past the last page', async () => {
+  generate.mockRejectedValue(createCodedError('INVALID_PAGE', 'rejected'));
+
+  expect(await rasterizePage()).toBeNull();
+});
+
+test.each(['FILE_NOT_FOUND', 'INTERNAL_ERROR'])(
   'maps %s to PDF_UNREADABLE',
   async (libraryCode) => {
-    PdfThumbnail.generate.mockRejectedValue(createCodedError(libraryCode, 'rejected'));
+    generate.mockRejectedValue(createCodedError(libraryCode, 'rejected'));
 
-    await expect(pdfRasterizer.rasterizePage(PDF_URI, 3)).rejects.toHaveProperty(
-      'code',
-      'PDF_UNREADABLE',
-    );
+    await expect(rasterizePage()).rejects.toHaveProperty('code', 'PDF_UNREADABLE');
   },
 );

@@ -3,14 +3,13 @@ import { ErrorCode, hasErrorCode } from '../../domain/errors';
 import { Notice } from '../common/Notice';
 
 /** Says what is missing from `result`, or may be wrong in it. */
-export function ScanNotices({ result: { text, failedPages, isLowResolution }, sourceKind }) {
+export function ScanNotices({ result: { text, failedPages }, sourceKind }) {
   const { translateMessage } = useLocalizer();
   const hasText = text !== '';
   const isStorageFull = failedPages.some(({ error }) =>
     hasErrorCode(error, ErrorCode.STORAGE_FULL),
   );
   const failureKey = hasText ? 'scan.otherPagesKept' : 'errors.RECOGNITION_FAILED';
-  const hintKey = isLowResolution ? 'scan.lowResolutionMessage' : `scan.noTextHints.${sourceKind}`;
 
   return (
     <>
@@ -28,13 +27,7 @@ export function ScanNotices({ result: { text, failedPages, isLowResolution }, so
         <Notice
           tone="warning"
           title={translateMessage('scan.noTextTitle')}
-          message={translateMessage(hintKey)}
-        />
-      )}
-      {hasText && isLowResolution && (
-        <Notice
-          title={translateMessage('scan.lowResolutionTitle')}
-          message={translateMessage(hintKey)}
+          message={translateMessage(`scan.noTextHints.${sourceKind}`)}
         />
       )}
     </>

@@ -41,9 +41,6 @@ export default {
       other: 'Pages {pageNumbers} could not be scanned',
     },
     otherPagesKept: 'The text of the other pages is below.',
-    lowResolutionTitle: 'Check the text carefully',
-    lowResolutionMessage:
-      'This PDF is protected, damaged or over 20 MB, so it was read in less detail. For small print, scan a zoomed-in screenshot.',
     discardTitle: 'Discard the scanned text?',
     discardMessage: 'This text has not been copied or saved.',
     stopTitle: 'Stop scanning?',

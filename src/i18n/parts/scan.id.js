@@ -41,9 +41,6 @@ export default {
       other: 'Halaman {pageNumbers} tidak dapat dipindai',
     },
     otherPagesKept: 'Teks dari halaman lainnya ada di bawah.',
-    lowResolutionTitle: 'Periksa teks dengan teliti',
-    lowResolutionMessage:
-      'PDF ini diproteksi, rusak, atau lebih dari 20 MB, sehingga terbaca kurang tajam. Untuk huruf kecil, pindai tangkapan layar yang diperbesar.',
     discardTitle: 'Buang teks hasil pindai?',
     discardMessage: 'Teks ini belum disalin atau disimpan.',
     stopTitle: 'Hentikan pemindaian?',

@@ -1,5 +1,4 @@
 import { assemblePageText } from './layout/pageText';
-import { openPageRasterizer } from './pageRasterizer';
 import { throwIfCancelled } from '../../domain/errors';
 import { logWarning } from '../../utils/logging';
 import { createSerialQueue } from '../../utils/serialQueue';
@@ -73,27 +72,25 @@ export function createScanService({
     const text = await (rotationDegrees === 0
       ? recognizeJpeg(uri, signal)
       : recognizeImage({ sourceUri: uri, rotationDegrees }, signal));
-    return { text, failedPages: [], isLowResolution: false };
+    return { text, failedPages: [] };
   }
 
   async function scanPdf(source, { pageNumbers, signal, onProgress }) {
-    const rasterizePage = await openPageRasterizer(
-      { fileSystem, pdfRasterizer, temporaryFileService },
-      { source, longEdge: RECOGNITION_ENCODING.longEdge },
-    );
     const pageTexts = [];
     const failedPages = [];
-    let isLowResolution = false;
 
     for (const [completedCount, pageNumber] of pageNumbers.entries()) {
       throwIfCancelled(signal);
       onProgress?.({ pageNumber, completedCount, totalCount: pageNumbers.length });
       try {
-        const image = await rasterizePage(pageNumber - 1);
+        const image = await pdfRasterizer.rasterizePage(
+          source.uri,
+          pageNumber - 1,
+          RECOGNITION_ENCODING,
+        );
         pageTexts.push(
           await consumeFile(image.uri, (sourceUri) => recognizeImage({ sourceUri }, signal)),
         );
-        isLowResolution ||= image.isLowResolution;
       } catch (error) {
         throwIfCancelled(signal);
         logWarning(`Scanning pageNumber ${pageNumber} of ${source.uri} failed`, error);
@@ -104,11 +101,11 @@ export function createScanService({
     if (pageTexts.length === 0) {
       throw failedPages[0].error;
     }
-    return { text: pageTexts.filter(Boolean).join('\n\n'), failedPages, isLowResolution };
+    return { text: pageTexts.filter(Boolean).join('\n\n'), failedPages };
   }
 
   /**
-   * Returns `{ text, failedPages: [{ pageNumber, error }], isLowResolution }`, and rejects if every
+   * Returns `{ text, failedPages: [{ pageNumber, error }] }`, and rejects if every
    * page fails. `options` is `{ pageNumbers, signal, onProgress }`. A PDF requires `pageNumbers`
    * from `parsePageRange`, and `source.pageCount` from PdfViewer.
    */

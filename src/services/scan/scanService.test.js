@@ -3,7 +3,6 @@ import { basename } from 'node:path';
 import sharp from 'sharp';
 
 import { listFiles } from '../../../testing/backupOperations';
-import { encryptPdf } from '../../../testing/fixtures/encryptPdf';
 import { createPhotoJpeg, findMarkerCorner } from '../../../testing/fixtures/photos';
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
 import { allowWarnings } from '../../../testing/warnings';
@@ -27,11 +26,11 @@ async function createNumberedPdf(pageCount) {
 /** The recognizer returns the number of the last rasterized page, or describes a picked image. */
 function createScanAdapters({ fileSystem, createId }) {
   let pageText = null;
-  async function rasterizePage(pdfUri, pageIndex) {
+  async function rasterizePage(pdfUri, pageIndex, { longEdge }) {
     const bytes = await fileSystem.readBytes(pdfUri);
     const pdfBytes = bytes.subarray(0, Buffer.from(bytes).indexOf('%%EOF'));
     const page = (await PDFDocument.load(pdfBytes, { ignoreEncryption: true })).getPage(pageIndex);
-    pageText = `Page ${page.node.get(PAGE_NUMBER_KEY)} at ${page.getHeight()}`;
+    pageText = `Page ${page.node.get(PAGE_NUMBER_KEY)} at ${longEdge}`;
     const uri = `${fileSystem.cacheDirectory}${createId()}.jpg`;
     await fileSystem.writeBytes(uri, await createPhotoJpeg(page.getSize()));
     return { uri, ...page.getSize() };
@@ -107,7 +106,6 @@ describe('a PDF', () => {
     expect(await scanPdf({ pageCount: 300, pageNumbers, onProgress })).toEqual({
       text: pageNumbers.map((pageNumber) => `Page ${pageNumber} at 2500`).join('\n\n'),
       failedPages: [],
-      isLowResolution: false,
     });
     expect(adapters.pdfRasterizer.rasterizePage).toHaveBeenCalledTimes(10);
     expect(onProgress.mock.calls.flat()).toEqual(
@@ -117,26 +115,6 @@ describe('a PDF', () => {
         totalCount: 10,
       })),
     );
-  });
-
-  test.each([
-    ['has restricted permissions', encryptPdf, 3],
-    ['exceeds 20 MB', (bytes) => Buffer.concat([bytes, Buffer.alloc(20 * 1024 * 1024)]), 3],
-    ['has a page that only the viewer finds', (bytes) => bytes, 4],
-  ])('that %s is rasterized at its original size', async (_, transformBytes, pageCount) => {
-    allowWarnings(/pdf-lib failed/);
-    const bytes = await transformBytes(await createNumberedPdf(3));
-    expect(await scanPdf({ bytes, pageCount, pageNumbers: [2] })).toEqual({
-      text: 'Page 2 at 500',
-      failedPages: [],
-      isLowResolution: true,
-    });
-  });
-
-  test('falls back to the original page if its scaled copy does not render', async () => {
-    allowWarnings(/^Scaling/);
-    adapters.pdfRasterizer.rasterizePage.mockRejectedValueOnce(createError('PDF_UNREADABLE'));
-    expect((await scanPdf({ pageNumbers: [2, 3] })).text).toBe('Page 2 at 500\n\nPage 3 at 2500');
   });
 
   test.each([
