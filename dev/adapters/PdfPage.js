@@ -14,7 +14,6 @@ export function PdfPage({ pdfBytes, pageIndex, pageSize, label, onError }) {
   const containerRef = useRef(null);
   const [imageUri, setImageUri] = useState(null);
   const handleError = useEffectEvent(onError);
-  const scale = RENDERED_LONG_EDGE_PX / Math.max(pageSize.width, pageSize.height);
 
   useEffect(() => {
     let isVisible = false;
@@ -31,14 +30,17 @@ export function PdfPage({ pdfBytes, pageIndex, pageSize, label, onError }) {
     async function renderVisiblePage() {
       if (isVisible) {
         stopObserving();
-        const { jpegBase64 } = await renderPdfPage(pdfBytes, { pageIndex, scale });
+        const { jpegBase64 } = await renderPdfPage(pdfBytes, {
+          pageIndex,
+          longEdge: RENDERED_LONG_EDGE_PX,
+        });
         setImageUri(`data:image/jpeg;base64,${jpegBase64}`);
       }
     }
 
     observer.observe(containerRef.current);
     return stopObserving;
-  }, [pdfBytes, pageIndex, scale]);
+  }, [pdfBytes, pageIndex]);
 
   return (
     <View
