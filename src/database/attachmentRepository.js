@@ -32,5 +32,9 @@ export function createAttachmentRepository(executor) {
     );
   }
 
-  return { ...table, listAttachmentsByReportIds };
+  return {
+    ...table,
+    listAttachmentsByReportIds,
+    listAttachmentsBySize: (sizeBytes) => table.selectRecords('WHERE sizeBytes = ?', [sizeBytes]),
+  };
 }

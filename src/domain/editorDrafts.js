@@ -13,6 +13,8 @@ export const getBlockEditorDraftKey = (date, blockId) => ({
 
 export const getNoteEditorDraftKey = (noteId) => ({ kind: 'note', recordId: noteId });
 
+export const PHOTO_IMPORT_EDITOR_DRAFT_KEY = { kind: 'photoImport' };
+
 const NORMALIZERS_BY_KIND = {
   block: ({ pickerSource, ...content }) => ({
     // Database version 1 stored `pickerName` under another key.
@@ -22,6 +24,7 @@ const NORMALIZERS_BY_KIND = {
     attachments: (content.attachments ?? []).map((item) => ({ ...ATTACHMENT_DEFAULTS, ...item })),
   }),
   note: (content) => ({ title: '', body: '', source: 'typed', ...content }),
+  photoImport: (content) => content,
 };
 
 /** Adds the fields that the release which stored `content` did not have. */

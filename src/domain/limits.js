@@ -3,6 +3,7 @@ import { countCharacters } from '../utils/text';
 export const MAX_BLOCKS_PER_REPORT = 20;
 export const MAX_ATTACHMENTS_PER_BLOCK = 10;
 export const MAX_ATTACHMENT_BYTES = 15 * 1024 * 1024;
+export const MAX_PHOTOS_PER_IMPORT = 60;
 export const MIN_DESCRIPTION_LENGTH = 5;
 
 // Limits on typed text, in characters. A dense printed page has about 6,000.

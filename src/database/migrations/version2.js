@@ -52,6 +52,7 @@ const SCHEMA_CHANGES = `
 
   ALTER TABLE attachments ADD isFullPage INTEGER NOT NULL DEFAULT 0 CHECK (isFullPage IN (0, 1));
   ALTER TABLE attachments ADD captureDate TEXT;
+  CREATE INDEX attachmentsBySize ON attachments (sizeBytes);
 
   ALTER TABLE editorDrafts RENAME TO version1EditorDrafts;
   CREATE TABLE editorDrafts (
