@@ -10,3 +10,7 @@ export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Decimal megabytes, the stricter reading of a portal's limit. null means no limit. */
 export const MAX_PDF_BYTES_OPTIONS = [10_000_000, 5_000_000, 2_000_000, null];
+export const EXPORT_FILE_TYPES = ['pdf', 'excel'];
+export const PHOTO_PLACEMENTS = ['withDay', 'appendix', 'none'];
+export const LETTERHEAD_KINDS = ['none', 'text', 'image'];
+export const SIGNER_SIDES = ['right', 'left'];

@@ -6,6 +6,7 @@ import { ENGLISH_MESSAGES } from './en';
 import { INDONESIAN_MESSAGES } from './id';
 import { parseIsoDate } from '../domain/dates';
 import { convertToAppError } from '../domain/errors';
+import { isNamedPeriod } from '../domain/periods';
 
 const LOCALES = {
   en: { messages: ENGLISH_MESSAGES, dateLocale: enGB, speechLocale: 'en-US' },
@@ -45,10 +46,18 @@ export function createLocalizer(language) {
     return format(parseIsoDate(date), messages.dateFormats[style], { locale: dateLocale });
   }
 
-  function formatPeriod({ type, startDate, endDate }) {
-    return type === 'week'
-      ? `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'medium')}`
-      : formatDate(startDate, type);
+  /** Returns the period's name, or its range. `isLong` spells out the months of a range. */
+  function formatPeriod(period, { isLong = false } = {}) {
+    const { type, startDate, endDate } = period;
+    if (isNamedPeriod(period)) {
+      return formatDate(startDate, type);
+    }
+    const [style, yearlessStyle] = isLong ? ['long', 'dayLongMonth'] : ['medium', 'dayMonth'];
+    const isInOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+    const startText = formatDate(startDate, isInOneYear ? yearlessStyle : style);
+    return startDate === endDate
+      ? formatDate(endDate, style)
+      : `${startText} – ${formatDate(endDate, style)}`;
   }
 
   function formatDuration(totalMinutes) {

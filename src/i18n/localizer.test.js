@@ -40,6 +40,18 @@ test.each([
   ['formatQuantity', [{ outputQty: 0, outputUnit: 'kg' }], '0 kg', '0 kg'],
   ['formatDate', ['2026-08-17', 'full'], 'Monday, 17 August 2026', 'Senin, 17 Agustus 2026'],
   ['formatPeriod', [getPeriod('week', '2026-10-01')], '28 Sep – 4 Oct 2026', '28 Sep – 4 Okt 2026'],
+  [
+    'formatPeriod',
+    [getPeriod('month', '2027-01-08', 21)],
+    '21 Dec 2026 – 20 Jan 2027',
+    '21 Des 2026 – 20 Jan 2027',
+  ],
+  [
+    'formatPeriod',
+    [getPeriod('quarter', '2026-10-01')],
+    'Quarter 4, 2026',
+    'Triwulan 4 Tahun 2026',
+  ],
   ['formatWeekday', [7, 'wide'], 'Sunday', 'Minggu'],
   ['translateMessage', ['common.blockCount', { count: 1 }], '1 block', '1 kegiatan'],
   ['translateMessage', ['common.blockCount', { count: 2000 }], '2,000 blocks', '2.000 kegiatan'],

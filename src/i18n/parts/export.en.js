@@ -1,4 +1,10 @@
 export default {
+  dateFormats: { dayLongMonth: 'd MMMM', quarter: "'Quarter' Q, yyyy" },
+  validation: {
+    periodReversed: 'The last day cannot be before the first day',
+    periodTooLong: 'A period can have at most {limit} days. This one has {count}.',
+    tooManyLines: 'Use at most {limit} lines',
+  },
   pdf: {
     titles: {
       daily: 'Daily Work Performance Report',
@@ -97,6 +103,8 @@ export default {
     week: 'Week',
     month: 'Month',
     year: 'Year',
+    quarter: 'Quarter',
+    custom: 'Custom',
     previous: 'Previous period',
     next: 'Next period',
   },

@@ -1,4 +1,10 @@
 export default {
+  dateFormats: { dayLongMonth: 'd MMMM', quarter: "'Triwulan' Q 'Tahun' yyyy" },
+  validation: {
+    periodReversed: 'Hari terakhir tidak boleh sebelum hari pertama',
+    periodTooLong: 'Satu periode paling lama {limit} hari. Periode ini {count} hari.',
+    tooManyLines: 'Gunakan paling banyak {limit} baris',
+  },
   pdf: {
     titles: {
       daily: 'Laporan Kinerja Harian',
@@ -97,6 +103,8 @@ export default {
     week: 'Minggu',
     month: 'Bulan',
     year: 'Tahun',
+    quarter: 'Triwulan',
+    custom: 'Rentang tanggal',
     previous: 'Periode sebelumnya',
     next: 'Periode berikutnya',
   },
