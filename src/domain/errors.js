@@ -1,10 +1,7 @@
 /** Each code has a user message under `errors` in the string tables. */
 export const ErrorCode = Object.freeze({
-<<<<<<< ours
   ABSENCE_INVALID: 'ABSENCE_INVALID',
-=======
   ATTACHMENT_DUPLICATE: 'ATTACHMENT_DUPLICATE',
->>>>>>> theirs
   ATTACHMENT_LIMIT_REACHED: 'ATTACHMENT_LIMIT_REACHED',
   ATTACHMENT_TOO_LARGE: 'ATTACHMENT_TOO_LARGE',
   BACKUP_INVALID: 'BACKUP_INVALID',
