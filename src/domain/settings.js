@@ -1,3 +1,4 @@
+import { EXPORT_SETTING_DEFINITIONS } from './exportSettings';
 import {
   ISO_WEEKDAYS,
   LANGUAGE_SETTINGS,
@@ -29,6 +30,7 @@ export const SETTING_DEFINITIONS = {
     10_000_000,
     (value) => value === null || (Number.isInteger(value) && value > 0),
   ),
+  ...EXPORT_SETTING_DEFINITIONS,
   workingDays: defineValue([1, 2, 3, 4, 5], isWeekdayList),
   reminderEnabled: defineFlag(false),
   reminderTime: defineValue('16:00', isTimeOfDay),

@@ -8,6 +8,7 @@ import { createCategoryService } from './categoryService';
 import { createChangeService } from './changeService';
 import { createDictationService } from './dictation/dictationService';
 import { createEditorDraftService } from './editorDraftService';
+import { createReportFormatService } from './export/reportFormatService';
 import { createMaintenanceService } from './maintenanceService';
 import { createNoteService } from './noteService';
 import { createProfileService } from './profileService';
@@ -45,6 +46,7 @@ const SERVICE_FACTORIES = {
   noteService: createNoteService,
   dictationService: createDictationService,
   scanService: createScanService,
+  reportFormatService: createReportFormatService,
   exportService: createExportService,
   backupService: createBackupService,
   restoreService: createRestoreService,
