@@ -1,13 +1,16 @@
 import { format } from 'date-fns/format';
-import { set } from 'date-fns/set';
-import { setISODay } from 'date-fns/setISODay';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { DevButton } from './DevButton';
 import { devTextStyles } from './devTheme';
 
-function formatReminderTime({ isoWeekday, hour, minute }) {
-  return format(set(setISODay(0, isoWeekday), { hours: hour, minutes: minute }), 'EEE HH:mm');
+const LISTED_REMINDER_COUNT = 3;
+
+function describeSchedule(reminders) {
+  const times = reminders
+    .slice(0, LISTED_REMINDER_COUNT)
+    .map(({ triggerTimeMs }) => format(triggerTimeMs, 'EEE d MMM HH:mm'));
+  return `${reminders.length} scheduled. Next: ${times.join(', ')}`;
 }
 
 export function ReminderSchedule({ reminders, onPress }) {
@@ -20,9 +23,9 @@ export function ReminderSchedule({ reminders, onPress }) {
         <Text style={devTextStyles.caption}>None scheduled. Turn them on in the Profile tab.</Text>
       ) : (
         <>
-          <Text style={devTextStyles.body}>{reminders.map(formatReminderTime).join(', ')}</Text>
+          <Text style={devTextStyles.body}>{describeSchedule(reminders)}</Text>
           <Text style={devTextStyles.caption}>{`${reminders[0].title}\n${reminders[0].body}`}</Text>
-          <DevButton label="Press the reminder" onPress={onPress} />
+          <DevButton label="Press the reminder" onPress={() => onPress()} />
         </>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { getISODay } from 'date-fns/getISODay';
 import { isWeekend } from 'date-fns/isWeekend';
@@ -10,9 +11,15 @@ import { SAMPLE_NOTES } from './sampleNotes';
 import { TIME_SLOTS } from './sampleTasks';
 import { seedDataset } from './seedDataset';
 import { formatIsoDate, parseIsoDate } from '../../src/domain/dates';
+import { isDateInPeriod } from '../../src/domain/periods';
 
 // The first index is in the previous month; the second is early in the current one.
 const MISSING_DAY_INDEXES = [12, 24];
+const PAST_ABSENCES = [
+  { kind: 'sick', firstIndex: 6, lastIndex: 7, remark: 'Doctor’s note handed in' },
+  { kind: 'holiday', firstIndex: 17, lastIndex: 17 },
+  { kind: 'permission', firstIndex: 26, lastIndex: 26, remark: 'Family event' },
+];
 const NOTE_INTERVAL_DAYS = 4;
 const NOTE_HOUR = 14;
 
@@ -31,9 +38,29 @@ function createSampleMonth(today) {
     start: startOfMonth(subMonths(todayStart, 1)),
     end: subDays(todayStart, 1),
   }).filter((day) => !isWeekend(day));
-  const reportDays = workingDays.filter((_, dayIndex) => !MISSING_DAY_INDEXES.includes(dayIndex));
+  const absences = [
+    ...PAST_ABSENCES.filter(({ lastIndex }) => lastIndex < workingDays.length).map(
+      ({ firstIndex, lastIndex, ...absence }) => ({
+        ...absence,
+        startDate: formatIsoDate(workingDays[firstIndex]),
+        endDate: formatIsoDate(workingDays[lastIndex]),
+      }),
+    ),
+    {
+      kind: 'leave',
+      startDate: formatIsoDate(addBusinessDays(todayStart, 5)),
+      endDate: formatIsoDate(addBusinessDays(todayStart, 7)),
+      remark: 'Annual leave',
+    },
+  ];
+  const reportDays = workingDays.filter(
+    (day, dayIndex) =>
+      !MISSING_DAY_INDEXES.includes(dayIndex) &&
+      !absences.some((absence) => isDateInPeriod(formatIsoDate(day), absence)),
+  );
 
   return {
+    absences,
     reports: reportDays.map((day) => ({
       date: formatIsoDate(day),
       status: day === reportDays.at(-1) ? 'draft' : 'final',
@@ -46,15 +73,19 @@ function createSampleMonth(today) {
   };
 }
 
-/** Adds the sample month. A stored profile, and any stored report on a sample date, are kept. */
+/** Adds the sample month. A stored profile, and any report or absence on a sample date, are kept. */
 export async function seedSampleMonth(services, seedOptions) {
   const today = services.reportService.getToday();
-  const { reports, notes } = createSampleMonth(today);
+  const { reports, absences, notes } = createSampleMonth(today);
   const storedReports = await services.reportService.listSummaries({
     startDate: reports[0].date,
     endDate: today,
   });
   const storedDates = new Set(storedReports.map(({ date }) => date));
   const newReports = reports.filter(({ date }) => !storedDates.has(date));
-  await seedDataset(services, { reports: newReports, notes }, seedOptions);
+  const storedAbsences = await services.absenceService.listAbsences();
+  const newAbsences = absences.filter(
+    ({ startDate }) => !storedAbsences.some((absence) => isDateInPeriod(startDate, absence)),
+  );
+  await seedDataset(services, { reports: newReports, absences: newAbsences, notes }, seedOptions);
 }

@@ -3,6 +3,16 @@ import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
+// Without a handler, the library drops a notification that arrives in the foreground.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 /** Creates the Android channel, or renames it after a change of language. */
 async function saveChannel(channelName) {
   if (Platform.OS === 'android') {
@@ -13,26 +23,34 @@ async function saveChannel(channelName) {
   }
 }
 
-function scheduleReminder({ isoWeekday, hour, minute, title, body }) {
+function scheduleReminder({ date, triggerTimeMs, title, body }) {
   return Notifications.scheduleNotificationAsync({
-    content: { title, body, sound: true },
+    content: { title, body, sound: true, data: { date } },
     trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
       channelId: CHANNEL_ID,
-      // The library counts from Sunday = 1.
-      weekday: (isoWeekday % 7) + 1,
-      hour,
-      minute,
+      date: triggerTimeMs,
     },
   });
 }
 
+/** Android can also block the channel alone. */
+async function hasPermission() {
+  // On Android 13 and later, `granted` ignores whether the app's notifications are enabled.
+  const { status } = await Notifications.getPermissionsAsync();
+  const channel =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
+  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 export const notificationClient = {
+  hasPermission,
+
   async requestPermission({ channelName }) {
     // Android 13 shows the permission prompt only once a channel exists.
     await saveChannel(channelName);
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted;
+    await Notifications.requestPermissionsAsync();
+    return hasPermission();
   },
 
   async replaceSchedule({ channelName, reminders }) {
@@ -52,7 +70,7 @@ export const notificationClient = {
       const deliveryKey = `${notification.request.identifier}:${notification.date}`;
       if (deliveryKey !== lastDeliveryKey) {
         lastDeliveryKey = deliveryKey;
-        listener();
+        listener({ date: notification.request.content.data?.date });
       }
     }
 

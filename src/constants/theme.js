@@ -20,6 +20,14 @@ const LIGHT_COLORS = {
   onError: '#FFFFFF',
   errorContainer: '#FFEBEE',
   onErrorContainer: '#B71C1C',
+  finalContainer: '#E8F5E8',
+  onFinalContainer: '#1B5E20',
+  draftContainer: '#D6E9FC',
+  onDraftContainer: '#0D47A1',
+  absenceContainer: '#FFF2C2',
+  onAbsenceContainer: '#614A00',
+  missingContainer: '#FFE2E2',
+  onMissingContainer: '#B71C1C',
   background: '#FEFEFE',
   onBackground: '#1A1A1A',
   surface: '#FFFFFF',
@@ -66,6 +74,14 @@ const DARK_COLORS = {
   onError: '#5C0A0A',
   errorContainer: '#8E1616',
   onErrorContainer: '#FFEBEE',
+  finalContainer: '#1F4425',
+  onFinalContainer: '#B9E4BB',
+  draftContainer: '#17457A',
+  onDraftContainer: '#D6E9FC',
+  absenceContainer: '#50430F',
+  onAbsenceContainer: '#FFE599',
+  missingContainer: '#701C1C',
+  onMissingContainer: '#FFD9D9',
   background: '#121212',
   onBackground: '#E8E8E8',
   surface: '#1A1A1A',
@@ -109,12 +125,23 @@ export const TONES = {
   neutral: { containerRole: 'surfaceVariant', contentRole: 'onSurfaceVariant' },
 };
 
-/** Each day status has an icon of its own, so that none depends on color alone. */
+const ABSENCE_TONE = { containerRole: 'absenceContainer', contentRole: 'onAbsenceContainer' };
+
+/** Each colored day status has an icon of its own, so that none depends on color alone. */
 export const STATUS_APPEARANCES = {
-  final: { ...TONES.success, icon: 'check-circle' },
-  draft: { ...TONES.warning, icon: 'pencil' },
-  missing: { ...TONES.error, icon: 'alert-circle-outline' },
-  nonWorking: { ...TONES.neutral, icon: 'minus' },
+  final: { containerRole: 'finalContainer', contentRole: 'onFinalContainer', icon: 'check-circle' },
+  draft: { containerRole: 'draftContainer', contentRole: 'onDraftContainer', icon: 'pencil' },
+  missing: {
+    containerRole: 'missingContainer',
+    contentRole: 'onMissingContainer',
+    icon: 'alert-circle-outline',
+  },
+  sick: { ...ABSENCE_TONE, icon: 'medical-bag' },
+  leave: { ...ABSENCE_TONE, icon: 'beach' },
+  permission: { ...ABSENCE_TONE, icon: 'file-sign' },
+  holiday: { ...ABSENCE_TONE, icon: 'flag' },
   pending: { ...TONES.neutral, icon: 'plus' },
-  upcoming: { ...TONES.neutral, icon: 'clock-outline' },
+  upcoming: TONES.neutral,
+  untracked: TONES.neutral,
+  nonWorking: { contentRole: 'onSurfaceVariant' },
 };

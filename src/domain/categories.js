@@ -12,8 +12,10 @@ const normalizeLine = (text) => removeNulCharacters(text).trim().replace(/\s+/g,
 /** Categories whose names differ only in case, accents or spacing are one category. */
 export const getCategoryKey = ({ name }) => normalizeLine(normalizeSearchText(name));
 
-/** Returns the editor's text for `category`, which is undefined for a new one. */
+/** Returns the editor's input for `category`, which is undefined for a new one. */
 export const convertCategoryToInput = (category, decimalSeparator) => ({
+  id: category?.id,
+  isArchived: category?.isArchived ?? false,
   name: category?.name ?? '',
   targetQty: formatQuantityInput(category?.targetQty ?? null, decimalSeparator),
   targetUnit: category?.targetUnit ?? '',

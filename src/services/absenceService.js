@@ -2,6 +2,7 @@ import { ABSENCE_FIELDS, sortByPrecedence, validateAbsence } from '../domain/abs
 import { formatIsoDate } from '../domain/dates';
 import { countDays, listDayStatuses } from '../domain/dayStatus';
 import { AppError, ErrorCode } from '../domain/errors';
+import { ABSENCE_KINDS } from '../domain/options';
 import { pickFields } from '../utils/collections';
 
 /** An `input` has the ABSENCE_FIELDS, and the `id` of a stored absence unless it is new. */
@@ -31,8 +32,8 @@ export function createAbsenceService({
   }
 
   /**
-   * Returns how the dates of `input` would count after saving it: `absentCount` for this absence,
-   * `otherAbsentCount` for other absences, and `workedCount`.
+   * Returns how the days of `{ id, startDate, endDate }` would count after saving: `absentCount` for
+   * this absence, `otherAbsentCount` for other absences, and `workedCount`.
    */
   async function previewAbsence(input) {
     const [reportSummaries, storedAbsences, { workingDays }] = await Promise.all([
@@ -40,7 +41,7 @@ export function createAbsenceService({
       absenceRepository.listAbsencesInPeriod(input),
       settingsRepository.getValues(),
     ]);
-    const absence = createRecord(input);
+    const absence = createRecord({ ...input, kind: ABSENCE_KINDS[0], remark: '' });
     const days = listDayStatuses({
       period: input,
       reportSummaries,

@@ -15,11 +15,13 @@ export function createSummaryService({
   settingsRepository,
   getCurrentTime,
 }) {
+  const getToday = () => formatIsoDate(getCurrentTime());
+
   /**
    * Returns `{ period, reportSummaries, absences, days }`: the rows of `listSummaries`, the absences
    * that intersect `period`, and the result of `listDayStatuses`.
    */
-  async function getCalendar(period) {
+  async function getCalendar(period, today = getToday()) {
     const [reportSummaries, absences, firstReportDate, { workingDays }] = await Promise.all([
       reportRepository.listSummaries(period),
       absenceRepository.listAbsencesInPeriod(period),
@@ -27,7 +29,6 @@ export function createSummaryService({
       settingsRepository.getValues(),
     ]);
     const records = { period, reportSummaries, absences };
-    const today = formatIsoDate(getCurrentTime());
     return {
       ...records,
       days: listDayStatuses({ ...records, workingDays, today, firstReportDate }),
@@ -36,7 +37,7 @@ export function createSummaryService({
 
   /** Returns the `inputs` of `calculateSummary`: the calendar, `categories` and `yearToDate`. */
   async function loadSummaryInputs(period) {
-    const yearToDatePeriod = getYearToDatePeriod(period, formatIsoDate(getCurrentTime()));
+    const yearToDatePeriod = getYearToDatePeriod(period, getToday());
     const [calendar, categories, quantities] = await Promise.all([
       getCalendar(period),
       categoryRepository.listRecords(),

@@ -6,11 +6,12 @@ import { UnitSuggestions } from './UnitSuggestions';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { applyTaskSuggestion } from '../../domain/taskSuggestion';
 import { isBlank } from '../../utils/text';
+import { CategoryField } from '../categories/CategoryField';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 
-/** The text fields of a block. `editor` is the result of `useBlockEditor`. */
+/** The text fields and the category of a block. `editor` is the result of `useBlockEditor`. */
 export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
   const { input, validationErrors, updateInput, textInsertion } = editor;
   const { translateMessage, getValidationMessage, decimalSeparator } = useLocalizer();
@@ -42,40 +43,43 @@ export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
   });
 
   return (
-    <SectionCard>
-      <InsertableField multiline {...bindField('description')} />
-      {(lastTypedField === 'description' || isBlank(input.description)) && (
-        <TaskSuggestions
-          description={input.description}
-          likelyBlocks={likelyBlocks}
-          onSelect={selectTask}
+    <>
+      <SectionCard>
+        <InsertableField multiline {...bindField('description')} />
+        {(lastTypedField === 'description' || isBlank(input.description)) && (
+          <TaskSuggestions
+            description={input.description}
+            likelyBlocks={likelyBlocks}
+            onSelect={selectTask}
+          />
+        )}
+        <InsertableField
+          multiline
+          minHeight={96}
+          placeholder={translateMessage('block.implementationExample')}
+          {...bindField('implementationPoints')}
         />
-      )}
-      <InsertableField
-        multiline
-        minHeight={96}
-        placeholder={translateMessage('block.implementationExample')}
-        {...bindField('implementationPoints')}
-      />
-      <InsertableField
-        multiline
-        placeholder={translateMessage('block.outputExample')}
-        {...bindField('output')}
-      />
-      <FlexibleRow minItemWidth={120}>
-        <TextField
-          ref={quantityFieldRef}
-          label={translateMessage('block.outputQty')}
-          value={input.outputQty}
-          errorMessage={getValidationMessage(validationErrors.outputQty)}
-          inputMode="decimal"
-          onChangeText={(text) => changeField('outputQty', text)}
+        <InsertableField
+          multiline
+          placeholder={translateMessage('block.outputExample')}
+          {...bindField('output')}
         />
-        <InsertableField autoCapitalize="none" {...bindField('outputUnit')} />
-      </FlexibleRow>
-      {['outputQty', 'outputUnit'].includes(lastTypedField) && (
-        <UnitSuggestions typedUnit={input.outputUnit} onSelect={selectUnit} />
-      )}
-    </SectionCard>
+        <FlexibleRow minItemWidth={120}>
+          <TextField
+            ref={quantityFieldRef}
+            label={translateMessage('block.outputQty')}
+            value={input.outputQty}
+            errorMessage={getValidationMessage(validationErrors.outputQty)}
+            inputMode="decimal"
+            onChangeText={(text) => changeField('outputQty', text)}
+          />
+          <InsertableField autoCapitalize="none" {...bindField('outputUnit')} />
+        </FlexibleRow>
+        {['outputQty', 'outputUnit'].includes(lastTypedField) && (
+          <UnitSuggestions typedUnit={input.outputUnit} onSelect={selectUnit} />
+        )}
+      </SectionCard>
+      <CategoryField value={input.categoryId} onChange={(id) => changeField('categoryId', id)} />
+    </>
   );
 }

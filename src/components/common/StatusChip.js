@@ -5,7 +5,8 @@ import { STATUS_APPEARANCES } from '../../constants/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-export function StatusChip({ status }) {
+/** `count` is an optional number of days. */
+export function StatusChip({ status, count }) {
   const { colors } = useTheme();
   const { translateMessage } = useLocalizer();
   const { containerRole, contentRole, icon } = STATUS_APPEARANCES[status];
@@ -14,6 +15,7 @@ export function StatusChip({ status }) {
       <Icon source={icon} size={14} color={colors[contentRole]} />
       <Text variant="labelMedium" style={{ color: colors[contentRole] }}>
         {translateMessage(`statuses.${status}`)}
+        {count !== undefined && `: ${count}`}
       </Text>
     </View>
   );

@@ -1,47 +1,46 @@
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { RADIUS, SPACE } from '../../constants/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { sumValues } from '../../utils/collections';
+import { calculateCalendarTotals } from '../../domain/calendar';
+import { describeCalendarTotals } from '../../i18n/calendarDescriptions';
 import { layoutStyles } from '../common/layoutStyles';
+import { Touchable } from '../common/Touchable';
 
-export function PeriodSummary({ summaries }) {
+/** The one-line totals of `calendar`. `onPress` receives its period. */
+export function PeriodSummary({ calendar, onPress }) {
   const { colors } = useTheme();
-  const { translateMessage, formatDuration, formatNumber } = useLocalizer();
-  const totals = {
-    daysWorked: summaries.filter(({ blockCount }) => blockCount > 0).length,
-    duration: sumValues(summaries, (summary) => summary.totalMinutes),
-    blocks: sumValues(summaries, (summary) => summary.blockCount),
-  };
+  const localizer = useLocalizer();
+  const totals = calculateCalendarTotals(calendar);
+  if (totals.dayCounts.worked === 0 && calendar.absences.length === 0) {
+    return null;
+  }
+  const title = localizer.translateMessage('summary.title');
+  const totalsText = describeCalendarTotals(totals, localizer);
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.brand }]}>
-      {Object.entries(totals).map(([totalName, count]) => (
-        <View key={totalName} accessible style={styles.figure}>
-          <Text
-            variant="titleLarge"
-            style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.onBrand }]}
-          >
-            {totalName === 'duration' ? formatDuration(count) : formatNumber(count)}
-          </Text>
-          <Text variant="labelMedium" style={{ color: colors.onBrand }}>
-            {translateMessage(`summary.${totalName}`, { count })}
-          </Text>
-        </View>
-      ))}
-    </View>
+    <Touchable
+      aria-label={[title, totalsText].filter(Boolean).join(': ')}
+      onPress={() => onPress(calendar.period)}
+      style={[layoutStyles.row, styles.bar, { backgroundColor: colors.brand }]}
+    >
+      <Icon source="chart-box-outline" size={20} color={colors.onBrand} />
+      <Text variant="labelLarge" style={[layoutStyles.fill, { color: colors.onBrand }]}>
+        {totalsText || title}
+      </Text>
+      <Icon source="chevron-right" size={20} color={colors.onBrand} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.sm,
-    paddingVertical: SPACE.md,
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.raisedCard,
+  bar: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.sm + SPACE.xs,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.card,
   },
-  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });

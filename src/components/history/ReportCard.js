@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { SearchExcerpt } from './SearchExcerpt';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { joinDetails } from '../../i18n/calendarDescriptions';
 import { layoutStyles } from '../common/layoutStyles';
 import { PressableCard } from '../common/PressableCard';
 import { SecondaryText } from '../common/SecondaryText';
@@ -12,7 +13,12 @@ import { StatusChip } from '../common/StatusChip';
 /** Takes a report summary's fields as props, so that a reload re-renders only changed cards. */
 export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summary }) {
   const { translateMessage, formatDate, formatDuration } = useLocalizer();
-  const blockCountText = translateMessage('common.blockCount', { count: summary.blockCount });
+  const { blockCount, totalMinutes, attachmentCount, otherTasks = [] } = summary;
+  const totalsText = joinDetails([
+    translateMessage('common.blockCount', { count: blockCount }),
+    formatDuration(totalMinutes),
+    attachmentCount > 0 && translateMessage('history.attachmentCount', { count: attachmentCount }),
+  ]);
 
   return (
     <PressableCard
@@ -33,9 +39,12 @@ export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summar
           {summary.preview ?? translateMessage('report.emptyTitle')}
         </Text>
       )}
-      <SecondaryText variant="bodySmall">
-        {blockCountText} · {formatDuration(summary.totalMinutes)}
-      </SecondaryText>
+      {otherTasks.length > 0 && (
+        <SecondaryText numberOfLines={1}>
+          {joinDetails(otherTasks).replace(/\s+/g, ' ')}
+        </SecondaryText>
+      )}
+      <SecondaryText variant="bodySmall">{totalsText}</SecondaryText>
     </PressableCard>
   );
 });

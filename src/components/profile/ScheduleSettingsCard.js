@@ -1,24 +1,36 @@
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { WorkingDaysRow } from './WorkingDaysRow';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { useReminderSetting } from '../../hooks/profile/useReminderSetting';
 import { useSettingsEditor } from '../../hooks/profile/useSettingsEditor';
+import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 import { SwitchRow } from '../common/SwitchRow';
 
 export function ScheduleSettingsCard() {
   const { translateMessage } = useLocalizer();
-  const { settings, bindSetting, setReminderEnabled } = useSettingsEditor();
+  const { bindSetting } = useSettingsEditor();
+  const { isEnabled, blockedReason, setEnabled } = useReminderSetting();
   return (
     <SectionCard title={translateMessage('settings.scheduleSection')} isPadded={false}>
       <WorkingDaysRow {...bindSetting('workingDays')} />
       <SwitchRow
-        icon="bell-outline"
+        icon={blockedReason ? 'bell-off-outline' : 'bell-outline'}
         title={translateMessage('reminder.label')}
-        description={translateMessage('reminder.hint')}
-        value={settings.reminderEnabled}
-        onChange={setReminderEnabled}
+        description={translateMessage(
+          blockedReason ? `reminder.blockedReasons.${blockedReason}` : 'reminder.hint',
+        )}
+        value={isEnabled}
+        onChange={setEnabled}
       />
-      {settings.reminderEnabled && <ReminderTimeRow {...bindSetting('reminderTime')} />}
+      {blockedReason === 'permissionDenied' && (
+        <ListRow
+          icon="bell-ring-outline"
+          title={translateMessage('reminder.allow')}
+          onPress={() => setEnabled(true)}
+        />
+      )}
+      {isEnabled && <ReminderTimeRow {...bindSetting('reminderTime')} />}
     </SectionCard>
   );
 }

@@ -5,6 +5,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateDurationMinutes } from '../../domain/blocks';
+import { joinDetails } from '../../i18n/calendarDescriptions';
 import { AttachmentStrip } from '../attachments/AttachmentStrip';
 import { layoutStyles } from '../common/layoutStyles';
 import { OverflowMenu } from '../common/OverflowMenu';
@@ -16,6 +17,7 @@ const PREVIEW_LINE_COUNT = 3;
 /** With `isFinal` no text is truncated, because the editor opens only for a Draft. */
 export const BlockCard = memo(function BlockCard({
   block,
+  categoryName,
   isFinal,
   isOverlapping,
   onOpen,
@@ -24,7 +26,7 @@ export const BlockCard = memo(function BlockCard({
 }) {
   const { colors } = useTheme();
   const { translateMessage, formatDuration, formatQuantity, formatTimeRange } = useLocalizer();
-  const outputText = [block.output, formatQuantity(block)].filter(Boolean).join(' · ');
+  const outputText = joinDetails([block.output, formatQuantity(block)]);
   const numberOfLines = isFinal ? undefined : PREVIEW_LINE_COUNT;
   const menuItems = [
     {
@@ -69,6 +71,14 @@ export const BlockCard = memo(function BlockCard({
           color={colors.onSurfaceVariant}
           text={outputText}
           numberOfLines={numberOfLines}
+        />
+      )}
+      {categoryName && (
+        <DetailLine
+          icon="shape-outline"
+          color={colors.onSurfaceVariant}
+          text={categoryName}
+          numberOfLines={1}
         />
       )}
       {isOverlapping && (

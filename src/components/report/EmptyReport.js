@@ -1,20 +1,30 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { getIsoWeekday } from '../../domain/dates';
+import { useOpenAbsence } from '../../hooks/absences/useOpenAbsence';
+import { AbsenceRow } from '../absences/AbsenceRow';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 
 export function EmptyReport({ report, onCopy }) {
   const { translateMessage, formatDate, formatWeekday } = useLocalizer();
+  const openAbsence = useOpenAbsence();
   const weekday = formatWeekday(getIsoWeekday(report.date), 'wide');
   return (
     <>
+      {report.absence && (
+        <SectionCard isPadded={false}>
+          <AbsenceRow absence={report.absence} />
+        </SectionCard>
+      )}
       <EmptyState
         icon="clock-plus-outline"
-        title={translateMessage('report.emptyTitle')}
-        message={translateMessage('report.emptyMessage')}
+        title={translateMessage(report.absence ? 'absence.noReportTitle' : 'report.emptyTitle')}
+        message={translateMessage(
+          report.absence ? 'absence.noReportMessage' : 'report.emptyMessage',
+        )}
       />
-      {report.copyOptions.length > 0 && (
+      {!report.absence && (
         <SectionCard isPadded={false}>
           {report.copyOptions.map(({ id, date, isSameWeekday }) => (
             <ListRow
@@ -29,6 +39,13 @@ export function EmptyReport({ report, onCopy }) {
               onPress={() => onCopy(id)}
             />
           ))}
+          <ListRow
+            icon="calendar-remove-outline"
+            title={translateMessage('absence.didNotWork')}
+            description={translateMessage('absence.didNotWorkHint')}
+            trailing={null}
+            onPress={() => openAbsence(report.date)}
+          />
         </SectionCard>
       )}
     </>

@@ -1,7 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { getAnchorDate } from '../../domain/calendar';
 import { getPeriod, isDateInPeriod } from '../../domain/periods';
+import { useOpenAbsence } from '../absences/useOpenAbsence';
 import { useNativeAd } from '../ads/useNativeAd';
 import { useOperation } from '../common/useOperation';
 import { useQuery } from '../common/useQuery';
@@ -10,26 +13,27 @@ import { useDeleteReport } from '../report/useDeleteReport';
 import { useOpenReport } from '../report/useOpenReport';
 
 export function useHistory() {
-  const { reportService } = useServices();
+  const navigation = useNavigation();
+  const { reportService, summaryService } = useServices();
   const today = useToday();
   const [periodType, setPeriodType] = useState('month');
   // null follows today, so that the current period advances when the date changes.
-  const [anchorDate, setAnchorDate] = useState(null);
-  const period = useMemo(
-    () => getPeriod(periodType, anchorDate ?? today),
-    [periodType, anchorDate, today],
-  );
+  const [selectedDate, setSelectedDate] = useState(null);
+  const anchorDate = selectedDate ?? today;
   const query = useQuery(
     useCallback(
-      async () => ({ period, summaries: await reportService.listSummaries(period) }),
-      [reportService, period],
+      () => summaryService.getCalendar(getPeriod(periodType, anchorDate), today),
+      [summaryService, periodType, anchorDate, today],
     ),
   );
   const openReport = useOpenReport();
+  const openAbsence = useOpenAbsence();
   const { runOperation } = useOperation();
 
-  function selectPeriod(nextPeriod) {
-    setAnchorDate(isDateInPeriod(today, nextPeriod) ? null : nextPeriod.startDate);
+  function selectPeriod(period) {
+    const date = getAnchorDate(period, today);
+    setPeriodType(period.type);
+    setSelectedDate(date === today ? null : date);
   }
 
   /** Also moves to the period of `date`, so that the report is listed after going back. */
@@ -40,20 +44,26 @@ export function useHistory() {
     const isCurrent = [periodType, 'month'].every((type) =>
       isDateInPeriod(today, getPeriod(type, date)),
     );
-    setAnchorDate(isCurrent ? null : date);
+    setSelectedDate(isCurrent ? null : date);
   }
 
   return {
     today,
-    period,
-    // Differs from `period` until that period's summaries have loaded.
-    loadedPeriod: query.data?.period,
-    query: { ...query, data: query.data?.summaries },
+    period: getPeriod(periodType, anchorDate),
+    // Its data is the calendar of the previous period until that of `period` has loaded.
+    query,
     nativeAd: useNativeAd(),
     setPeriodType,
     selectPeriod,
-    openReport,
+    selectToday: () => setSelectedDate(null),
+    selectMonth: (date) => selectPeriod(getPeriod('month', date)),
+    // A future day can have an absence, but no report.
+    openDay: (date) => (date > today ? openAbsence(date) : openReport(date)),
+    openReport: ({ date }) => openReport(date),
+    openAbsence,
     openPickedDate: (date) => runOperation(() => openPickedDate(date)),
+    openSummary: (period) => navigation.navigate('Summary', { period }),
+    openMonthlyPdf: () => navigation.navigate('MonthlyPdf', { date: anchorDate }),
     deleteReport: useDeleteReport(),
   };
 }

@@ -2,27 +2,20 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { useDeleteReport } from './useDeleteReport';
+import { useReportQuery } from './useReportQuery';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFeedback } from '../common/useFeedback';
 import { useOperation } from '../common/useOperation';
-import { useQuery } from '../common/useQuery';
 import { useRouteResult } from '../common/useRouteResult';
 
 export function useReportEditor(requestedDate) {
   const navigation = useNavigation();
-  const { reportService, blockService, suggestionService } = useServices();
+  const { reportService, blockService } = useServices();
   const { translateMessage } = useLocalizer();
   const { confirmReopening, confirmDeletion, showMessage, hideMessage } = useFeedback();
   const { runOperation } = useOperation();
-  const query = useQuery(
-    useCallback(async () => {
-      const report = await reportService.getReportOnDate(requestedDate);
-      const copyOptions =
-        report.blocks.length > 0 ? [] : await suggestionService.suggestReports(requestedDate);
-      return { ...report, copyOptions };
-    }, [reportService, suggestionService, requestedDate]),
-  );
+  const query = useReportQuery(requestedDate);
   // Actions apply to the day on screen, which differs from `requestedDate` until that has loaded.
   const { id: reportId, date, status } = query.data ?? {};
   // `requestEdit` precedes every edit, and the report reopens only if the edit is made.

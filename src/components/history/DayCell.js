@@ -1,0 +1,66 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { STATUS_APPEARANCES } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { getDayOfMonth } from '../../domain/dates';
+import { isWorkedDay } from '../../domain/dayStatus';
+import { layoutStyles } from '../common/layoutStyles';
+import { Touchable } from '../common/Touchable';
+
+// Seven cells share one row, so their text cannot double in size.
+export const MAX_CELL_FONT_SCALE = 1.25;
+const CELL_HEIGHT = 44;
+
+/** A month has up to 31 of these, so they omit Paper's Text and Icon wrappers. */
+export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
+  const { colors, fonts } = useTheme();
+  const { translateMessage, formatWeekday } = useLocalizer();
+  const { date, weekday, status } = day;
+  const { containerRole, contentRole, icon } = STATUS_APPEARANCES[status];
+  const color = colors[contentRole];
+  const dayOfMonth = getDayOfMonth(date);
+  const canBeAbsent = !isWorkedDay(day);
+
+  return (
+    <Touchable
+      aria-label={`${formatWeekday(weekday, 'wide')}, ${dayOfMonth} ${monthName}: ${translateMessage(`statuses.${status}`)}`}
+      aria-current={isToday ? 'date' : undefined}
+      accessibilityHint={canBeAbsent ? translateMessage('history.absenceHint') : undefined}
+      hitSlop={(MIN_TOUCH_SIZE - CELL_HEIGHT) / 2}
+      onPress={() => onOpenDay(date)}
+      onLongPress={canBeAbsent ? () => onOpenAbsence(date) : undefined}
+      style={[
+        styles.cell,
+        { backgroundColor: colors[containerRole] },
+        isToday && [styles.today, { outlineColor: colors.primary }],
+      ]}
+    >
+      <Text
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        style={[
+          styles.number,
+          icon && layoutStyles.bold,
+          { color, fontFamily: fonts.bodyMedium.fontFamily },
+        ]}
+      >
+        {dayOfMonth}
+      </Text>
+      {icon && <MaterialCommunityIcons aria-hidden name={icon} size={16} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: CELL_HEIGHT,
+    alignItems: 'center',
+    paddingTop: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  today: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
+  number: { fontSize: 14, lineHeight: 18 },
+});

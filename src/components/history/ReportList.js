@@ -1,0 +1,66 @@
+import { HistoryHeader } from './HistoryHeader';
+import { MonthHeading } from './MonthHeading';
+import { ReportCard } from './ReportCard';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { calculateMonthTotals } from '../../domain/calendar';
+import { NativeAdCard } from '../ads/NativeAdCard';
+import { BackupNotice } from '../backup/BackupNotice';
+import { ActionButton } from '../common/ActionButton';
+import { CardList } from '../common/CardList';
+import { EmptyState } from '../common/EmptyState';
+
+const ROW_INDEX_BEFORE_AD = 2;
+// The calendar fills most of the first screen.
+const INITIAL_ROW_COUNTS = { week: 5, month: 3, year: 5 };
+
+// Cards have no state, so a change of period updates the mounted ones instead of replacing them.
+const getRowKey = (_, index) => String(index);
+
+/** The scrolling content of History. `history` is the result of `useHistory`. */
+export function ReportList({ history, onCreate }) {
+  const { translateMessage } = useLocalizer();
+  const { query, nativeAd, openReport, deleteReport, selectMonth } = history;
+  const calendar = query.data;
+  const monthTotals = calendar?.period.type === 'year' ? calculateMonthTotals(calendar) : null;
+
+  const renderRow = ({ item, index }) => (
+    <>
+      {monthTotals?.has(item.date) && (
+        <MonthHeading date={item.date} totals={monthTotals.get(item.date)} onPress={selectMonth} />
+      )}
+      <ReportCard {...item} onOpen={openReport} onDelete={deleteReport} />
+      {index === 0 && <BackupNotice />}
+      {nativeAd && index === ROW_INDEX_BEFORE_AD && <NativeAdCard ad={nativeAd} />}
+    </>
+  );
+
+  const emptyState = (
+    <>
+      <BackupNotice />
+      <EmptyState
+        icon="clipboard-text-outline"
+        title={translateMessage('history.emptyTitle')}
+        message={translateMessage('history.emptyMessage')}
+      >
+        <ActionButton
+          mode="tonal"
+          label={translateMessage('history.createReport')}
+          onPress={onCreate}
+        />
+      </EmptyState>
+    </>
+  );
+
+  return (
+    <CardList
+      hasFab
+      query={{ ...query, data: calendar?.reportSummaries }}
+      keyExtractor={getRowKey}
+      initialNumToRender={INITIAL_ROW_COUNTS[history.period.type]}
+      windowSize={3}
+      ListHeaderComponent={<HistoryHeader history={history} />}
+      renderItem={renderRow}
+      emptyState={emptyState}
+    />
+  );
+}
