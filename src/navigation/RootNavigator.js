@@ -7,9 +7,13 @@ import { createInitialRoutes } from './initialRoutes';
 import { TabNavigator } from './TabNavigator';
 import { useProfile } from '../contexts/ProfileContext';
 import { AboutScreen } from '../screens/AboutScreen';
+import { AbsenceEditorScreen } from '../screens/AbsenceEditorScreen';
 import { AttachmentViewerScreen } from '../screens/AttachmentViewerScreen';
 import { BackupScreen } from '../screens/BackupScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
+import { CategoryEditorScreen } from '../screens/CategoryEditorScreen';
+import { CategoryListScreen } from '../screens/CategoryListScreen';
+import { CategoryTasksScreen } from '../screens/CategoryTasksScreen';
 import { MonthlyPdfScreen } from '../screens/MonthlyPdfScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { NotePickerScreen } from '../screens/NotePickerScreen';
@@ -20,6 +24,7 @@ import { ReportEditorScreen } from '../screens/ReportEditorScreen';
 import { ReportSearchScreen } from '../screens/ReportSearchScreen';
 import { RestoreScreen } from '../screens/RestoreScreen';
 import { ScanTextScreen } from '../screens/ScanTextScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
 import { VoiceRecorderScreen } from '../screens/VoiceRecorderScreen';
 
 const Stack = createStackNavigator();
@@ -40,6 +45,11 @@ const SCREENS = {
   ScanText: ScanTextScreen,
   Backup: BackupScreen,
   Restore: RestoreScreen,
+  AbsenceEditor: AbsenceEditorScreen,
+  Summary: SummaryScreen,
+  CategoryList: CategoryListScreen,
+  CategoryEditor: CategoryEditorScreen,
+  CategoryTasks: CategoryTasksScreen,
   About: AboutScreen,
 };
 // Two open editors of one block would share an editor draft.

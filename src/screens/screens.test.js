@@ -190,7 +190,7 @@ describe('with a profile', () => {
   test('a launch from the reminder opens the report of today', async () => {
     await createTodaysReport();
     adapters.notificationClient.addPressListener.mockImplementationOnce((listener) => {
-      listener();
+      listener({ date: '2026-10-15' });
       return () => {};
     });
 
