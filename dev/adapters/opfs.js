@@ -2,6 +2,8 @@
 
 export const DOCUMENT_DIRECTORY = 'file:///documents/';
 export const CACHE_DIRECTORY = 'file:///cache/';
+/** Stands for a directory outside the app, so it survives `deleteAppFiles`. */
+export const BACKUP_DIRECTORY = 'file:///shared/Backups/';
 
 const ROOT_URI = 'file:///';
 
@@ -30,8 +32,9 @@ async function resolveDirectory([topLevelName, ...names], options) {
   return directory;
 }
 
+/** As on a phone, a directory is not an existing file, nor a file an existing directory. */
 export function catchMissingEntry(error) {
-  if (error.name === 'NotFoundError') {
+  if (error.name === 'NotFoundError' || error.name === 'TypeMismatchError') {
     return null;
   }
   throw error;
@@ -72,4 +75,20 @@ async function listFilesRecursively(directoryUri) {
 export async function listStoredFiles() {
   const paths = await Promise.all([DOCUMENT_DIRECTORY, CACHE_DIRECTORY].map(listFilesRecursively));
   return paths.flat().sort();
+}
+
+/** Resolves to the sorted paths of the files in BACKUP_DIRECTORY. */
+export async function listBackupFiles() {
+  return ((await listFilesRecursively(BACKUP_DIRECTORY).catch(catchMissingEntry)) ?? []).sort();
+}
+
+/** Deletes what an uninstall deletes. Call it before anything opens a file or the database. */
+export async function deleteAppFiles() {
+  const root = await navigator.storage.getDirectory();
+  const [sharedName] = parsePathSegments(BACKUP_DIRECTORY);
+  for (const name of await Array.fromAsync(root.keys())) {
+    if (name !== sharedName) {
+      await root.removeEntry(name, { recursive: true });
+    }
+  }
 }

@@ -1,6 +1,8 @@
+import { updateControl } from './controlQuery';
 import { acquireTabLock } from './tabLock';
 import { createServices } from '../../src/services/createServices';
 import { createSerialQueue } from '../../src/utils/serialQueue';
+import { deleteAppFiles } from '../adapters/opfs';
 import { createOfficePhoto } from '../sampleData/officePhotos';
 import { seedSampleMonth } from '../sampleData/sampleMonth';
 import { seedDataset } from '../sampleData/seedDataset';
@@ -45,9 +47,19 @@ export function createAppLifecycle({ devState, seedAdapters, waitUntilStorageIdl
     }
   }
 
+  /** The control applies once, so that a reload keeps the new installation's data. */
+  async function reinstallApp() {
+    await deleteAppFiles();
+    updateControl(devState, 'install', null);
+    localStorage.removeItem(SAMPLE_MARKER_KEY);
+  }
+
   /** Mounts App, after adding a test's `window.initialDataset` and the sample month if selected. */
   function startApp() {
     return runBeforeMount(async () => {
+      if (devState.hasControl('install', 'fresh')) {
+        await reinstallApp();
+      }
       if (window.initialDataset) {
         await seedOnce(DATASET_MARKER_KEY, (services) =>
           seedDataset(services, window.initialDataset, SEED_OPTIONS),

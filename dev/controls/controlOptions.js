@@ -9,6 +9,9 @@ export const CONTROL_OPTIONS = [
   { name: 'ads', value: 'slow', label: 'Ads load too slowly' },
   { name: 'storage', value: 'full', label: 'Storage full' },
   { name: 'notifications', value: 'denied', label: 'Notifications denied' },
+  { name: 'backupDirectory', value: 'revoked', label: 'Backup folder access revoked' },
+  { name: 'backupDirectory', value: 'unsupported', label: 'Folder access ends with the app (iOS)' },
+  { name: 'install', value: 'fresh', label: 'Reinstall, keeping the backup folder' },
 ];
 
 export function isControlOption(name, value) {

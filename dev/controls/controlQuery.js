@@ -8,8 +8,10 @@ export function readControlQuery() {
   return Object.fromEntries(entries.filter(([name, value]) => isControlOption(name, value)));
 }
 
-/** Stores `controls` in the URL, so that they survive a reload. */
-export function writeControlQuery(controls) {
+/** Also stores the controls in the URL, so that they survive a reload. */
+export function updateControl(devState, controlName, controlValue) {
+  const controls = { ...devState.getState().controls, [controlName]: controlValue };
+  devState.updateState({ controls });
   const url = new URL(addressWindow.location.href);
   url.search = new URLSearchParams(Object.entries(controls).filter(([, value]) => value !== null));
   addressWindow.history.replaceState(null, '', url.href);

@@ -1,6 +1,6 @@
 import { isControlOption } from './controlOptions';
-import { writeControlQuery } from './controlQuery';
-import { listStoredFiles } from '../adapters/opfs';
+import { updateControl } from './controlQuery';
+import { listBackupFiles, listStoredFiles } from '../adapters/opfs';
 
 /** Creates `window.devControls`, which the control panel and the Playwright tests call. */
 export function createDevControls({ devState, appLifecycle, notificationClient }) {
@@ -9,11 +9,13 @@ export function createDevControls({ devState, appLifecycle, notificationClient }
     if (value !== null && !isControlOption(name, value)) {
       throw new RangeError(`${name}=${value} is not in CONTROL_OPTIONS`);
     }
-    const controls = { ...devState.getState().controls, [name]: value };
-    devState.updateState({ controls });
-    writeControlQuery(controls);
+    updateControl(devState, name, value);
     if (name === 'sample') {
       await appLifecycle.startApp();
+    } else if (name === 'install') {
+      updateControl(devState, 'sample', null);
+      // The database's files can be deleted only before it is opened.
+      window.location.reload();
     }
   }
 
@@ -35,6 +37,7 @@ export function createDevControls({ devState, appLifecycle, notificationClient }
     getReminderSchedule: () => devState.getState().reminderSchedule,
     pressReminder: notificationClient.simulatePress,
     listStoredFiles,
+    listBackupFiles,
     waitUntilStorageIdle: appLifecycle.waitUntilStorageIdle,
   };
 }

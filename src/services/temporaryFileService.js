@@ -1,3 +1,4 @@
+import { joinFileUri } from '../utils/fileNames';
 import { logWarning } from '../utils/logging';
 
 /** Cache directories for exports and intermediate files. They last until the next launch. */
@@ -41,6 +42,13 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     }
   }
 
+  /** Resolves to `callback(uri)` for an unused URI that ends with `fileName`, and deletes the file. */
+  async function runWithTemporaryFile(fileName, callback) {
+    return consumeFile(await createTemporaryDirectory(), (directoryUri) =>
+      callback(joinFileUri(directoryUri, fileName)),
+    );
+  }
+
   /** Deletes those of earlier launches. A share target reads an export after `shareFile` resolves. */
   async function deleteStaleDirectories() {
     const directoryNames = await fileSystem.listDirectory(rootDirectory);
@@ -53,6 +61,7 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     createTemporaryDirectory,
     populateTemporaryDirectory,
     consumeFile,
+    runWithTemporaryFile,
     deleteTemporaryEntry,
     deleteStaleDirectories,
   };

@@ -1,4 +1,7 @@
 export default {
+  errors: {
+    DIRECTORY_UNAVAILABLE: 'Dayfolio cannot open this folder. Choose it again.',
+  },
   backup: {
     create: 'Create backup',
     cancelledTitle: 'No backup was created',

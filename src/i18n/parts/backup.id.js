@@ -1,4 +1,7 @@
 export default {
+  errors: {
+    DIRECTORY_UNAVAILABLE: 'Dayfolio tidak dapat membuka folder ini. Pilih foldernya lagi.',
+  },
   backup: {
     create: 'Buat cadangan',
     cancelledTitle: 'Cadangan tidak dibuat',

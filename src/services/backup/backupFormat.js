@@ -19,3 +19,10 @@ export function createInvalidBackupError(reason, details = {}, cause) {
     cause,
   });
 }
+
+/** Throws if a restore would refuse a backup with `textBytes`. */
+export function assertTextSize(textBytes) {
+  if (textBytes > MAX_TEXT_BYTES) {
+    throw createInvalidBackupError('storedTextTooLarge');
+  }
+}

@@ -1,4 +1,4 @@
-import { EXCLUDED_TABLES, RECORD_TYPES, VALUE_TYPES } from './recordTypes';
+import { RECORD_TYPES, VALUE_TYPES } from './recordTypes';
 import { seedDataset } from '../../../dev/sampleData/seedDataset';
 import { exportBackup, readStoredData, restoreContent } from '../../../testing/backupOperations';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../../testing/fixtures/backups';
 import { createReportWithBlocks, TEST_PROFILE } from '../../../testing/fixtures/records';
 import { manageEnvironments } from '../../../testing/manageEnvironments';
+import { LOCAL_TABLES } from '../changeService';
 
 const createEnvironment = manageEnvironments();
 
@@ -20,7 +21,7 @@ test('every table is either backed up or explicitly excluded', async () => {
   );
 
   expect(tables.map(({ name }) => name)).toEqual(
-    ['profile', ...Object.keys({ ...RECORD_TYPES, ...VALUE_TYPES }), ...EXCLUDED_TABLES].sort(),
+    ['profile', ...Object.keys({ ...RECORD_TYPES, ...VALUE_TYPES }), ...LOCAL_TABLES].sort(),
   );
 });
 

@@ -1,0 +1,22 @@
+import { defineFlag, defineNullable, defineValue, isString } from './valueDefinitions';
+
+const isObject = (value) => typeof value === 'object';
+
+/** What this installation knows about its backups. None of it is part of a backup. */
+export const BACKUP_STATE_DEFINITIONS = {
+  /** The chosen `{ name, uri }`. `uri` is null on a platform that cannot keep the permission. */
+  directory: defineNullable(isObject),
+  /** The name of this installation's subdirectory. */
+  installationName: defineNullable(isString),
+  /** Whether the directory can differ from the `backupEntries` table. */
+  needsScan: defineFlag(true),
+  /** The `{ id, sequenceNumber, exportedAt, contentDigest }` of the latest verified snapshot. */
+  latestSnapshot: defineNullable(isObject),
+  /** The cause of the latest run's failure: a key of `automaticBackup.failures`. */
+  failureReason: defineNullable(isString),
+  /** Every change up to this time is in a manual backup. */
+  coveredUntil: defineNullable(isString),
+  /** The `{ period, exportedAt }` of each manual backup since the last complete one, oldest first. */
+  periodBackups: defineValue([], Array.isArray),
+  noticeDismissedAt: defineNullable(isString),
+};
