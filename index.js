@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './App';
 import { adProvider } from './src/adapters/adProvider';
+import { backupDirectory } from './src/adapters/backupDirectory';
+import { calculateSha256 } from './src/adapters/calculateSha256';
 import { clipboard } from './src/adapters/clipboard';
 import { createId } from './src/adapters/createId';
 import { DateTimePicker } from './src/adapters/DateTimePicker';
@@ -20,6 +22,8 @@ import { textRecognizer } from './src/adapters/textRecognizer';
 
 const adapters = {
   adProvider,
+  backupDirectory,
+  calculateSha256,
   clipboard,
   createId,
   DateTimePicker,

@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createNodeBackupDirectory } from './adapters/nodeBackupDirectory';
 import { openNodeDatabase } from './adapters/nodeDatabase';
 import { createNodeFileSystem } from './adapters/nodeFileSystem';
 import { createNodeImageProcessor } from './adapters/nodeImageProcessor';
@@ -39,6 +40,8 @@ export async function createTestEnvironment({
     fileSystem,
     imageProcessor: createNodeImageProcessor(fileSystem),
     createId: () => randomUUID(),
+    backupDirectory: createNodeBackupDirectory(fileSystem, rootDirectory),
+    calculateSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     device: { excludeFromCloudBackup: async () => {} },
     openDatabase: async () => {
       driver = await openNodeDatabase(join(rootDirectory, 'dayfolio.db'));

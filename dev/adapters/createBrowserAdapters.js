@@ -1,6 +1,8 @@
 import { createAdProvider } from './adProvider';
+import { createBackupDirectory } from './backupDirectory';
 import { DateTimePicker } from './DateTimePicker';
 import { createDevice } from './device';
+import { createDirectoryPicker } from './directoryPicker';
 import { createFilePicker } from './filePicker';
 import { createImageProcessor } from './imageProcessor';
 import { createNotificationClient } from './notificationClient';
@@ -12,6 +14,7 @@ import { printHtmlToPdf, recognizeImageText, renderPdfPage } from './serverClien
 import { createSharing } from './sharing';
 import { createSpeechRecognizer } from './speechRecognizer';
 import { createTextRecognizer } from './textRecognizer';
+import { calculateSha256 } from '../../src/adapters/calculateSha256';
 import { clipboard } from '../../src/adapters/clipboard';
 import { createId } from '../../src/adapters/createId';
 
@@ -28,6 +31,8 @@ export function createBrowserAdapters({ fileSystem, openDatabase }, devState) {
       openPrintDialog: createPrintDialog(devState),
     }),
     sharing: createSharing(fileSystem),
+    backupDirectory: createBackupDirectory(fileSystem, createDirectoryPicker(devState)),
+    calculateSha256,
     PdfViewer,
     pdfRasterizer: createPdfRasterizer({ fileSystem, renderPdfPage }),
     textRecognizer: createTextRecognizer({ fileSystem, recognizeImageText }),

@@ -1,5 +1,7 @@
 import { createAbsenceRepository } from './absenceRepository';
 import { createAttachmentRepository } from './attachmentRepository';
+import { createBackupEntryRepository } from './backupEntryRepository';
+import { createBackupStateRepository } from './backupStateRepository';
 import { createBlockRepository } from './blockRepository';
 import { createCategoryRepository } from './categoryRepository';
 import { createConnection } from './connection';
@@ -20,6 +22,8 @@ function createRepositories(executor) {
   return {
     absenceRepository: createAbsenceRepository(executor),
     attachmentRepository: createAttachmentRepository(executor),
+    backupEntryRepository: createBackupEntryRepository(executor),
+    backupStateRepository: createBackupStateRepository(executor),
     blockRepository: createBlockRepository(executor),
     categoryRepository: createCategoryRepository(executor),
     editorDraftRepository: createEditorDraftRepository(executor),

@@ -69,6 +69,12 @@ export function createTableAccess(
     selectRecords,
     findRecord: (id) => selectRecord('WHERE id = ?', [id]),
     listRecords: () => selectRecords('ORDER BY rowid'),
+    /** Returns the next `limit` of `listRecords` after the record `id`, or the first if it is null. */
+    listRecordsAfter: (id, limit) =>
+      selectRecords(
+        `WHERE rowid > ifnull((SELECT rowid FROM ${tableName} WHERE id = ?), 0) ORDER BY rowid LIMIT ?`,
+        [id, limit],
+      ),
     listIds,
     insertRecords,
     updateRecord,

@@ -9,6 +9,7 @@ import { BottomNavigation, useTheme } from 'react-native-paper';
 import { Touchable } from '../components/common/Touchable';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useReminder } from '../hooks/app/useReminder';
+import { useBackupSchedule } from '../hooks/backup/useBackupSchedule';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { NoteListScreen } from '../screens/NoteListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -23,6 +24,7 @@ const TABS = {
 
 export function TabNavigator() {
   useReminder();
+  useBackupSchedule();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(TABS).map(([name, { component }]) => (

@@ -2,7 +2,9 @@ import { createAbsenceService } from './absenceService';
 import { createAdService } from './adService';
 import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
+import { createAutomaticBackupService } from './backup/automatic/automaticBackupService';
 import { createBackupService } from './backup/backupService';
+import { createBackupStatusService } from './backup/backupStatusService';
 import { createRestoreService } from './backup/restoreService';
 import { createCategoryService } from './categoryService';
 import { createChangeService } from './changeService';
@@ -50,6 +52,8 @@ const SERVICE_FACTORIES = {
   exportService: createExportService,
   backupService: createBackupService,
   restoreService: createRestoreService,
+  automaticBackupService: createAutomaticBackupService,
+  backupStatusService: createBackupStatusService,
   adService: createAdService,
   reminderService: createReminderService,
 };

@@ -67,6 +67,18 @@ const SCHEMA_CHANGES = `
     FROM version1EditorDrafts LEFT JOIN reports ON reports.id = reportId
     ORDER BY version1EditorDrafts.rowid;
   DROP TABLE version1EditorDrafts;
+
+  CREATE TABLE backupState (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+  CREATE TABLE backupEntries (
+    id TEXT PRIMARY KEY,
+    uri TEXT NOT NULL,
+    sizeBytes INTEGER,
+    referencedDigests TEXT NOT NULL
+  ) STRICT;
+  CREATE TABLE attachmentDigests (
+    id TEXT PRIMARY KEY REFERENCES attachments (id) ON DELETE CASCADE,
+    sha256 TEXT NOT NULL
+  ) STRICT;
 `;
 
 // Version 1 could cut a description at a NUL character. A backup with it would not restore.
