@@ -31,18 +31,20 @@ const createNativeProject = (platform) => ({
   testMatch: ['<rootDir>/src/{adapters,components,hooks,navigation,screens}/**/*.test.js'],
 });
 
+const NODE_PROJECT = { ...COMMON_OPTIONS, displayName: 'node', testEnvironment: 'node' };
+
 module.exports = {
   testTimeout: 60000,
   maxWorkers: 2,
-  projects: [
-    {
-      ...COMMON_OPTIONS,
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/**/*.test.js'],
-      testPathIgnorePatterns: ['/node_modules/', NATIVE_TEST_PATTERN],
-    },
-    createNativeProject('android'),
-    createNativeProject('ios'),
-  ],
+  projects: process.env.LARGE_TESTS
+    ? [{ ...NODE_PROJECT, testMatch: ['<rootDir>/**/*.large.test.js'] }]
+    : [
+        {
+          ...NODE_PROJECT,
+          testMatch: ['<rootDir>/**/*.test.js'],
+          testPathIgnorePatterns: ['/node_modules/', '\\.large\\.', NATIVE_TEST_PATTERN],
+        },
+        createNativeProject('android'),
+        createNativeProject('ios'),
+      ],
 };

@@ -7,7 +7,7 @@ const baseURL = `http://localhost:${port}`;
 
 module.exports = defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.js',
+  testMatch: process.env.LARGE_TESTS ? /\.large\.spec\.js$/ : /(?<!\.large)\.spec\.js$/,
   fullyParallel: true,
   workers: 2,
   retries: 0,

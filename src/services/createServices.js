@@ -2,6 +2,7 @@ import { createAbsenceService } from './absenceService';
 import { createAdService } from './adService';
 import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
+import { createPhotoTileService } from './attachments/photoTileService';
 import { createAutomaticBackupService } from './backup/automatic/automaticBackupService';
 import { createBackupService } from './backup/backupService';
 import { createBackupStatusService } from './backup/backupStatusService';
@@ -34,6 +35,7 @@ const SERVICE_FACTORIES = {
   temporaryFileService: createTemporaryFileService,
   attachmentStore: createAttachmentStore,
   attachmentService: createAttachmentService,
+  photoTileService: createPhotoTileService,
   maintenanceService: createMaintenanceService,
   profileService: createProfileService,
   settingsService: createSettingsService,
