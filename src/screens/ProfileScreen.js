@@ -1,6 +1,8 @@
 import { BackupSettingsCard } from '../components/backup/BackupSettingsCard';
+import { CategoriesRow } from '../components/categories/CategoriesRow';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { SectionCard } from '../components/common/SectionCard';
 import { AppearanceSettingsCard } from '../components/profile/AppearanceSettingsCard';
 import { PrivacySettingsCard } from '../components/profile/PrivacySettingsCard';
 import { ProfileCard } from '../components/profile/ProfileCard';
@@ -16,6 +18,9 @@ export function ProfileScreen({ navigation }) {
         <ProfileCard onEdit={() => navigation.navigate('ProfileEditor')} />
 
         <ReportSettingsCard />
+        <SectionCard isPadded={false}>
+          <CategoriesRow />
+        </SectionCard>
 
         <BackupSettingsCard />
 
