@@ -1,3 +1,5 @@
+import { load as loadExif } from 'exifreader';
+
 import { createCacheUri } from './cacheFiles';
 
 const IMAGE_TYPES = 'image/*';
@@ -13,13 +15,20 @@ function openFileChooser(inputProperties) {
   }).finally(() => input.remove());
 }
 
+/** A file that is no image has no capture time, as on a phone. */
+async function readPhotoFields(file) {
+  const [{ value: tags }] = await Promise.allSettled([loadExif(file, { expanded: true })]);
+  return { exifDateTime: tags?.exif?.DateTimeOriginal?.value[0] ?? null };
+}
+
 export function createFilePicker(fileSystem) {
-  async function pickFiles(inputProperties) {
+  async function pickFiles(inputProperties, readFields) {
     const pickedFiles = [];
     for (const file of await openFileChooser(inputProperties)) {
       const uri = createCacheUri(fileSystem, /\.\w+$/.exec(file.name)?.[0] ?? '');
       await fileSystem.writeBytes(uri, file);
-      pickedFiles.push({ uri, fileName: file.name, mimeType: file.type || null });
+      const fields = await readFields?.(file);
+      pickedFiles.push({ uri, fileName: file.name, mimeType: file.type || null, ...fields });
     }
     return pickedFiles;
   }
@@ -27,8 +36,8 @@ export function createFilePicker(fileSystem) {
   return {
     // Like the picker of older Android versions, the chooser cannot enforce a limit above 1.
     pickPhotos: ({ selectionLimit }) =>
-      pickFiles({ accept: IMAGE_TYPES, multiple: selectionLimit !== 1 }),
-    takePhoto: () => pickFiles({ accept: IMAGE_TYPES, capture: 'environment' }),
+      pickFiles({ accept: IMAGE_TYPES, multiple: selectionLimit !== 1 }, readPhotoFields),
+    takePhoto: () => pickFiles({ accept: IMAGE_TYPES, capture: 'environment' }, readPhotoFields),
     getPendingPhotos: async () => [],
     pickDocuments: ({ mimeType, allowsMultiple }) =>
       pickFiles({ accept: mimeType, multiple: allowsMultiple }),

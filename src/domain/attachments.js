@@ -13,3 +13,6 @@ export function assertAttachmentCount(attachmentCount) {
     );
   }
 }
+
+export const hasOtherCaptureDate = ({ captureDate }, date) =>
+  Boolean(captureDate && date) && captureDate !== date;

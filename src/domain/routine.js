@@ -1,6 +1,7 @@
 import { getTaskKey } from './blocks';
 import { getIsoWeekday } from './dates';
 import { convertTimeToMinutes } from './time';
+import { hasTime } from './timeRanges';
 import { groupItems, sumValues } from '../utils/collections';
 
 // `recentBlocks` are the blocks of the latest reports, each with its `date` and `taskKey`, newest day
@@ -47,4 +48,38 @@ export function findLikelyTasks(recentBlocks, report, startTime) {
     (block) => block.taskKey,
     (block) => getDayWeight(block) / (1 + getDistanceHours(block)) ** 2,
   ).slice(0, LIKELY_TASK_COUNT);
+}
+
+/**
+ * Returns `findUsualBlock(time)` for the weekday of `date`. A task is usual if it was under way at
+ * `time` on most of those weekdays; the latest one decides a tie.
+ */
+export function createUsualBlockFinder(recentBlocks, date) {
+  const weekday = getIsoWeekday(date);
+  const weekdayBlocks = recentBlocks.filter((block) => getIsoWeekday(block.date) === weekday);
+  const countVotes = (blocks) =>
+    sumValues([...new Set(blocks.map((block) => block.date))], (blockDate) =>
+      blockDate === weekdayBlocks[0].date ? 1.5 : 1,
+    );
+
+  return function findUsualBlock(time) {
+    const candidates = weekdayBlocks.filter((block) => hasTime(block, time));
+    const taskBlocks = [...groupItems(candidates, (block) => block.taskKey).values()].find(
+      (blocks) => countVotes(blocks) > countVotes(weekdayBlocks) / 2,
+    );
+    if (!taskBlocks) {
+      return undefined;
+    }
+    const getRangeKey = ({ startTime, endTime }) => startTime + endTime;
+    const [block] = rankBlocks(taskBlocks, getRangeKey, () => 1);
+    return hasConstantQuantity(recentBlocks, block)
+      ? block
+      : { ...block, outputQty: null, outputUnit: null };
+  };
+}
+
+/** A lesson is always 2 periods, whereas one day's count of letters says nothing about another's. */
+function hasConstantQuantity(recentBlocks, { taskKey, outputQty }) {
+  const taskBlocks = recentBlocks.filter((block) => block.taskKey === taskKey);
+  return taskBlocks.length > 1 && taskBlocks.every((block) => block.outputQty === outputQty);
 }

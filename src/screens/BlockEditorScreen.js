@@ -36,7 +36,7 @@ function BlockLoader({ date, blockId }) {
 }
 
 function BlockForm({ title, subtitle, initialState }) {
-  const { block, otherBlocks, likelyBlocks, restoredContent } = initialState;
+  const { date, block, otherBlocks, likelyBlocks, restoredContent } = initialState;
   const { translateMessage, getValidationMessage } = useLocalizer();
   const { showAlert } = useFeedback();
   const editor = useBlockEditor(initialState);
@@ -112,7 +112,7 @@ function BlockForm({ title, subtitle, initialState }) {
           updateInput={editor.updateInput}
         />
         <TaskCard editor={editor} likelyBlocks={likelyBlocks} quantityFieldRef={quantityFieldRef} />
-        <EvidenceCard attachmentEditor={attachmentEditor} />
+        <EvidenceCard date={date} attachmentEditor={attachmentEditor} />
         {block && (
           <ActionButton
             mode="text"

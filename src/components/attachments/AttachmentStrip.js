@@ -8,8 +8,11 @@ import { layoutStyles } from '../common/layoutStyles';
 
 const COMPONENTS_BY_KIND = { photo: PhotoThumbnail, pdf: PdfChip };
 
-/** Photo thumbnails, then PDF chips. Each opens the viewer; `onRemove` adds a remove button. */
-export function AttachmentStrip({ attachments, onRemove, style }) {
+/**
+ * Photo thumbnails, then PDF chips. Each opens the viewer. `onRemove` adds a remove button, and the
+ * report's `date` marks the photos that were taken on another.
+ */
+export function AttachmentStrip({ attachments, date, onRemove, style }) {
   const navigation = useNavigation();
   const { translateMessage } = useLocalizer();
 
@@ -31,6 +34,7 @@ export function AttachmentStrip({ attachments, onRemove, style }) {
             <AttachmentItem
               key={attachment.id}
               attachment={attachment}
+              date={date}
               removeAction={onRemove && createRemoveAction(attachment)}
               onPress={() => navigation.navigate('AttachmentViewer', { attachment })}
             />

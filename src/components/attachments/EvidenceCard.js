@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { AttachmentStrip } from './AttachmentStrip';
+import { CaptureDateNotice } from './CaptureDateNotice';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { MAX_ATTACHMENTS_PER_BLOCK } from '../../domain/limits';
 import { ActionTiles } from '../common/ActionTiles';
@@ -8,14 +9,14 @@ import { ProgressPanel } from '../common/ProgressPanel';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
 
-const SOURCES = [
-  { source: 'library', icon: 'image-plus', labelKey: 'attachments.addPhoto' },
-  { source: 'camera', icon: 'camera-outline', labelKey: 'attachments.takePhoto' },
-  { source: 'documents', icon: 'file-pdf-box', labelKey: 'attachments.addPdf' },
+const PICKERS = [
+  { pickerName: 'library', icon: 'image-plus', labelKey: 'attachments.addPhoto' },
+  { pickerName: 'camera', icon: 'camera-outline', labelKey: 'attachments.takePhoto' },
+  { pickerName: 'documents', icon: 'file-pdf-box', labelKey: 'attachments.addPdf' },
 ];
 
-/** `attachmentEditor` is the result of `useAttachmentEditor`. */
-export const EvidenceCard = memo(function EvidenceCard({ attachmentEditor }) {
+/** `date` is the report's. `attachmentEditor` is the result of `useAttachmentEditor`. */
+export const EvidenceCard = memo(function EvidenceCard({ date, attachmentEditor }) {
   const { translateMessage } = useLocalizer();
   const { attachments, isImporting, progress, addAttachments, removeAttachment } = attachmentEditor;
   const counts = { count: attachments.length, limit: MAX_ATTACHMENTS_PER_BLOCK };
@@ -26,11 +27,11 @@ export const EvidenceCard = memo(function EvidenceCard({ attachmentEditor }) {
         {translateMessage(counts.count > 0 ? 'attachments.count' : 'attachments.hint', counts)}
       </SecondaryText>
       <ActionTiles
-        actions={SOURCES.map(({ source, icon, labelKey }) => ({
+        actions={PICKERS.map(({ pickerName, icon, labelKey }) => ({
           icon,
           label: translateMessage(labelKey),
           disabled: isImporting || counts.count >= counts.limit,
-          onPress: () => addAttachments(source),
+          onPress: () => addAttachments(pickerName),
         }))}
       />
       {isImporting && (
@@ -39,7 +40,8 @@ export const EvidenceCard = memo(function EvidenceCard({ attachmentEditor }) {
           fraction={progress.fraction}
         />
       )}
-      <AttachmentStrip attachments={attachments} onRemove={removeAttachment} />
+      <CaptureDateNotice date={date} attachments={attachments} />
+      <AttachmentStrip date={date} attachments={attachments} onRemove={removeAttachment} />
     </SectionCard>
   );
 });

@@ -1,45 +1,40 @@
-import { useCallback } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 
+import { ThumbnailImage } from './ThumbnailImage';
 import { RADIUS, SPACE } from '../../constants/tokens';
-import { useServices } from '../../contexts/ServicesContext';
-import { useQuery } from '../../hooks/common/useQuery';
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { hasOtherCaptureDate } from '../../domain/attachments';
 import { IconAction } from '../common/IconAction';
 import { Touchable } from '../common/Touchable';
 
 const THUMBNAIL_SIZE = 56;
 const REMOVABLE_THUMBNAIL_SIZE = 100;
 
-export function PhotoThumbnail({ attachment: { id, localPath, fileName }, removeAction, onPress }) {
+/** A photo that was not taken on `date` shows its capture date in place of `caption`. */
+export function PhotoThumbnail({ attachment, date, caption, size, removeAction, onPress }) {
   const { colors } = useTheme();
-  const { attachmentService } = useServices();
-  const { data: uri, error } = useQuery(
-    useCallback(
-      () => attachmentService.getThumbnailDisplayUri({ id, localPath }),
-      [attachmentService, id, localPath],
-    ),
-    { isLive: false },
-  );
-  const size = removeAction ? REMOVABLE_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
-  const dimensions = { width: size, height: size };
+  const { formatDate } = useLocalizer();
+  const edge = size ?? (removeAction ? REMOVABLE_THUMBNAIL_SIZE : THUMBNAIL_SIZE);
+  const hasOtherDate = hasOtherCaptureDate(attachment, date);
+  const captionText = hasOtherDate ? formatDate(attachment.captureDate, 'dayMonth') : caption;
 
   return (
-    <View>
+    <View style={styles.container}>
       <Touchable
-        role="button"
-        aria-label={fileName}
+        aria-label={attachment.fileName}
+        accessibilityHint={captionText}
         onPress={onPress}
-        style={[styles.frame, dimensions, { backgroundColor: colors.outlineVariant }]}
+        style={styles.button}
       >
-        {uri ? (
-          <Image source={{ uri }} style={dimensions} />
-        ) : (
-          <Icon
-            source={error ? 'image-broken-variant' : 'image-outline'}
-            size={24}
-            color={colors.onSurfaceVariant}
-          />
+        <ThumbnailImage attachment={attachment} style={{ width: edge, height: edge }} />
+        {captionText && (
+          <Text
+            variant="labelMedium"
+            style={{ color: hasOtherDate ? colors.tertiary : colors.onSurfaceVariant }}
+          >
+            {captionText}
+          </Text>
         )}
       </Touchable>
       {removeAction && (
@@ -53,7 +48,8 @@ export function PhotoThumbnail({ attachment: { id, localPath, fileName }, remove
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  container: { alignSelf: 'flex-start' },
+  button: { alignItems: 'center', gap: 2, borderRadius: RADIUS.control },
   removeButton: { position: 'absolute', top: -SPACE.xs, right: -SPACE.xs },
   removeBackground: { position: 'absolute', inset: 9, borderRadius: RADIUS.raisedCard },
 });

@@ -23,19 +23,22 @@ export default {
   photoImport: {
     title: 'Add from photos',
     photoCount: { one: '{count} photo', other: '{count} photos' },
+    newBlockCount: { one: '{count} new block', other: '{count} new blocks' },
     choosePhotos: 'Choose photos',
     emptyTitle: 'No new photos',
     emptyMessage: 'Choose up to 60 photos of your work. Their dates and times become blocks.',
     reading: 'Reading photos…',
     saving: 'Saving photos…',
-    hint: 'Check each block. Tap a photo to move it or leave it out.',
+    hint: 'Tap a photo to move it or leave it out.',
     duplicates: {
       one: '{count} photo was skipped because you already added it.',
       other: '{count} photos were skipped because you already added them.',
     },
     undatedTitle: 'Needs a date',
-    undatedMessage:
-      'These photos have no usable date. Choose one for all, or tap a photo to date it alone.',
+    undatedMessage: {
+      one: 'This photo does not say when it was taken.',
+      other: 'Choose one date for all of these photos, or tap a photo to give it its own.',
+    },
     chooseDate: 'Choose date',
     unassignedTitle: 'No room',
     unassignedMessage:
@@ -46,7 +49,6 @@ export default {
     details: 'Details',
     excludeBlock: 'Leave out block',
     photoTitle: 'Move photo',
-    captureTime: 'Taken {dateTime}',
     noTime: 'No time yet',
     blockFull: 'Full',
     newBlock: 'New block',
@@ -60,8 +62,8 @@ export default {
       one: 'The report for {dates} is Final. Reopen it as a Draft to add to it.',
       other: 'The reports for {dates} are Final. Reopen them as Drafts to add to them.',
     },
-    saved: '{blocks} and {photos} added',
-    savedItems: '{items} added',
+    saved: '{items} added',
+    conjunction: ' and ',
     keptMessage: {
       one: 'You have changed {dates} since saving, so that day was not undone.',
       other: 'You have changed {dates} since saving, so those days were not undone.',

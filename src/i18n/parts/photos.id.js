@@ -26,19 +26,22 @@ export default {
   photoImport: {
     title: 'Tambah dari foto',
     photoCount: { one: '{count} foto', other: '{count} foto' },
+    newBlockCount: { one: '{count} kegiatan baru', other: '{count} kegiatan baru' },
     choosePhotos: 'Pilih foto',
     emptyTitle: 'Tidak ada foto baru',
     emptyMessage: 'Pilih hingga 60 foto. Kegiatan disusun dari tanggal dan jam pengambilannya.',
     reading: 'Membaca foto…',
     saving: 'Menyimpan foto…',
-    hint: 'Periksa tiap kegiatan. Ketuk foto untuk memindahkan atau melewatinya.',
+    hint: 'Ketuk foto untuk memindahkan atau melewatinya.',
     duplicates: {
       one: '{count} foto dilewati karena sudah pernah ditambahkan.',
       other: '{count} foto dilewati karena sudah pernah ditambahkan.',
     },
     undatedTitle: 'Perlu tanggal',
-    undatedMessage:
-      'Tanggal foto ini tidak diketahui. Pilih satu tanggal untuk semua, atau ketuk foto satu per satu.',
+    undatedMessage: {
+      one: 'Tanggal pengambilan foto ini tidak diketahui.',
+      other: 'Pilih satu tanggal untuk semua foto ini, atau ketuk foto satu per satu.',
+    },
     chooseDate: 'Pilih tanggal',
     unassignedTitle: 'Melebihi batas',
     unassignedMessage:
@@ -49,7 +52,6 @@ export default {
     details: 'Rincian',
     excludeBlock: 'Lewati kegiatan',
     photoTitle: 'Pindahkan foto',
-    captureTime: 'Diambil {dateTime}',
     noTime: 'Jam belum diisi',
     blockFull: 'Penuh',
     newBlock: 'Kegiatan baru',
@@ -63,8 +65,8 @@ export default {
       one: 'Laporan {dates} sudah Final. Buka kembali sebagai Draf untuk menambah isinya.',
       other: 'Laporan {dates} sudah Final. Buka kembali sebagai Draf untuk menambah isinya.',
     },
-    saved: '{blocks} dan {photos} ditambahkan',
-    savedItems: '{items} ditambahkan',
+    saved: '{items} ditambahkan',
+    conjunction: ' dan ',
     keptMessage: {
       one: 'Laporan {dates} sudah Anda ubah setelah disimpan, sehingga tidak diurungkan.',
       other: 'Laporan {dates} sudah Anda ubah setelah disimpan, sehingga tidak diurungkan.',
