@@ -18,6 +18,7 @@ import { MonthlyPdfScreen } from '../screens/MonthlyPdfScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { NotePickerScreen } from '../screens/NotePickerScreen';
 import { PdfPreviewScreen } from '../screens/PdfPreviewScreen';
+import { PhotoImportScreen } from '../screens/PhotoImportScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { ReportEditorScreen } from '../screens/ReportEditorScreen';
@@ -50,6 +51,7 @@ const SCREENS = {
   CategoryList: CategoryListScreen,
   CategoryEditor: CategoryEditorScreen,
   CategoryTasks: CategoryTasksScreen,
+  PhotoImport: PhotoImportScreen,
   About: AboutScreen,
 };
 // Two open editors of one block would share an editor draft.

@@ -4,6 +4,7 @@ const ROUTE_FACTORIES_BY_KIND = {
     { name: 'BlockEditor', params: { date, blockId: recordId ?? undefined } },
   ],
   note: ({ recordId }) => [{ name: 'NoteEditor', params: { noteId: recordId } }],
+  photoImport: () => [{ name: 'PhotoImport' }],
 };
 
 /** Reopens each editor that had unsaved input when the process ended. */
@@ -12,10 +13,12 @@ export function createInitialRoutes(profile, editorDrafts) {
     return [{ name: 'ProfileSetup' }];
   }
   const tabName = editorDrafts[0]?.kind === 'note' ? 'Notes' : 'History';
+  // Saving the photo review returns to History, so no other editor can be below it.
+  const getOrder = ({ kind }) => Number(kind !== 'photoImport');
   return [
     { name: 'Tabs', state: { routes: [{ name: tabName }] } },
-    ...editorDrafts.flatMap((editorDraft) =>
-      ROUTE_FACTORIES_BY_KIND[editorDraft.kind](editorDraft),
-    ),
+    ...[...editorDrafts]
+      .sort((first, second) => getOrder(first) - getOrder(second))
+      .flatMap((editorDraft) => ROUTE_FACTORIES_BY_KIND[editorDraft.kind](editorDraft)),
   ];
 }

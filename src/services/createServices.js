@@ -1,5 +1,6 @@
 import { createAbsenceService } from './absenceService';
 import { createAdService } from './adService';
+import { createAttachmentImporter } from './attachments/attachmentImporter';
 import { createAttachmentService } from './attachments/attachmentService';
 import { createAttachmentStore } from './attachments/attachmentStore';
 import { createPhotoTileService } from './attachments/photoTileService';
@@ -14,6 +15,8 @@ import { createEditorDraftService } from './editorDraftService';
 import { createReportFormatService } from './export/reportFormatService';
 import { createMaintenanceService } from './maintenanceService';
 import { createNoteService } from './noteService';
+import { createPhotoImportService } from './photoImport/photoImportService';
+import { createPhotoImportWriter } from './photoImport/photoImportWriter';
 import { createProfileService } from './profileService';
 import { createReminderService } from './reminderService';
 import { createBlockService } from './reports/blockService';
@@ -34,6 +37,7 @@ const SERVICE_FACTORIES = {
   storageReserve: createStorageReserve,
   temporaryFileService: createTemporaryFileService,
   attachmentStore: createAttachmentStore,
+  attachmentImporter: createAttachmentImporter,
   attachmentService: createAttachmentService,
   photoTileService: createPhotoTileService,
   maintenanceService: createMaintenanceService,
@@ -47,6 +51,8 @@ const SERVICE_FACTORIES = {
   reportService: createReportService,
   blockService: createBlockService,
   suggestionService: createSuggestionService,
+  photoImportService: createPhotoImportService,
+  photoImportWriter: createPhotoImportWriter,
   noteService: createNoteService,
   dictationService: createDictationService,
   scanService: createScanService,
