@@ -7,6 +7,7 @@ export default {
     emptyTitle: 'No reports in this period',
     emptyMessage: 'Record a day’s work in time blocks, then export it as a PDF to sign.',
     createReport: 'Create report',
+    reports: { one: 'Report', other: 'Reports' },
     workedCount: { one: '{count} day', other: '{count} days' },
     absentCount: '{count} absent',
     missingCount: '{count} missing',

@@ -7,6 +7,7 @@ export default {
     emptyTitle: 'Tidak ada laporan pada periode ini',
     emptyMessage: 'Catat kegiatan harian Anda, lalu ekspor sebagai PDF untuk ditandatangani.',
     createReport: 'Buat laporan',
+    reports: { one: 'Laporan', other: 'Laporan' },
     workedCount: { one: '{count} hari', other: '{count} hari' },
     absentCount: '{count} tidak masuk',
     missingCount: '{count} belum diisi',
