@@ -84,7 +84,9 @@ test('a long press deletes a report after a confirmation', async ({ page }) => {
   await expect(getReportRows(page)).toHaveText([/12 Oct/]);
 });
 
-test('the week cells show each status, open their day, and follow the date', async ({ page }) => {
+test('the week cells show each status, open their day without storing it, and follow the date', async ({
+  page,
+}) => {
   const reports = [{ date: '2026-10-12', status: 'final' }, { date: '2026-10-14' }];
   await openApp(page, { now: TEST_TIME, dataset: { reports } });
   await getRadio(page, 'Week').click();
@@ -92,17 +94,81 @@ test('the week cells show each status, open their day, and follow the date', asy
 
   await expect(getButton(page, 'Monday, 12 October 2026: Final')).toBeEnabled();
   await expect(getButton(page, 'Wednesday, 14 October 2026: Draft')).toBeEnabled();
-  await expect(getButton(page, 'Saturday, 17 October 2026: Non-working day')).toBeDisabled();
+  await expect(getButton(page, 'Saturday, 17 October 2026: Non-working day')).toBeEnabled();
   await expect(todayCell).toHaveAccessibleName(/^Thursday/);
 
+  await todayCell.click();
+  await getButton(page, 'Back').click();
   await getButton(page, 'Tuesday, 13 October 2026: Missing').click();
   await addBlock(page, '8', '9');
   await expect(getBlockCards(page)).toHaveCount(1);
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Tuesday, 13 October 2026: Draft')).toBeVisible();
+  await expect(getReportRows(page)).toHaveText([/14 Oct/, /13 Oct/, /12 Oct/]);
 
   await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
-  await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: Missing');
+  await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet');
+});
+
+test('an absence is recorded in three taps, extended over a weekend and deleted', async ({
+  page,
+}) => {
+  await openApp(page, { now: TEST_TIME, dataset: createDataset(['2026-10-01']) });
+
+  await getButton(page, 'Friday, 9 October 2026: Missing').click();
+  await getButton(page, 'Did not work').click();
+  await getRadio(page, 'Permission').click();
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Permission').click();
+  await getRadio(page, 'Sick').click();
+  await getButton(page, 'Last day').click();
+  await pickDate(page, '2026-10-12');
+  await expect(getText(page, 'Counts as 2 working days.')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Sick')).toContainText('9 Oct – 12 Oct 2026');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Summary: 1 day · 1 h · 2 absent · 7 missing')).toBeVisible();
+
+  await getButton(page, 'Monday, 12 October 2026: Sick').click({ delay: 900 });
+  await getButton(page, 'Delete absence').click();
+  await answerDialog(page, 'Delete');
+  await expect(getButton(page, 'Friday, 9 October 2026: Missing')).toBeVisible();
+});
+
+test('Year groups by month, a six-week month shows its first card, and a split week has one month', async ({
+  page,
+}) => {
+  const reports = [
+    { date: '2026-08-28', blocks: [] },
+    {
+      date: '2026-08-31',
+      blocks: [{}, { description: 'Site visit', pdfFileNames: ['order.pdf'] }],
+    },
+    { date: '2026-10-14' },
+  ];
+  await openApp(page, { now: TEST_TIME, dataset: { reports } });
+  await getRadio(page, 'Year').click();
+
+  await getButton(page, 'August 2026 1 day · 2 h · 20 missing').click();
+  await expect(getButton(page, 'Monday, 31 August 2026: Draft')).toBeVisible();
+  await expect(getReportRows(page).first()).toHaveText(
+    /Routine task 1Site visit2 blocks · 2 h · 1 attachment$/,
+  );
+  await expect(getReportRows(page).first()).toBeInViewport({ ratio: 1 });
+
+  await getRadio(page, 'Week').click();
+  await getButton(page, 'Next period').click();
+  await getButton(page, 'Previous period').click();
+  await expect(getButton(page, 'Friday, 31 July 2026: No report')).toBeVisible();
+  await getButton(page, 'Monthly PDF').click();
+  await expect(getText(page, 'July 2026')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getRadio(page, 'Month').click();
+  await expect(getText(page, 'July 2026')).toBeVisible();
+
+  await getButton(page, 'Today').click();
+  await expect(getReportRows(page)).toHaveText([/14 Oct/]);
 });
 
 test('search finds a report of any year by its block text', async ({ page }) => {

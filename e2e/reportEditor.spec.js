@@ -5,6 +5,7 @@ import {
   chooseOption,
   getButton,
   getField,
+  getRadio,
   getTab,
   getText,
 } from './support/controls';
@@ -133,4 +134,17 @@ test('the menu changes the date to an unused one, and deletes the report', async
   await chooseMenuItem(page, menuButton, 'Delete report');
   await answerDialog(page, 'Delete');
   await expect(getReportRows(page)).toHaveText([/14 Oct/]);
+});
+
+test('a block takes one of the active categories, and its card names it', async ({ page }) => {
+  const categories = [{ name: 'Records' }, { name: 'Census', isArchived: true }];
+  await openReportEditor(page, {}, { categories });
+
+  await getBlockCards(page).click();
+  await getButton(page, 'Category').click();
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/No category/, /Records/]);
+  await getRadio(page, 'Records').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getBlockCards(page)).toContainText('Records');
 });

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import { callDevControl, openApp } from './support/app';
 import {
   answerDialog,
@@ -9,18 +11,17 @@ import {
 } from './support/controls';
 import { pickHour } from './support/datePicker';
 import { expect, test } from './support/fixtures';
-import { TEST_TIME } from './support/reports';
+import { addBlock, TEST_TIME } from './support/reports';
 import { allowWarnings } from '../testing/warnings';
 
-test('the reminder needs permission, follows the working days and opens today', async ({
+test('the reminder needs permission, follows the settings and the data, and opens its day', async ({
   page,
 }) => {
   allowWarnings(/permission was denied/);
   const getSchedule = async () =>
-    (await callDevControl(page, 'getReminderSchedule')).map(({ isoWeekday, hour }) => [
-      isoWeekday,
-      hour,
-    ]);
+    (await callDevControl(page, 'getReminderSchedule'))
+      .slice(0, 4)
+      .map(({ triggerTimeMs }) => format(triggerTimeMs, 'EEE d H'));
   await openApp(page, { now: TEST_TIME, dataset: {}, query: { notifications: 'denied' } });
   await getTab(page, 'Profile').click();
   const reminderSwitch = page.getByRole('switch', { name: 'Daily reminder' });
@@ -39,11 +40,18 @@ test('the reminder needs permission, follows the working days and opens today', 
   await page.getByRole('checkbox', { name: 'Monday' }).click();
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
   await answerDialog(page, 'OK');
-  await expect.poll(getSchedule).toEqual([2, 3, 4, 5, 6].map((isoWeekday) => [isoWeekday, 17]));
+  await expect.poll(getSchedule).toEqual(['Thu 15 17', 'Fri 16 17', 'Sat 17 17', 'Tue 20 17']);
 
-  await callDevControl(page, 'pressReminder');
+  await callDevControl(page, 'pressReminder', '2026-10-14');
+  await expect(getText(page, 'Wednesday, 14 October 2026')).toBeVisible();
+  await getButton(page, 'Next day').click();
   await expect(getText(page, 'Thursday, 15 October 2026')).toBeVisible();
+  await addBlock(page, '8', '9');
+  await expect.poll(getSchedule).toEqual(['Fri 16 17', 'Sat 17 17', 'Tue 20 17', 'Wed 21 17']);
+
+  await callDevControl(page, 'setControl', 'notifications', 'denied');
   await getButton(page, 'Back').click();
+  await expect(getText(page, /^Cannot remind you: notifications are off/)).toBeVisible();
   await reminderSwitch.click();
   await expect.poll(getSchedule).toEqual([]);
 });

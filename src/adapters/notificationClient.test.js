@@ -4,8 +4,11 @@ import { Platform } from 'react-native';
 import { notificationClient } from './notificationClient';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
@@ -15,7 +18,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
-/** Returns a function that stores and emits the press of a notification delivered at `date`. */
+/** Returns a function that stores and emits the press of a notification with `data`, delivered at `date`. */
 function mockResponses() {
   const listeners = new Set();
   let lastResponse = null;
@@ -27,26 +30,50 @@ function mockResponses() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return (date) => {
-    lastResponse = { notification: { date, request: { identifier: 'monday' } } };
+  return (date, data = null) => {
+    lastResponse = { notification: { date, request: { identifier: 'monday', content: { data } } } };
     listeners.forEach((listener) => listener(lastResponse));
   };
 }
 
-test.each([true, false])(
-  'creates the Android channel and returns permission %s',
-  async (granted) => {
-    Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
+test('a reminder that arrives in the foreground is presented', async () => {
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall;
 
-    expect(await notificationClient.requestPermission({ channelName: 'Pengingat' })).toBe(granted);
+  // Android shows no banner without the sound.
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+  });
+});
+
+test.each([
+  [{ status: 'granted', granted: true }, 5, true],
+  [{ status: 'denied', granted: false }, 5, false],
+  [{ status: 'denied', granted: true }, 5, false],
+  [{ status: 'granted', granted: true }, 2, Platform.OS === 'ios'],
+])(
+  'the response %j with channel importance %i gives permission %s',
+  async (response, importance, isPermitted) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined', granted: false });
+    Notifications.requestPermissionsAsync.mockImplementation(async () => {
+      Notifications.getPermissionsAsync.mockResolvedValue(response);
+      return response;
+    });
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
+
+    expect(await notificationClient.hasPermission()).toBe(false);
+    expect(await notificationClient.requestPermission({ channelName: 'Pengingat' })).toBe(
+      isPermitted,
+    );
     expect(Notifications.setNotificationChannelAsync.mock.lastCall).toEqual(
       Platform.select({ android: ['reminders', { name: 'Pengingat', importance: 5 }] }),
     );
   },
 );
 
-test('replaces the schedule and counts weekdays from Sunday', async () => {
-  const requests = ['obsolete'];
+test('dated triggers replace weekly ones, and a press returns the date of its reminder', async () => {
+  const requests = [{ trigger: { type: 'weekly', weekday: 2, hour: 16, minute: 0 } }];
   Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
     requests.splice(0),
   );
@@ -54,19 +81,21 @@ test('replaces the schedule and counts weekdays from Sunday', async () => {
     requests.push(request),
   );
   const content = { title: 'Dayfolio', body: 'Write your report' };
-  const time = { hour: 16, minute: 30 };
+  const triggerTimeMs = new Date(2026, 9, 12, 16, 30).getTime();
+  const emitPress = mockResponses();
+  const listener = jest.fn();
+  notificationClient.addPressListener(listener);
 
   await notificationClient.replaceSchedule({
     channelName: 'Reminders',
-    reminders: [1, 6, 7].map((isoWeekday) => ({ isoWeekday, ...time, ...content })),
+    reminders: [{ date: '2026-10-12', triggerTimeMs, ...content }],
   });
+  emitPress(triggerTimeMs, requests[0].content.data);
 
-  expect(requests).toMatchObject(
-    [2, 7, 1].map((weekday) => ({
-      content,
-      trigger: { type: 'weekly', channelId: 'reminders', weekday, ...time },
-    })),
-  );
+  expect(requests).toMatchObject([
+    { content, trigger: { type: 'date', channelId: 'reminders', date: triggerTimeMs } },
+  ]);
+  expect(listener.mock.calls).toEqual([[{ date: '2026-10-12' }]]);
 });
 
 test('reports the launching press once, despite a repeated event and a second subscription', () => {
@@ -83,7 +112,7 @@ test('reports the launching press once, despite a repeated event and a second su
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('reports each delivery of a repeating reminder until the listener is removed', () => {
+test('reports each delivery until the listener is removed', () => {
   const emitPress = mockResponses();
   const listener = jest.fn();
   const removeListener = notificationClient.addPressListener(listener);

@@ -28,6 +28,7 @@ const LIGHT_COLORS = {
   onAbsenceContainer: '#614A00',
   missingContainer: '#FFE2E2',
   onMissingContainer: '#B71C1C',
+  workingDayContainer: '#EDF0F4',
   background: '#FEFEFE',
   onBackground: '#1A1A1A',
   surface: '#FFFFFF',
@@ -82,6 +83,7 @@ const DARK_COLORS = {
   onAbsenceContainer: '#FFE599',
   missingContainer: '#701C1C',
   onMissingContainer: '#FFD9D9',
+  workingDayContainer: '#2D2D2D',
   background: '#121212',
   onBackground: '#E8E8E8',
   surface: '#1A1A1A',
@@ -126,6 +128,7 @@ export const TONES = {
 };
 
 const ABSENCE_TONE = { containerRole: 'absenceContainer', contentRole: 'onAbsenceContainer' };
+const WORKING_DAY_TONE = { containerRole: 'workingDayContainer', contentRole: 'onSurfaceVariant' };
 
 /** Each colored day status has an icon of its own, so that none depends on color alone. */
 export const STATUS_APPEARANCES = {
@@ -137,11 +140,11 @@ export const STATUS_APPEARANCES = {
     icon: 'alert-circle-outline',
   },
   sick: { ...ABSENCE_TONE, icon: 'medical-bag' },
-  leave: { ...ABSENCE_TONE, icon: 'beach' },
-  permission: { ...ABSENCE_TONE, icon: 'file-sign' },
+  leave: { ...ABSENCE_TONE, icon: 'palm-tree' },
+  permission: { ...ABSENCE_TONE, icon: 'email' },
   holiday: { ...ABSENCE_TONE, icon: 'flag' },
-  pending: { ...TONES.neutral, icon: 'plus' },
-  upcoming: TONES.neutral,
-  untracked: TONES.neutral,
+  pending: { ...WORKING_DAY_TONE, icon: 'plus' },
+  upcoming: WORKING_DAY_TONE,
+  untracked: WORKING_DAY_TONE,
   nonWorking: { contentRole: 'onSurfaceVariant' },
 };

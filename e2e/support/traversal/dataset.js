@@ -8,6 +8,18 @@ const LONG_PROFILE = {
 export const TRAVERSAL_DATASET = {
   profile: LONG_PROFILE,
   settings: { reminderEnabled: true },
+  categories: [
+    {
+      id: 'letters',
+      name: 'Orderly administration of the incoming and outgoing correspondence of the office',
+      targetQty: 1200,
+      targetUnit: 'letters',
+    },
+    { name: 'Census', isArchived: true },
+  ],
+  absences: [
+    { kind: 'permission', startDate: '2026-10-02', endDate: '2026-10-05', remark: 'Family event' },
+  ],
   reports: [
     { date: '2026-10-09', status: 'final' },
     { date: '2026-10-12', status: 'final' },
@@ -20,6 +32,7 @@ export const TRAVERSAL_DATASET = {
           output: 'Letter register',
           outputQty: 24,
           outputUnit: 'letters',
+          categoryId: 'letters',
           photoCount: 2,
           pdfFileNames: [LONG_FILE_NAME],
         },

@@ -8,6 +8,17 @@ export async function visitReportScreens({
   inspectScreen,
 }) {
   await inspectScreen('history', getButton(page, /Register incoming/));
+  await getRadio(page, translateMessage('periods.year')).click();
+  await inspectScreen('history-year', getButton(page, /^O.tober 2026/));
+  await getButton(page, new RegExp(`^${translateMessage('summary.title')}`)).click();
+  await inspectScreen('summary', getHeading(page, /^Orderly/));
+  await pressButton('statuses.permission');
+  await inspectScreen(
+    'absence-editor',
+    getText(page, translateMessage('absence.absentCount', { count: 2 })),
+  );
+  await goBack();
+  await goBack();
   await getRadio(page, translateMessage('periods.week')).click();
   await inspectScreen('history-week', page.locator('[aria-current=date]'));
   await pressButton('reportSearch.title');
