@@ -1,5 +1,7 @@
 const { withAndroidManifest } = require('expo/config-plugins');
 
+const { replacePermission } = require('./replacePermission');
+
 const PERMISSION_NAME = 'android.permission.WRITE_EXTERNAL_STORAGE';
 const ANDROID_9_API_LEVEL = '28';
 
@@ -9,17 +11,9 @@ const ANDROID_9_API_LEVEL = '28';
  */
 module.exports = function withLegacyCameraStorage(config) {
   return withAndroidManifest(config, (modConfig) => {
-    const { manifest } = modConfig.modResults;
-    manifest['uses-permission'] = [
-      ...manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== PERMISSION_NAME),
-      {
-        $: {
-          'android:name': PERMISSION_NAME,
-          'android:maxSdkVersion': ANDROID_9_API_LEVEL,
-          'tools:node': 'replace',
-        },
-      },
-    ];
+    replacePermission(modConfig.modResults.manifest, PERMISSION_NAME, {
+      'android:maxSdkVersion': ANDROID_9_API_LEVEL,
+    });
     return modConfig;
   });
 };

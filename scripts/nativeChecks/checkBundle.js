@@ -8,6 +8,8 @@ const { runExpo } = require('./expoTools');
 // Source map paths start at the project directory.
 const ENTRY_SOURCE = '/index.js';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|testing|bench|e2e)\/|\.test\.js$/;
+// Only the output of the React Compiler imports this module.
+const COMPILER_RUNTIME_SOURCE = '/node_modules/react/compiler-runtime.js';
 
 function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
@@ -27,7 +29,9 @@ function listBundleSources(platform) {
 
 function checkBundle(platform) {
   const sources = listBundleSources(platform);
-  assert.ok(sources.includes(ENTRY_SOURCE), `the source map does not list ${ENTRY_SOURCE}`);
+  for (const source of [ENTRY_SOURCE, COMPILER_RUNTIME_SOURCE]) {
+    assert.ok(sources.includes(source), `the source map does not list ${source}`);
+  }
   assert.deepEqual(
     sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
     [],

@@ -34,4 +34,14 @@ function checkIosConfig(config) {
   }
 }
 
-module.exports = { checkIosConfig };
+/** Built with the iOS 27 SDK, an app without the scene life cycle stops at launch. */
+function checkSceneSupport(config, appDelegate) {
+  const { UISceneConfigurations } =
+    config.modResults.ios.infoPlist.UIApplicationSceneManifest ?? {};
+  const [scene] = UISceneConfigurations?.UIWindowSceneSessionRoleApplication ?? [];
+  assert.equal(scene?.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+}
+
+module.exports = { checkIosConfig, checkSceneSupport };

@@ -17,6 +17,10 @@ function runExpo(toolArguments) {
   return runTool('expo/bin/cli', toolArguments);
 }
 
+function runAutolinking(command, platform) {
+  return JSON.parse(runTool('expo/bin/autolinking', [command, '--platform', platform, '--json']));
+}
+
 /** Returns the app config, with the native files that its plugins produce in `modResults`. */
 function introspectConfig() {
   const config = JSON.parse(runExpo(['config', '--type', 'introspect', '--json']));
@@ -25,17 +29,25 @@ function introspectConfig() {
 
 /** Returns the linked packages. `sourceDir` and `packageImportPath` exist only for Android. */
 function listLinkedPackages(platform) {
-  const runAutolinking = (command) =>
-    JSON.parse(runTool('expo/bin/autolinking', [command, '--platform', platform, '--json']));
-
-  const expoModules = runAutolinking('resolve').modules.map(({ packageName, projects }) => ({
-    name: packageName,
-    sourceDir: projects?.[0]?.sourceDir,
-  }));
-  const reactNativeModules = Object.values(runAutolinking('react-native-config').dependencies)
+  const expoModules = runAutolinking('resolve', platform).modules.map(
+    ({ packageName, projects }) => ({
+      name: packageName,
+      sourceDir: projects?.[0]?.sourceDir,
+    }),
+  );
+  const reactNativeModules = Object.values(
+    runAutolinking('react-native-config', platform).dependencies,
+  )
     .filter(({ platforms }) => platforms[platform])
     .map(({ name, platforms }) => ({ name, ...platforms[platform] }));
   return [...expoModules, ...reactNativeModules];
 }
 
-module.exports = { introspectConfig, listLinkedPackages, PLATFORMS, PROJECT_DIRECTORY, runExpo };
+module.exports = {
+  introspectConfig,
+  listLinkedPackages,
+  PLATFORMS,
+  PROJECT_DIRECTORY,
+  runAutolinking,
+  runExpo,
+};
