@@ -1,13 +1,17 @@
 import { callDevControl, openApp, terminateAndRelaunch } from './support/app';
-import { fillFields, getButton, getField, getTab, getText } from './support/controls';
+import { answerDialog, fillFields, getButton, getField, getTab, getText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { DICTATED_SENTENCES } from '../dev/adapters/dictationScript';
 
-async function startRecording(page, query) {
-  await openApp(page, { query, dataset: {} });
+async function pressRecordInNotes(page) {
   await getTab(page, 'Notes').click();
   await getButton(page, 'Record voice note').click();
   await getButton(page, 'Record').click();
+}
+
+async function startRecording(page, query) {
+  await openApp(page, { query, dataset: {} });
+  await pressRecordInNotes(page);
 }
 
 test('a typed note survives termination, and is saved and found', async ({ page }) => {
@@ -49,12 +53,37 @@ test('dictated text appears live and is saved as a voice note', async ({ page })
   await expect(getText(page, /^The team meeting started at nine\. We/)).toBeVisible();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
   expect(await getLastDeviceRequest()).toEqual({ method: 'setKeepAwake', isEnabled: true });
+  await expect(getText(page, DICTATED_SENTENCES.at(-1))).toBeVisible();
   await getButton(page, 'Stop').click();
 
-  await expect(getField(page, 'Body')).toHaveValue(/^The team meeting started at nine\. We/);
+  await expect(getField(page, 'Body')).toHaveValue(DICTATED_SENTENCES.join(' '));
   expect(await getLastDeviceRequest()).toEqual({ method: 'setKeepAwake', isEnabled: false });
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^The team meeting/)).toContainText('Voice');
+});
+
+test('without a model, dictation needs a consent that Profile can withdraw', async ({ page }) => {
+  const consentSwitch = page.getByRole('switch', { name: 'Online speech recognition' });
+  await startRecording(page, { speech: 'no-model' });
+  await answerDialog(page, 'Not now');
+  await expect(getText(page, 'Nothing was recorded')).toBeVisible();
+  expect(await callDevControl(page, 'getSpeechRequests')).toEqual([]);
+
+  await getButton(page, 'Record').click();
+  await answerDialog(page, 'Allow');
+  await expect(getText(page, /^The/).first()).toBeVisible();
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Save').click();
+
+  await getTab(page, 'Profile').click();
+  await expect(consentSwitch).toBeChecked();
+  await consentSwitch.click();
+  await expect(consentSwitch).not.toBeChecked();
+  await pressRecordInNotes(page);
+  await expect(page.getByRole('dialog')).toContainText('Allow online speech recognition?');
+  expect(await callDevControl(page, 'getSpeechRequests')).toEqual([
+    { locale: 'en-US', isOnDevice: false },
+  ]);
 });
 
 test('recognizer failures show their messages, and going back keeps the text', async ({ page }) => {
@@ -63,6 +92,7 @@ test('recognizer failures show their messages, and going back keeps the text', a
 
   await callDevControl(page, 'setControl', 'speech', 'network-error');
   await getButton(page, 'Record').click();
+  await answerDialog(page, 'Allow');
   await expect(getText(page, 'Speech recognition needs a connection on this device')).toBeVisible();
 
   await getButton(page, 'Back').click();

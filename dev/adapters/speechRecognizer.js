@@ -1,25 +1,29 @@
 import { DICTATED_SENTENCES } from './dictationScript';
 
 const RESULT_INTERVAL_MS = 200;
+const PAUSE_MS = 1200;
 
-// One partial result per word, then the final result, which adds the period.
-const SCRIPTED_RESULTS = DICTATED_SENTENCES.flatMap((sentence) => {
+// One partial result per word, then the sentence with its period. As on iOS 16 and 17, only the
+// first sentence gets a final result, and the partial text restarts after a pause.
+const SCRIPT = DICTATED_SENTENCES.flatMap((sentence, sentenceIndex) => {
   const words = sentence.slice(0, -1).split(' ');
   const partials = words.map((_, wordIndex) => words.slice(0, wordIndex + 1).join(' '));
-  return [...partials, sentence].map((transcript) => ({
-    type: 'result',
-    transcript,
-    isFinal: transcript === sentence,
+  return [...partials, sentence].map((transcript, resultIndex) => ({
+    delayMs: sentenceIndex > 1 && resultIndex === 0 ? PAUSE_MS : RESULT_INTERVAL_MS,
+    result: { type: 'result', transcript, isFinal: sentenceIndex === 0 && transcript === sentence },
   }));
 });
 
-/** With `speech=network-error`, recognition fails after the current sentence. */
-export function createSpeechRecognizer({ hasControl, recordRequest }) {
+/**
+ * Has an on-device model unless a `speech` control is set. With `speech=network-error`, recognition
+ * fails after the first sentence.
+ */
+export function createSpeechRecognizer({ getState, hasControl, recordRequest }) {
   const listeners = new Set();
   let timerId = null;
-  let pendingPartial = null;
 
   const isAvailable = () => !hasControl('speech', 'unavailable');
+  const hasModel = () => !getState().controls.speech;
   const isPermitted = () => !hasControl('microphone', 'denied');
 
   // As on a phone, an event never arrives before the call that caused it has returned.
@@ -27,26 +31,23 @@ export function createSpeechRecognizer({ hasControl, recordRequest }) {
     queueMicrotask(() => listeners.forEach((listener) => listener(event)));
   }
 
-  function endRecognition(lastEvent) {
+  function failRecognition(code) {
     clearTimeout(timerId);
-    pendingPartial = null;
-    [lastEvent, { type: 'end' }].filter(Boolean).forEach(emitEvent);
+    emitEvent({ type: 'error', code });
+    emitEvent({ type: 'end' });
   }
 
-  const failRecognition = (code) => endRecognition({ type: 'error', code });
-
-  function scheduleResult(resultIndex) {
+  function scheduleResult(stepIndex) {
+    const { delayMs, result } = SCRIPT[stepIndex];
     clearTimeout(timerId);
     timerId = setTimeout(() => {
-      const result = SCRIPTED_RESULTS[resultIndex];
-      pendingPartial = result.isFinal ? null : result;
       emitEvent(result);
       if (result.isFinal && hasControl('speech', 'network-error')) {
         failRecognition('network');
-      } else if (resultIndex + 1 < SCRIPTED_RESULTS.length) {
-        scheduleResult(resultIndex + 1);
+      } else if (stepIndex + 1 < SCRIPT.length) {
+        scheduleResult(stepIndex + 1);
       }
-    }, RESULT_INTERVAL_MS);
+    }, delayMs);
   }
 
   function startRecognition({ locale, isOnDevice }) {
@@ -55,6 +56,8 @@ export function createSpeechRecognizer({ hasControl, recordRequest }) {
       failRecognition('service-not-allowed');
     } else if (!isPermitted()) {
       failRecognition('not-allowed');
+    } else if (isOnDevice && !hasModel()) {
+      failRecognition('language-not-supported');
     } else {
       emitEvent({ type: 'start' });
       scheduleResult(0);
@@ -64,9 +67,10 @@ export function createSpeechRecognizer({ hasControl, recordRequest }) {
   return {
     isAvailable,
     requestPermission: async () => isPermitted(),
-    hasOnDeviceModel: async () => !hasControl('speech', 'network-error'),
+    getModelStatus: async () => (hasModel() ? 'installed' : 'absent'),
     startRecognition,
-    stopRecognition: () => endRecognition(pendingPartial && { ...pendingPartial, isFinal: true }),
+    // Android can answer a stop with this error and no final result.
+    stopRecognition: () => failRecognition('client'),
     abortRecognition: () => failRecognition('aborted'),
     addListener: (listener) => {
       listeners.add(listener);

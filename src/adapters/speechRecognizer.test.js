@@ -1,76 +1,80 @@
 import { ExpoSpeechRecognitionModule as nativeModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import { speechRecognizer } from './speechRecognizer';
 import { allowWarnings } from '../../testing/warnings';
-import { logWarning } from '../utils/logging';
 
-jest.mock('../utils/logging');
-jest.mock('expo-speech-recognition', () => {
-  const { EventEmitter } = require('expo');
-  return {
-    ExpoSpeechRecognitionModule: Object.assign(new EventEmitter(), {
-      isRecognitionAvailable: jest.fn(),
-      requestPermissionsAsync: jest.fn(),
-      supportsOnDeviceRecognition: jest.fn(),
-      getSupportedLocales: jest.fn(),
-      start: jest.fn(),
-      stop: jest.fn(),
-      abort: jest.fn(),
-    }),
-  };
-});
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule:
+    require('../../testing/libraryMocks/speechRecognition').createSpeechRecognitionModule(),
+}));
 
-test.each([true, false])('returns %s for availability and permission', async (expected) => {
-  nativeModule.isRecognitionAvailable.mockReturnValue(expected);
-  nativeModule.requestPermissionsAsync.mockResolvedValue({ granted: expected });
+const IS_IOS = Platform.OS === 'ios';
+const OPTIONS = { locale: 'id-ID', isOnDevice: true };
+const waitForEvents = () => new Promise((resolve) => setTimeout(resolve));
 
-  expect(speechRecognizer.isAvailable()).toBe(expected);
-  expect(await speechRecognizer.requestPermission()).toBe(expected);
+test('only Android can lack a recognizer', () => {
+  nativeModule.isRecognitionAvailable.mockReturnValue(false);
+
+  expect(speechRecognizer.isAvailable()).toBe(IS_IOS);
 });
 
 test.each([
-  [true, ['en-US', 'id-ID'], true],
-  [true, ['id_ID'], true],
-  [true, ['en-US'], false],
-  [false, ['id-ID'], false],
-])(
-  'with on-device support %s and models %j, id-ID is %s',
-  async (isSupported, installedLocales, expected) => {
-    nativeModule.supportsOnDeviceRecognition.mockReturnValue(isSupported);
-    nativeModule.getSupportedLocales.mockResolvedValue({ locales: ['id-ID'], installedLocales });
+  [['en-US', 'id-ID'], 'installed'],
+  [['id_ID'], 'installed'],
+  [['en-US'], 'absent'],
+])('with models %j, id-ID is %s on Android and unknown on iOS', async (locales, androidStatus) => {
+  nativeModule.state.installedLocales = locales;
 
-    expect(await speechRecognizer.hasOnDeviceModel('id-ID')).toBe(expected);
-  },
-);
-
-test('treats a failed model query as no model', async () => {
-  allowWarnings(/error_14/);
-  const error = new Error('error_14');
-  nativeModule.supportsOnDeviceRecognition.mockReturnValue(true);
-  nativeModule.getSupportedLocales.mockRejectedValue(error);
-
-  expect(await speechRecognizer.hasOnDeviceModel('id-ID')).toBe(false);
-  expect(logWarning).toHaveBeenCalledWith(expect.any(String), error);
+  expect(await speechRecognizer.getModelStatus('id-ID')).toBe(IS_IOS ? 'unknown' : androidStatus);
 });
 
-test('starts continuous recognition with partial results', () => {
-  speechRecognizer.startRecognition({ locale: 'id-ID', isOnDevice: true });
+test('a failed model query is no proof of a model', async () => {
+  allowWarnings(/error_14/);
+  nativeModule.getSupportedLocales.mockRejectedValueOnce(new Error('error_14'));
+
+  expect(await speechRecognizer.getModelStatus('en-US')).toBe(IS_IOS ? 'unknown' : 'absent');
+});
+
+test.each(
+  Platform.select({
+    ios: [['16.4', true]],
+    android: [
+      [32, false],
+      [33, true],
+    ],
+  }),
+)('on system version %s, continuous is %s', (version, continuous) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  speechRecognizer.startRecognition(OPTIONS);
 
   expect(nativeModule.start.mock.lastCall[0]).toMatchObject({
     lang: 'id-ID',
     interimResults: true,
-    continuous: true,
+    continuous,
     requiresOnDeviceRecognition: true,
   });
 });
 
-test.each([
-  ['stopRecognition', 'stop'],
-  ['abortRecognition', 'abort'],
-])('%s calls %s', (methodName, nativeMethodName) => {
-  speechRecognizer[methodName]();
+test('the audio of other apps resumes after a recording', async () => {
+  speechRecognizer.startRecognition(OPTIONS);
+  await waitForEvents();
 
-  expect(nativeModule[nativeMethodName]).toHaveBeenCalledTimes(1);
+  speechRecognizer.abortRecognition();
+  await waitForEvents();
+
+  expect(nativeModule.state).toMatchObject({ isRecording: false, isOtherAudioPaused: false });
+});
+
+test('the late end of a recording does not deactivate the session of the next', async () => {
+  nativeModule.setAudioSessionActiveIOS.mockClear();
+
+  speechRecognizer.abortRecognition();
+  speechRecognizer.startRecognition(OPTIONS);
+  await waitForEvents();
+
+  expect(nativeModule.setAudioSessionActiveIOS).not.toHaveBeenCalled();
 });
 
 test('translates events until the listener is removed', () => {

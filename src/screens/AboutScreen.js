@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AppIdentity } from '../components/app/AppIdentity';
@@ -6,6 +7,14 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { SectionCard } from '../components/common/SectionCard';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
+
+// Only Android can deny an app the network, and prove that a speech model is installed.
+const PLATFORM_KEY = Platform.OS === 'ios' ? 'ios' : 'android';
+const SECTIONS = [
+  ['about.dataTitle', 'about.dataMessage'],
+  ['about.networkTitle', `about.networkMessage.${PLATFORM_KEY}`],
+  ['about.speechTitle', `about.speechMessage.${PLATFORM_KEY}`],
+];
 
 export function AboutScreen() {
   const { translateMessage } = useLocalizer();
@@ -18,12 +27,11 @@ export function AboutScreen() {
           title={translateMessage('about.appName')}
           message={translateMessage('about.version', { version: device.appVersion })}
         />
-        <SectionCard title={translateMessage('about.dataTitle')}>
-          <Text variant="bodyMedium">{translateMessage('about.dataMessage')}</Text>
-        </SectionCard>
-        <SectionCard title={translateMessage('about.networkTitle')}>
-          <Text variant="bodyMedium">{translateMessage('about.networkMessage')}</Text>
-        </SectionCard>
+        {SECTIONS.map(([titleKey, messageKey]) => (
+          <SectionCard key={titleKey} title={translateMessage(titleKey)}>
+            <Text variant="bodyMedium">{translateMessage(messageKey)}</Text>
+          </SectionCard>
+        ))}
       </ScrollContent>
     </ScreenLayout>
   );

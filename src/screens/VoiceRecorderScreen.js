@@ -25,7 +25,8 @@ export function VoiceRecorderScreen({ route }) {
   const dictation = useDictation({ isForBlock: targetField !== undefined });
   const { status, stopReason, hasText } = dictation;
   const scrollViewRef = useRef(null);
-  const isRecording = status !== 'idle';
+  // While `starting`, the consent or permission dialog is open and the microphone is not.
+  const isRecording = status === 'listening' || status === 'stopping';
   const hasNotice = stopReason !== null && !(stopReason === 'user' && hasText);
   const settingsAction = {
     label: translateMessage('common.openSettings'),

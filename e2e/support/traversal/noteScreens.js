@@ -16,7 +16,11 @@ export async function visitNoteScreens({
   await pressButton('dictation.record');
   await inspectScreen('voice-denied', getButton(page, translateMessage('common.openSettings')));
   await callDevControl(page, 'setControl', 'microphone', null);
+  await callDevControl(page, 'setControl', 'speech', 'no-model');
   await pressButton('dictation.record');
+  await inspectScreen('voice-consent', page.getByRole('dialog'));
+  await answerDialog(page, translateMessage('dictation.consent.allow'));
+  await callDevControl(page, 'setControl', 'speech', null);
   await inspectScreen('voice-listening', getText(page, /We agreed/).first());
   await pressButton('dictation.stop');
   await inspectScreen('note-editor', getField(page, translateMessage('notes.body')));

@@ -17,6 +17,12 @@ export function PrivacySettingsCard() {
         title={translateMessage('settings.nonPersonalizedAds')}
         {...bindSetting('nonPersonalizedAds')}
       />
+      <SwitchRow
+        icon="microphone-outline"
+        title={translateMessage('settings.allowsOnlineSpeech')}
+        description={translateMessage('settings.allowsOnlineSpeechHint')}
+        {...bindSetting('allowsOnlineSpeech')}
+      />
       <ListRow
         icon="information-outline"
         title={translateMessage('about.title')}

@@ -6,6 +6,7 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { getTranscriptText } from '../../services/dictation/transcript';
 import { useAppStateListener } from '../common/useAppStateListener';
+import { useFeedback } from '../common/useFeedback';
 import { useKeepAwake } from '../common/useKeepAwake';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useOperation } from '../common/useOperation';
@@ -18,10 +19,22 @@ import { sendRouteResult } from '../common/useRouteResult';
 export function useDictation({ isForBlock }) {
   const navigation = useNavigation();
   const { dictationService, noteService, adapters } = useServices();
-  const { speechLocale } = useLocalizer();
+  const { speechLocale, translateMessage } = useLocalizer();
+  const { requestConfirmation } = useFeedback();
   const { runOperation } = useOperation();
   const [noteId] = useState(noteService.createNoteId);
-  const [machine] = useState(() => dictationService.createMachine(speechLocale));
+  const [machine] = useState(() =>
+    dictationService.createMachine({
+      locale: speechLocale,
+      requestConsent: () =>
+        requestConfirmation({
+          title: translateMessage('dictation.consent.title'),
+          message: translateMessage('dictation.consent.message'),
+          confirmLabel: translateMessage('dictation.consent.allow'),
+          cancelLabel: translateMessage('dictation.consent.decline'),
+        }),
+    }),
+  );
   const state = useSyncExternalStore(machine.addListener, machine.getState);
   const text = getTranscriptText(state);
   const hasText = text !== '';

@@ -8,7 +8,19 @@ export default {
     limitHint:
       'Your words appear here. Recording stops after 10 minutes, or after 60 seconds of silence.',
     listening: 'Listening…',
+    consent: {
+      title: 'Allow online speech recognition?',
+      message:
+        'To write down what you say, this phone may send the audio to its speech service, such as Google’s or Apple’s. You can withdraw this in Profile.',
+      allow: 'Allow',
+      decline: 'Not now',
+    },
     stopReasons: {
+      consentDeclined: {
+        title: 'Nothing was recorded',
+        message:
+          'To dictate on this phone, press Record and allow online speech recognition. You can also type the text.',
+      },
       user: { title: 'Nothing was heard', message: 'Press Record and speak close to the phone.' },
       silence: {
         title: 'Recording stopped after 60 seconds of silence',
@@ -41,6 +53,10 @@ export default {
       },
     },
   },
+  settings: {
+    allowsOnlineSpeech: 'Online speech recognition',
+    allowsOnlineSpeechHint: 'Lets dictated audio leave this phone',
+  },
   about: {
     title: 'About',
     appName: 'Dayfolio',
@@ -49,7 +65,16 @@ export default {
     dataMessage:
       'Your profile, reports, attachments and notes are stored only on this phone. There is no account and no server, and they are left out of the phone’s cloud backup. Uninstalling Dayfolio deletes them, so make a backup regularly and keep it somewhere else.',
     networkTitle: 'When the network is used',
-    networkMessage:
-      'Reports, PDFs and text scanning work offline. Voice notes are recognized on the phone when it has the speech model for your language. Otherwise the phone’s speech service may send the audio to Apple or Google.',
+    networkMessage: {
+      android:
+        'Dayfolio has no permission to use the internet. Reports, PDFs and text scanning work offline. A file leaves the phone only when you share it or save it somewhere else.',
+      ios: 'Reports, PDFs and text scanning work offline, and Dayfolio sends none of them anywhere. Scanning uses Google’s ML Kit, which sends Google usage statistics, such as the phone model and an installation ID, but not your images or text. This cannot be switched off.',
+    },
+    speechTitle: 'Dictation',
+    speechMessage: {
+      android:
+        'Speech is recognized on the phone when it has the model for your language. Otherwise the phone’s speech service, such as Google’s, may receive the audio. Dayfolio asks you first, and you can withdraw this in Profile.',
+      ios: 'Speech is recognized on the phone where possible, and otherwise by Apple, which then receives the audio. Dayfolio cannot tell which in advance, so it asks you first. You can withdraw this in Profile.',
+    },
   },
 };

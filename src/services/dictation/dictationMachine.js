@@ -1,5 +1,5 @@
+import { resolveRecognitionError } from './recognitionErrors';
 import { applyResult, commitPartialText, EMPTY_TRANSCRIPT } from './transcript';
-import { logWarning } from '../../utils/logging';
 
 const MAX_DURATION_MS = 10 * 60 * 1000;
 const SILENCE_TIMEOUT_MS = 60 * 1000;
@@ -8,25 +8,18 @@ const TICK_INTERVAL_MS = 1000;
 const RESTART_DELAY_MS = 250;
 // An iOS setup error is not followed by `end`.
 const END_TIMEOUT_MS = 2000;
-const MAX_RETRY_COUNT = 3;
-
-const SILENCE_ERROR_CODES = ['no-speech', 'speech-timeout'];
-const TRANSIENT_ERROR_CODES = ['busy', 'client', 'aborted'];
-const STOP_REASONS_BY_ERROR_CODE = {
-  'not-allowed': 'permissionDenied',
-  'service-not-allowed': 'unavailable',
-  'language-not-supported': 'languageUnsupported',
-  network: 'network',
-};
-// iOS also reports these when its server-based recognizer is offline.
-const POSSIBLY_OFFLINE_ERROR_CODES = ['service-not-allowed', 'audio-capture'];
 
 /**
  * Turns recognizer events into one transcript. `status` cycles through idle, starting, listening
  * and stopping. On the return to idle, `stopReason` is `user`, `silence`, `maxDuration`,
- * `interrupted` or a value of STOP_REASONS_BY_ERROR_CODE. No transition discards text.
+ * `interrupted`, or one that `prepareRecognition` or an error gives. No transition discards text.
  */
-export function createDictationMachine({ speechRecognizer, device, clock, locale }) {
+export function createDictationMachine({
+  speechRecognizer,
+  locale,
+  getTimeMs,
+  prepareRecognition,
+}) {
   const listeners = new Set();
   const timerIds = {};
   let state = { ...EMPTY_TRANSCRIPT, status: 'idle', elapsedMs: 0, stopReason: null };
@@ -39,12 +32,12 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
   }
 
   function clearTimer(timerName) {
-    clock.clearTimeout(timerIds[timerName]);
+    clearTimeout(timerIds[timerName]);
   }
 
   function setTimer(timerName, callback, delayMs) {
     clearTimer(timerName);
-    timerIds[timerName] = clock.setTimeout(callback, delayMs);
+    timerIds[timerName] = setTimeout(callback, delayMs);
   }
 
   /** Releases the microphone and returns to idle. */
@@ -59,13 +52,6 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
     }
     recording = null;
     updateState({ ...commitPartialText(state), status: 'idle', stopReason });
-  }
-
-  function failRecording(errorCode) {
-    const isOffline = recording.needsConnection && POSSIBLY_OFFLINE_ERROR_CODES.includes(errorCode);
-    finishRecording(
-      isOffline ? 'network' : (STOP_REASONS_BY_ERROR_CODE[errorCode] ?? 'interrupted'),
-    );
   }
 
   function startRecognizer() {
@@ -86,10 +72,10 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
 
   function handleResult(result) {
     if (result.transcript.trim() !== '') {
-      recording.lastSpeechTimeMs = clock.getTimeMs();
+      recording.lastSpeechTimeMs = getTimeMs();
       recording.retryCount = 0;
     }
-    updateState(applyResult(state, result));
+    updateState(applyResult(state, result, getTimeMs()));
   }
 
   function handleError({ code }) {
@@ -97,15 +83,12 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
       // Android reports `client` after a stop; `end` or its timeout follows.
       return;
     }
-    const isSilence = SILENCE_ERROR_CODES.includes(code);
-    recording.retryCount = isSilence ? 0 : recording.retryCount + 1;
-    if (
-      isSilence ||
-      (TRANSIENT_ERROR_CODES.includes(code) && recording.retryCount <= MAX_RETRY_COUNT)
-    ) {
-      setTimer('end', handleEnd, END_TIMEOUT_MS);
+    const { stopReason, ...changes } = resolveRecognitionError(code, recording);
+    if (stopReason) {
+      finishRecording(stopReason);
     } else {
-      failRecording(code);
+      Object.assign(recording, changes);
+      setTimer('end', handleEnd, END_TIMEOUT_MS);
     }
   }
 
@@ -129,7 +112,7 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
   }
 
   function handleTick() {
-    const timeMs = clock.getTimeMs();
+    const timeMs = getTimeMs();
     updateState({ elapsedMs: timeMs - recording.startTimeMs });
     if (state.elapsedMs >= MAX_DURATION_MS) {
       stopListening('maxDuration');
@@ -137,21 +120,6 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
       stopListening('silence');
     } else {
       setTimer('tick', handleTick, TICK_INTERVAL_MS - (state.elapsedMs % TICK_INTERVAL_MS));
-    }
-  }
-
-  /** Returns how the recognizer must run, and an `errorCode` if it cannot. */
-  async function inspectRecognizer() {
-    try {
-      const isOnDevice = await speechRecognizer.hasOnDeviceModel(locale);
-      const options = { isOnDevice, needsConnection: !isOnDevice && !(await device.isOnline()) };
-      if (!speechRecognizer.isAvailable()) {
-        return { ...options, errorCode: 'service-not-allowed' };
-      }
-      return (await speechRecognizer.requestPermission()) ? options : { errorCode: 'not-allowed' };
-    } catch (error) {
-      logWarning('Inspecting the speech recognizer failed', error);
-      return { errorCode: 'service-not-allowed' };
     }
   }
 
@@ -163,14 +131,14 @@ export function createDictationMachine({ speechRecognizer, device, clock, locale
     const startedRecording = { retryCount: 0 };
     recording = startedRecording;
     updateState({ status: 'starting', elapsedMs: 0, stopReason: null });
-    const { errorCode, ...options } = await inspectRecognizer();
+    const { stopReason, ...options } = await prepareRecognition();
     if (recording !== startedRecording) {
       return;
     }
-    const startTimeMs = clock.getTimeMs();
+    const startTimeMs = getTimeMs();
     Object.assign(recording, options, { startTimeMs, lastSpeechTimeMs: startTimeMs });
-    if (errorCode) {
-      failRecording(errorCode);
+    if (stopReason) {
+      finishRecording(stopReason);
       return;
     }
     recording.removeListener = speechRecognizer.addListener(handleEvent);

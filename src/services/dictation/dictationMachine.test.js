@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { createDictationService } from './dictationService';
 import { getTranscriptText } from './transcript';
+import { allowWarnings } from '../../../testing/warnings';
 
 const START = { type: 'start' };
 const END = { type: 'end' };
@@ -10,12 +11,12 @@ const createPartial = (transcript) => ({ type: 'result', transcript, isFinal: fa
 const createFinal = (transcript) => ({ type: 'result', transcript, isFinal: true });
 const createError = (code) => ({ type: 'error', code });
 
-function createHarness({ isOnline = true, ...recognizerOverrides } = {}) {
+function createHarness({ isOnline = true, modelStatus = 'absent', ...recognizerOverrides } = {}) {
   const listeners = new Set();
   const speechRecognizer = {
     isAvailable: () => true,
     requestPermission: async () => true,
-    hasOnDeviceModel: async () => false,
+    getModelStatus: async () => modelStatus,
     startRecognition: jest.fn(),
     stopRecognition: jest.fn(),
     abortRecognition: jest.fn(),
@@ -27,11 +28,18 @@ function createHarness({ isOnline = true, ...recognizerOverrides } = {}) {
   };
   const device = { isOnline: async () => isOnline };
   const getCurrentTime = () => new Date();
+  const settings = { allowsOnlineSpeech: false };
+  const settingsService = {
+    getSettings: async () => settings,
+    updateSettings: jest.fn(async (changes) => Object.assign(settings, changes)),
+  };
+  const requestConsent = jest.fn(async () => true);
   const machine = createDictationService({
+    settingsService,
     speechRecognizer,
     device,
     getCurrentTime,
-  }).createMachine('id-ID');
+  }).createMachine({ locale: 'id-ID', requestConsent });
 
   /** A step is a recognizer event, STOP or a delay in milliseconds. Returns the resulting state. */
   function runSteps(steps) {
@@ -47,7 +55,7 @@ function createHarness({ isOnline = true, ...recognizerOverrides } = {}) {
     return { ...machine.getState(), text: getTranscriptText(machine.getState()) };
   }
 
-  return { machine, speechRecognizer, listeners, runSteps };
+  return { machine, speechRecognizer, settingsService, requestConsent, listeners, runSteps };
 }
 
 async function startHarness(options) {
@@ -128,6 +136,12 @@ test.each([
     'yes yes',
     1,
   ],
+  [
+    'iOS 16 restarts its partial text after a pause',
+    [START, createPartial('Budget approved'), 2000, createPartial('Next'), STOP, END],
+    'Budget approved Next',
+    1,
+  ],
   ['no `end` follows a stop', [START, createPartial('kept'), STOP, 2000], 'kept', 1],
   ['a stop falls between two runs', [START, createFinal('kept'), END, STOP, 1000], 'kept', 1],
 ])('%s', async (_, steps, text, expectedStartCount) => {
@@ -202,6 +216,7 @@ test('a busy recognizer is retried three times', async () => {
 test.each([
   ['permissionDenied', { requestPermission: async () => false }],
   ['unavailable', { isAvailable: () => false }],
+  ['unavailable', { isAvailable: () => false, isOnline: false }],
 ])('the recognizer is not started when the outcome is %s', async (stopReason, overrides) => {
   const { machine, speechRecognizer } = await startHarness(overrides);
 
@@ -211,7 +226,7 @@ test.each([
 
 test('an installed model is used, and a second recording appends', async () => {
   const { machine, runSteps, speechRecognizer } = await startHarness({
-    hasOnDeviceModel: async () => true,
+    modelStatus: 'installed',
   });
   runSteps([createPartial('one'), createError('interrupted')]);
 
@@ -223,6 +238,76 @@ test('an installed model is used, and a second recording appends', async () => {
     isOnDevice: true,
   });
 });
+
+describe('consent to online recognition', () => {
+  test.each(['absent', 'unknown'])(
+    'with model status %s, a refusal starts nothing',
+    async (modelStatus) => {
+      const { machine, speechRecognizer, settingsService, requestConsent } = createHarness({
+        modelStatus,
+      });
+      requestConsent.mockResolvedValue(false);
+
+      await machine.startListening();
+
+      expect(machine.getState()).toMatchObject({ status: 'idle', stopReason: 'consentDeclined' });
+      expect(speechRecognizer.startRecognition).not.toHaveBeenCalled();
+      expect(settingsService.updateSettings).not.toHaveBeenCalled();
+    },
+  );
+
+  test('is requested once, and again after it is withdrawn', async () => {
+    const { machine, settingsService, requestConsent } = await startHarness();
+    machine.interruptListening();
+    await machine.startListening();
+    machine.interruptListening();
+    expect(requestConsent).toHaveBeenCalledTimes(1);
+
+    await settingsService.updateSettings({ allowsOnlineSpeech: false });
+    await machine.startListening();
+
+    expect(requestConsent).toHaveBeenCalledTimes(2);
+  });
+
+  test('applies to the recording even if it cannot be stored', async () => {
+    allowWarnings(/disk is full/);
+    const { machine, settingsService } = createHarness();
+    settingsService.updateSettings.mockRejectedValue(new Error('database or disk is full'));
+
+    await machine.startListening();
+
+    expect(machine.getState().status).toBe('listening');
+  });
+
+  test('is not requested for an installed model, which never falls back to a server', async () => {
+    const { runSteps, speechRecognizer, requestConsent } = await startHarness({
+      modelStatus: 'installed',
+    });
+
+    expect(runSteps([createError('service-not-allowed'), END, 5000]).stopReason).toBe(
+      'unavailable',
+    );
+    expect(speechRecognizer.startRecognition).toHaveBeenCalledTimes(1);
+    expect(requestConsent).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  [true, 'unavailable'],
+  [false, 'network'],
+])(
+  'an unknown model is tried before the server, whose failure with isOnline %s is %s',
+  async (isOnline, expectedReason) => {
+    const { runSteps, speechRecognizer } = await startHarness({ modelStatus: 'unknown', isOnline });
+    const failedRun = [createError('service-not-allowed'), END, 300];
+
+    expect(runSteps(failedRun).status).toBe('listening');
+    expect(runSteps(failedRun).stopReason).toBe(expectedReason);
+    expect(
+      speechRecognizer.startRecognition.mock.calls.map(([{ isOnDevice }]) => isOnDevice),
+    ).toEqual([true, false]);
+  },
+);
 
 test('closing during the permission request never opens the microphone', async () => {
   const { machine, speechRecognizer } = createHarness();
