@@ -5,9 +5,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { readPdf } from '../testing/readPdf';
 import { callDevControl, listStoredFiles, openApp } from './support/app';
+import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { SAMPLE_NOTES } from '../dev/sampleData/sampleNotes';
 import { allowWarnings } from '../testing/warnings';
+import { getButton, getTab } from './support/controls';
+import { createSamplePdf } from '../dev/sampleData/samplePdf';
 
 const PAGE_OPTIONS = {
   width: 595,
@@ -17,7 +20,8 @@ const PAGE_OPTIONS = {
 
 test.describe('dev server', () => {
   const REFUSED_HEADERS = {
-    'no origin': {},
+    'an opaque origin': { origin: 'null' },
+    'a foreign Host header and no origin': { host: 'dayfolio.invalid' },
     'another local origin': { origin: 'http://localhost:1' },
     'a Host header that is not loopback': {
       origin: 'http://dayfolio.invalid',
@@ -54,14 +58,41 @@ test.describe('dev server', () => {
   });
 
   for (const endpointName of ['pdf-page-sizes', 'recognize-text']) {
-    test(`${endpointName} reports a corrupt file`, async ({ request, baseURL }) => {
+    test(`${endpointName} accepts a request without an origin, and reports a corrupt file`, async ({
+      request,
+    }) => {
       const response = await request.post(`/dev-api/${endpointName}`, {
-        headers: { origin: baseURL },
         data: 'corrupt file content',
       });
       expect(await response.json()).toEqual({ errorMessage: expect.any(String) });
     });
   }
+
+  test('answers a failure that the file did not cause with status 500', async ({ request }) => {
+    const response = await request.post('/dev-api/pdf-page?options=%7B', { data: 'Report' });
+    expect(response.status()).toBe(500);
+  });
+
+  test('a server failure is not reported as a damaged PDF', async ({ page, browserErrors }) => {
+    await openApp(page, { dataset: {} });
+    await page.route('**/dev-api/*', (route) => route.fulfill({ status: 403 }), { times: 1 });
+    await getTab(page, 'Notes').click();
+    await getButton(page, 'Scan text').click();
+    const buffer = Buffer.from(await createSamplePdf('Minutes'));
+    await chooseFiles(page, getButton(page, 'Choose PDF'), {
+      name: 'minutes.pdf',
+      mimeType: 'application/pdf',
+      buffer,
+    });
+
+    await expect(page.getByRole('alert')).toContainText(/development server failed.*status 403/);
+    await expect(page.getByText('Cannot open this PDF')).toBeHidden();
+    expect(browserErrors.splice(0)).toEqual([expect.stringContaining('403')]);
+
+    await getButton(page, 'Reload pages').click();
+    await expect(page.getByRole('img', { name: /^Page 1 of/ }).first()).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
 });
 
 test.describe('wide window', () => {

@@ -22,8 +22,13 @@ export const device = {
     return isInternetReachable;
   },
 
-  setKeepAwake(isEnabled) {
-    return isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG);
+  // Android cannot release a tag while it has no activity, and ignores an activation while it holds
+  // one, so the tag is always released first. Both calls go to one native queue, in order.
+  async setKeepAwake(isEnabled) {
+    await Promise.all([
+      deactivateKeepAwake(KEEP_AWAKE_TAG),
+      isEnabled && activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+    ]);
   },
 
   setThemeMode(themeMode) {

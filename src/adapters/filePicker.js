@@ -1,8 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { runWriteOperation } from './fileErrors';
+import { pickDocuments } from './pickDocuments';
 import { AppError, convertToAppError, ErrorCode } from '../domain/errors';
 
 // At quality 1 the picker copies the original file instead of encoding it again.
@@ -65,14 +65,5 @@ export const filePicker = {
     return collectPhotos(ImagePicker.getPendingResultAsync);
   },
 
-  async pickDocuments({ mimeType, allowsMultiple }) {
-    const { assets } = await runWriteOperation(() =>
-      getDocumentAsync({ type: mimeType, multiple: allowsMultiple, copyToCacheDirectory: true }),
-    );
-    return (assets ?? []).map((asset) => ({
-      uri: asset.uri,
-      fileName: asset.name ?? null,
-      mimeType: asset.mimeType ?? null,
-    }));
-  },
+  pickDocuments,
 };

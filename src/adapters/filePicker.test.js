@@ -1,10 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
 import { filePicker } from './filePicker';
 import { createCodedError } from '../../testing/createCodedError';
 
-jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
@@ -45,11 +43,9 @@ test.each([
 test('returns no files after a cancellation', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
   ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED_RESULT);
-  getDocumentAsync.mockResolvedValue(CANCELLED_RESULT);
 
   expect(await filePicker.pickPhotos({ selectionLimit: 2 })).toEqual([]);
   expect(await filePicker.takePhoto()).toEqual([]);
-  expect(await filePicker.pickDocuments({ mimeType: '*/*', allowsMultiple: false })).toEqual([]);
 });
 
 test('returns the capture time of a camera photo', async () => {
@@ -95,28 +91,10 @@ test('returns the pending result, or no files if there is none', async () => {
   expect(await filePicker.getPendingPhotos()).toEqual([]);
 });
 
-test('returns a cached copy of each document with its original name', async () => {
-  const uri = 'file:///cache/DocumentPicker/1.pdf';
-  const mimeType = 'application/pdf';
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ uri, name: 'SK.pdf', mimeType }],
-  });
-
-  expect(await filePicker.pickDocuments({ mimeType, allowsMultiple: true })).toEqual([
-    { uri, fileName: 'SK.pdf', mimeType },
-  ]);
-  expect(getDocumentAsync).toHaveBeenCalledWith({
-    type: mimeType,
-    multiple: true,
-    copyToCacheDirectory: true,
-  });
-});
-
 test('reports STORAGE_FULL if the cached copy does not fit', async () => {
-  getDocumentAsync.mockRejectedValue(new Error('sendfile failed: ENOSPC'));
+  ImagePicker.launchImageLibraryAsync.mockRejectedValue(new Error('write failed: ENOSPC'));
 
-  await expect(filePicker.pickDocuments({ mimeType: '*/*' })).rejects.toHaveProperty(
+  await expect(filePicker.pickPhotos({ selectionLimit: 1 })).rejects.toHaveProperty(
     'code',
     'STORAGE_FULL',
   );

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Menu, useTheme } from 'react-native-paper';
 
 import { IconAction } from './IconAction';
@@ -13,6 +13,18 @@ export function OverflowMenu({ label, menuItems }) {
   const { translateMessage } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const anchor = <IconAction icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') {
+      return undefined;
+    }
+    // Paper's handler does not consume the event, so Back would also leave the screen.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
 
   if (!isOpen) {
     return anchor;

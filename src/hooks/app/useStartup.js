@@ -1,15 +1,36 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync as loadFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 
 import { createServices } from '../../services/createServices';
 import { logWarning } from '../../utils/logging';
 
+// Otherwise the splash screen hides at the first view, which is empty until startup ends.
+preventAutoHideAsync();
+
+const servicePromises = new WeakMap();
+
+/**
+ * A recreated Android activity mounts App again while the operations of the previous one still run.
+ * They must share one transaction queue and one attachment lock, so the services last as long as
+ * `adapters`.
+ */
+function getServices(adapters) {
+  if (!servicePromises.has(adapters)) {
+    const servicePromise = createServices(adapters).catch((error) => {
+      servicePromises.delete(adapters);
+      throw error;
+    });
+    servicePromises.set(adapters, servicePromise);
+  }
+  return servicePromises.get(adapters);
+}
+
 async function loadStartupState(adapters) {
   try {
     const [services] = await Promise.all([
-      createServices(adapters),
+      getServices(adapters),
       loadFonts(MaterialCommunityIcons.font),
     ]);
     const [profile, settings, editorDrafts] = await Promise.all([

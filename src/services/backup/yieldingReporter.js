@@ -1,7 +1,16 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 import { throwIfCancelled } from '../../domain/errors';
 import { createStepReporter } from '../../utils/progressSteps';
 
 const YIELD_INTERVAL_MS = 80;
+
+// Android stops timers in the background, and React Native's setImmediate is a microtask. React's
+// scheduler keeps running there, and handles pending input and renders before this priority.
+const yieldToEventLoop = () => new Promise((resolve) => scheduleCallback(LOW_PRIORITY, resolve));
 
 /**
  * Returns `reportProgress(stage, fraction)`, which throws CANCELLED once `signal` is aborted. The
@@ -16,7 +25,7 @@ export function createYieldingReporter({ signal, onProgress } = {}) {
   return async function reportProgress(stage, fraction) {
     if (stage !== lastStage || Date.now() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
       reportStep(stage, fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldTimeMs = Date.now();
       lastStage = stage;
     }
