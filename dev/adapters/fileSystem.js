@@ -85,6 +85,7 @@ async function openReader(uri) {
   const file = await readFile(uri);
   return {
     readBytes: (offset, length) => readBlobAsBytes(file.slice(offset, offset + length)),
+    readAscii: (offset, length) => file.slice(offset, offset + length).text(),
     close: async () => {},
   };
 }

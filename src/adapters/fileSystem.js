@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 
 import { getExistingFile, runWriteOperation } from './fileErrors';
 
@@ -15,6 +16,11 @@ async function openReader(uri) {
       handle.offset = offset;
       return handle.readBytes(length);
     },
+    // Only this API decodes a range natively. iOS rejects bytes that are not UTF-8.
+    readAscii: (position, length) =>
+      readAsStringAsync(uri, { position, length }).catch((error) =>
+        error.code === 'ERR_FILE_NOT_READABLE' ? '\ufffd' : Promise.reject(error),
+      ),
     close: async () => handle.close(),
   };
 }

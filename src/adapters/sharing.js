@@ -1,22 +1,8 @@
-import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { copyUnderUnusedName } from './copyUnderUnusedName';
 import { getExistingFile, runWriteOperation } from './fileErrors';
-
-// Android's code, then iOS's.
-const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
-
-async function pickDirectory() {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (CANCELLATION_CODES.includes(error.code)) {
-      return null;
-    }
-    throw error;
-  }
-}
+import { pickDirectory } from './pickDirectory';
 
 export const sharing = {
   async shareFile({ uri, mimeType }) {

@@ -58,12 +58,16 @@ async function writeBytes(uri, bytes) {
 
 async function openReader(uri) {
   const fileHandle = await fs.open(await getExistingFilePath(uri), 'r');
+
+  async function readBytes(offset, length) {
+    const bytes = new Uint8Array(length);
+    const { bytesRead } = await fileHandle.read(bytes, 0, length, offset);
+    return bytes.subarray(0, bytesRead);
+  }
+
   return {
-    readBytes: async (offset, length) => {
-      const bytes = new Uint8Array(length);
-      const { bytesRead } = await fileHandle.read(bytes, 0, length, offset);
-      return bytes.subarray(0, bytesRead);
-    },
+    readBytes,
+    readAscii: async (offset, length) => new TextDecoder().decode(await readBytes(offset, length)),
     close: () => fileHandle.close(),
   };
 }

@@ -15,17 +15,23 @@ const yieldToEventLoop = () => new Promise((resolve) => scheduleCallback(LOW_PRI
 /**
  * Returns `reportProgress(stage, fraction)`, which throws CANCELLED once `signal` is aborted. The
  * phone's file calls are synchronous, so awaiting them lets no render or tap through; this
- * function yields to the event loop every YIELD_INTERVAL_MS.
+ * function yields to the event loop every `yieldIntervalMs`, and then awaits `onResume()`.
  */
-export function createYieldingReporter({ signal, onProgress } = {}) {
+export function createYieldingReporter({
+  signal,
+  onProgress,
+  yieldIntervalMs = YIELD_INTERVAL_MS,
+  onResume,
+} = {}) {
   const reportStep = createStepReporter(onProgress);
   let lastYieldTimeMs = 0;
   let lastStage = null;
 
   return async function reportProgress(stage, fraction) {
-    if (stage !== lastStage || Date.now() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
+    if (stage !== lastStage || Date.now() - lastYieldTimeMs >= yieldIntervalMs) {
       reportStep(stage, fraction);
       await yieldToEventLoop();
+      await onResume?.();
       lastYieldTimeMs = Date.now();
       lastStage = stage;
     }
