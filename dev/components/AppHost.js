@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { FullScreenNotice } from './FullScreenNotice';
 import { RewardedAd } from './RewardedAd';
+import { ServerFailureNotice } from './ServerFailureNotice';
 import { App } from '../../App';
 import { useDevState } from '../controls/devState';
 
@@ -38,6 +39,7 @@ export function AppHost({ adapters, devState }) {
       return (
         <>
           <RelaunchedApp adapters={adapters} />
+          <ServerFailureNotice />
           {onRewardedAdClose && <RewardedAd onClose={onRewardedAdClose} />}
         </>
       );
