@@ -52,6 +52,7 @@ const SCREENS = {
   CategoryEditor: CategoryEditorScreen,
   CategoryTasks: CategoryTasksScreen,
   PhotoImport: PhotoImportScreen,
+  AutomaticBackup: AutomaticBackupScreen,
   About: AboutScreen,
 };
 // Two open editors of one block would share an editor draft.
