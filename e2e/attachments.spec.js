@@ -1,9 +1,10 @@
 import { listStoredFiles } from './support/app';
-import { answerDialog, getButton, getText } from './support/controls';
+import { answerDialog, fillFields, getButton, getField, getText } from './support/controls';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createPhotoFile, getBlockCards, getReportRows, openReportEditor } from './support/reports';
 import { createSamplePdf } from '../dev/sampleData/samplePdf';
+import { createDatedPhoto } from '../testing/fixtures/datedPhotos';
 import { findMarkerCorner } from '../testing/fixtures/photos';
 
 const countStoredFiles = async (page) => (await listStoredFiles(page)).length;
@@ -91,4 +92,34 @@ test('attachments open after a reload, and their files are deleted only on Save'
   await answerDialog(page, 'Delete');
   await expect(getText(page, 'No blocks yet')).toBeVisible();
   expect(await countStoredFiles(page)).toBe(0);
+});
+
+test('a new block takes its times from its first photo unless they were set, and another date is pointed out', async ({
+  page,
+}) => {
+  await openReportEditor(page);
+  const photos = await Promise.all([
+    createDatedPhoto('first.jpg', '2026-10-15 10:20'),
+    createDatedPhoto('other.jpg', '2026-10-12 14:00'),
+  ]);
+  const notice = getText(page, '1 photo was taken on another date: 12 October 2026.');
+  await getButton(page, 'Add block').click();
+  await expect(getField(page, 'Start time')).toHaveValue('09:00');
+
+  await chooseFiles(page, getButton(page, 'Add photo'), photos);
+
+  await expect(getText(page, 'Time set from the photo: 10:15–10:45')).toBeVisible();
+  await expect(notice).toBeVisible();
+  await expect(getButton(page, 'other.jpg')).toHaveText('12 Oct');
+  await getField(page, 'Task description').fill('Field visit');
+  await getButton(page, 'Save and add next').click();
+  await expect(getField(page, 'Start time')).toHaveValue('10:45');
+
+  await fillFields(page, { 'End time': '12', 'Task description': 'Write the minutes' });
+  await chooseFiles(page, getButton(page, 'Add photo'), photos[1]);
+  await expect(notice).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(getBlockCards(page)).toHaveText([/^08:00/, /^10:15–10:45/, /^10:45–12:00/]);
+  await getBlockCards(page).nth(1).click();
+  await expect(notice).toBeVisible();
 });

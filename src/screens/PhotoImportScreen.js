@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { ProgressCard } from '../components/common/ProgressCard';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -29,7 +27,6 @@ function PhotoReview({ title, restoredContent }) {
   const { translateMessage } = useLocalizer();
   const photoImport = usePhotoImport(restoredContent);
   const { review, days, isImporting, importProgress, saveProgress } = photoImport;
-  const listRef = useRef(null);
 
   if (isImporting || saveProgress) {
     return (
@@ -57,12 +54,12 @@ function PhotoReview({ title, restoredContent }) {
     <ReviewFooter
       blockCount={changedBlocks.filter(({ isStored }) => !isStored).length}
       photoCount={sumValues(changedBlocks, ({ photos }) => photos.length)}
-      onSave={() => photoImport.saveReview((blockId) => listRef.current.scrollToBlock(blockId))}
+      onSave={photoImport.saveReview}
     />
   );
   return (
     <ScreenLayout title={title} actions={isEmpty ? [] : [addAction]} footer={!isEmpty && footer}>
-      <ReviewList ref={listRef} photoImport={photoImport} />
+      <ReviewList photoImport={photoImport} />
     </ScreenLayout>
   );
 }

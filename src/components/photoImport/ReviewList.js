@@ -1,16 +1,13 @@
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { DayHeading } from './DayHeading';
 import { PendingPhotosCard } from './PendingPhotosCard';
 import { PhotoDialog } from './PhotoDialog';
-import { ProposalCard } from './ProposalCard';
-import { StoredBlockCard } from './StoredBlockCard';
+import { ReviewRow } from './ReviewRow';
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { isChangedBlock, listPhotosByStatus } from '../../domain/photoImport/review';
 import { useToday } from '../../hooks/common/useToday';
-import { isDeepEqual } from '../../utils/structuralSharing';
 import { ActionButton } from '../common/ActionButton';
 import { CardList } from '../common/CardList';
 import { DateTimeDialog } from '../common/DateTimeDialog';
@@ -21,7 +18,6 @@ import { SecondaryText } from '../common/SecondaryText';
 // Every card is rendered soon after the first screenful, and stays rendered with its state.
 const WINDOW_SIZE = 201;
 const INITIAL_CARD_COUNT = 3;
-const SCROLL_RETRY_DELAY_MS = 100;
 
 /** Returns one row per changed block. The first row of a day also has its `heading`. */
 function listRows(days) {
@@ -35,20 +31,9 @@ function listRows(days) {
   );
 }
 
-// Rows are rebuilt on each keystroke, so they are compared by content.
-const ReviewRow = memo(function ReviewRow({ heading, ...cardProps }) {
-  const BlockCard = cardProps.block.isStored ? StoredBlockCard : ProposalCard;
-  return (
-    <>
-      {heading && <DayHeading {...heading} />}
-      <BlockCard {...cardProps} />
-    </>
-  );
-}, isDeepEqual);
-
-/** `photoImport` is the result of `usePhotoImport`. `ref` receives `scrollToBlock(blockId)`. */
-export function ReviewList({ ref, photoImport }) {
-  const { review, days, reportQuery, actions, duplicateCount, hasAttemptedSave } = photoImport;
+/** `photoImport` is the result of `usePhotoImport`. */
+export function ReviewList({ photoImport }) {
+  const { review, days, reportQuery, actions, duplicateCount, saveAttempt } = photoImport;
   const { translateMessage } = useLocalizer();
   const [selectedPhotoId, setSelectedPhotoId] = useState(null);
   const [datePickerPhotos, setDatePickerPhotos] = useState(null);
@@ -58,13 +43,12 @@ export function ReviewList({ ref, photoImport }) {
   const selectedPhoto = review.attachments.find(({ id }) => id === selectedPhotoId);
   const undatedPhotos = listPhotosByStatus(review, 'undated');
 
-  const scrollToRow = (index) => listRef.current?.scrollToIndex({ index });
-  useImperativeHandle(ref, () => ({
-    scrollToBlock(blockId) {
-      Keyboard.dismiss();
-      scrollToRow(rows.findIndex(({ id }) => id === blockId));
-    },
-  }));
+  // The offsets that the list keeps for `scrollToIndex` lag behind rows that change their height.
+  const scrollToView = useCallback((view) => {
+    Keyboard.dismiss();
+    const contentView = listRef.current.getNativeScrollRef().getInnerViewRef();
+    view.measureLayout(contentView, (_, offset) => listRef.current?.scrollToOffset({ offset }));
+  }, []);
 
   const renderPhotoCard = (status, action) => (
     <PendingPhotosCard
@@ -114,7 +98,6 @@ export function ReviewList({ ref, photoImport }) {
         windowSize={WINDOW_SIZE}
         // Android would detach a focused field that the keyboard pushes out of view.
         removeClippedSubviews={false}
-        onScrollToIndexFailed={({ index }) => setTimeout(scrollToRow, SCROLL_RETRY_DELAY_MS, index)}
         ListHeaderComponent={header}
         ListFooterComponent={renderPhotoCard('excluded')}
         emptyState={emptyState}
@@ -122,7 +105,9 @@ export function ReviewList({ ref, photoImport }) {
           <ReviewRow
             {...item}
             actions={actions}
-            hasAttemptedSave={hasAttemptedSave}
+            hasAttemptedSave={saveAttempt.count > 0}
+            scrollRequestId={item.id === saveAttempt.invalidBlockId && saveAttempt.count}
+            onScrollRequest={scrollToView}
             onSelectPhoto={setSelectedPhotoId}
           />
         )}

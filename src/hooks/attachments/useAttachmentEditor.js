@@ -1,22 +1,33 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 
 import { useAttachmentImport } from './useAttachmentImport';
+import { useDeferredDeletion } from './useDeferredDeletion';
+import { useRejectionAlert } from './useRejectionAlert';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFeedback } from '../common/useFeedback';
 import { useRouteResult } from '../common/useRouteResult';
 
-/** Adds, changes and removes the `attachments` of an editor draft through its `updateContent`. */
-export function useAttachmentEditor({ attachments, updateContent, restoredContent }) {
-  const { attachmentStore } = useServices();
+/**
+ * Adds, changes and removes the `attachments` of an editor draft through its `updateContent`.
+ * `onAdded` is called after each import.
+ */
+export function useAttachmentEditor({ attachments, updateContent, restoredContent, onAdded }) {
+  const { attachmentService } = useServices();
+  const showRejections = useRejectionAlert();
   const { translateMessage } = useLocalizer();
   const { showMessage, hideMessage } = useFeedback();
-  const removedAttachmentsRef = useRef([]);
+  const scheduleDeletion = useDeferredDeletion();
   const { progress, addAttachments } = useAttachmentImport({
-    attachmentCount: attachments.length,
+    service: attachmentService,
+    currentAttachments: attachments,
     updateContent,
     restoredContent,
+    onFinished({ rejectedFiles }) {
+      onAdded();
+      showRejections(rejectedFiles);
+    },
   });
 
   const updateAttachments = (getAttachments) =>
@@ -24,12 +35,6 @@ export function useAttachmentEditor({ attachments, updateContent, restoredConten
 
   // Undo lasts while this editor is in front, and the removed files until it closes.
   useFocusEffect(useCallback(() => hideMessage, [hideMessage]));
-  useEffect(() => {
-    const removedAttachments = removedAttachmentsRef.current;
-    return () => {
-      attachmentStore.deleteUnreferencedFiles(removedAttachments);
-    };
-  }, [attachmentStore]);
 
   useRouteResult('changedAttachment', (attachment) =>
     updateAttachments((items) =>
@@ -39,7 +44,7 @@ export function useAttachmentEditor({ attachments, updateContent, restoredConten
 
   function removeAttachment(attachment) {
     const index = attachments.indexOf(attachment);
-    removedAttachmentsRef.current.push(attachment);
+    scheduleDeletion([attachment]);
     updateAttachments((items) => items.filter(({ id }) => id !== attachment.id));
     showMessage(translateMessage('attachments.removed', attachment), {
       label: translateMessage('common.undo'),

@@ -1,16 +1,21 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { useFeedback } from '../common/useFeedback';
 import { useMountEffect } from '../common/useMountEffect';
 import { useOperation } from '../common/useOperation';
 
 /**
- * Picks files into an editor draft. While that runs, the content has the open `pickerName` and then
- * the `pendingImport`, so that an editor restored after a termination continues where it stopped.
+ * Picks files into an editor draft through the `pickFiles` and `importFiles` of `service`, then calls
+ * `onFinished` with the result. Until then, the content has the open `pickerName` or the
+ * `pendingImport`, so that an editor restored after a termination continues where it stopped.
  */
-export function useAttachmentImport({ attachmentCount, updateContent, restoredContent }) {
-  const { attachmentService } = useServices();
-  const { translateMessage, getErrorMessage } = useLocalizer();
+export function useAttachmentImport({
+  service,
+  currentAttachments,
+  updateContent,
+  restoredContent,
+  onFinished,
+}) {
+  const { translateMessage } = useLocalizer();
   const { showAlert } = useFeedback();
   const { runOperation, progress } = useOperation();
 
@@ -18,35 +23,29 @@ export function useAttachmentImport({ attachmentCount, updateContent, restoredCo
     const { kind, pickedFiles } = pendingImport;
     onProgress({ fraction: 0 });
     await updateContent(() => ({ pickerName: undefined, pendingImport }));
-    const { rejectedFiles } = await attachmentService.importFiles({
-      kind,
-      pickedFiles,
-      attachmentCount,
-      onImported(attachment, pickedFile) {
-        const finishedCount = pickedFiles.indexOf(pickedFile) + 1;
-        onProgress({ fraction: finishedCount / pickedFiles.length });
-        return updateContent(({ attachments }) => ({
-          attachments: [...attachments, attachment],
-          pendingImport: { kind, pickedFiles: pickedFiles.slice(finishedCount) },
-        }));
-      },
-    });
-    await updateContent(() => ({ pendingImport: undefined }));
-    if (rejectedFiles.length > 0) {
-      showAlert({
-        title: translateMessage('attachments.refusedTitle', { count: rejectedFiles.length }),
-        message: rejectedFiles
-          .map(({ fileName, error }) => `${fileName}: ${getErrorMessage(error)}`)
-          .join('\n\n'),
-      });
-    }
+    await service
+      .importFiles({
+        kind,
+        pickedFiles,
+        currentAttachments,
+        onImported(attachment, pickedFile) {
+          const finishedCount = pickedFiles.indexOf(pickedFile) + 1;
+          onProgress({ fraction: finishedCount / pickedFiles.length });
+          return updateContent(({ attachments }) => ({
+            attachments: [...attachments, attachment],
+            pendingImport: { kind, pickedFiles: pickedFiles.slice(finishedCount) },
+          }));
+        },
+      })
+      .then(onFinished)
+      .finally(() => updateContent(() => ({ pendingImport: undefined })));
   }
 
   const addAttachments = (pickerName) =>
     runOperation(async ({ onProgress }) => {
       await updateContent(() => ({ pickerName }));
-      const pendingImport = await attachmentService
-        .pickFiles(pickerName, attachmentCount)
+      const pendingImport = await service
+        .pickFiles(pickerName, currentAttachments.length)
         .catch((error) => {
           updateContent(() => ({ pickerName: undefined }));
           throw error;

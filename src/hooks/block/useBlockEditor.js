@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
+import { usePhotoTimes } from './usePhotoTimes';
 import { useTextInsertion } from './useTextInsertion';
 import { useServices } from '../../contexts/ServicesContext';
 import { parseBlockInput } from '../../domain/blockInput';
 import { selectVisibleErrors } from '../../domain/limits';
 import { useAttachmentEditor } from '../attachments/useAttachmentEditor';
+import { useDeferredDeletion } from '../attachments/useDeferredDeletion';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useEditorDraft } from '../common/useEditorDraft';
 import { useEditorReload } from '../common/useEditorReload';
@@ -14,7 +16,8 @@ import { useOperation } from '../common/useOperation';
 /** `initialState` is the data of `useInitialBlockState`. */
 export function useBlockEditor(initialState) {
   const { date, blockId, block, savedContent, restoredContent } = initialState;
-  const { blockService, attachmentStore } = useServices();
+  const { blockService } = useServices();
+  const scheduleDeletion = useDeferredDeletion();
   const { confirmDeletion } = useFeedback();
   const { runOperation } = useOperation();
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
@@ -22,11 +25,17 @@ export function useBlockEditor(initialState) {
     useEditorDraft(initialState);
   const { input, attachments } = content;
   const parsedInput = parseBlockInput(input, block && { block, input: savedContent.input });
-  const attachmentEditor = useAttachmentEditor({ attachments, updateContent, restoredContent });
+  const applyPhotoTimes = usePhotoTimes(initialState, updateContent);
+  const attachmentEditor = useAttachmentEditor({
+    attachments,
+    updateContent,
+    restoredContent,
+    onAdded: applyPhotoTimes,
+  });
   const reloadEditor = useEditorReload();
   const leaveScreen = useDiscardGuard(hasChanges || attachmentEditor.isImporting, async () => {
     await discardEditorDraft();
-    attachmentStore.deleteUnreferencedFiles(attachments);
+    scheduleDeletion(attachments);
   });
 
   const updateInput = (getChanges) =>

@@ -13,7 +13,7 @@ export function useReviewSave({ review, days, verifyPhotos, closeEditorDraft, le
   const { translateMessage, formatDate } = useLocalizer();
   const { requestConfirmation } = useFeedback();
   const { runOperation, cancelOperation, progress } = useOperation({ keepsAwake: true });
-  const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  const [saveAttempt, setSaveAttempt] = useState({ count: 0, invalidBlockId: undefined });
   const [savedImport, setSavedImport] = useState(null);
 
   // A reminder can open a report above this screen during Save.
@@ -45,14 +45,12 @@ export function useReviewSave({ review, days, verifyPhotos, closeEditorDraft, le
       confirmLabel: translateMessage('report.reopen'),
     });
 
-  /** Calls `onInvalid(blockId)` for the first block that has a validation error. */
-  function saveReview(onInvalid) {
-    setHasAttemptedSave(true);
+  function saveReview() {
     const invalidBlock = days
       .flatMap(({ blocks }) => blocks)
       .find(({ validationErrors }) => Object.keys(validationErrors).length > 0);
+    setSaveAttempt({ count: saveAttempt.count + 1, invalidBlockId: invalidBlock?.id });
     if (invalidBlock) {
-      onInvalid(invalidBlock.id);
       return;
     }
     const finalDates = days
@@ -74,7 +72,7 @@ export function useReviewSave({ review, days, verifyPhotos, closeEditorDraft, le
   }
 
   return {
-    hasAttemptedSave,
+    saveAttempt,
     saveProgress: savedImport ? { fraction: 1 } : progress,
     saveReview,
     cancelSave: cancelOperation,

@@ -77,7 +77,9 @@ test('of 4 photos with 8 attached, 2 are added and each refusal has its cause', 
     'd.jpg': photoBytes,
   };
 
-  const { attachments, rejectedFiles } = await importFiles(files, { attachmentCount: 8 });
+  const currentAttachments = Array(8).fill({ sizeBytes: 1 });
+
+  const { attachments, rejectedFiles } = await importFiles(files, { currentAttachments });
 
   expect(attachments.map(({ fileName }) => fileName)).toEqual(['a.jpg', 'c.jpg']);
   expect(rejectedFiles).toEqual([
@@ -85,6 +87,18 @@ test('of 4 photos with 8 attached, 2 are added and each refusal has its cause', 
     ['d.jpg', 'ATTACHMENT_LIMIT_REACHED'],
   ]);
   expect(await listStoredFiles()).toHaveLength(4);
+});
+
+test('a photo that the block already has is refused under any name', async () => {
+  const { attachments: currentAttachments } = await importFiles({ 'a.jpg': photoBytes });
+
+  const result = await importFiles({ 'renamed.jpg': photoBytes }, { currentAttachments });
+
+  expect(result).toEqual({
+    attachments: [],
+    rejectedFiles: [['renamed.jpg', 'ATTACHMENT_DUPLICATE']],
+  });
+  expect(await listStoredFiles()).toHaveLength(2);
 });
 
 test('the size limit is inclusive', async () => {

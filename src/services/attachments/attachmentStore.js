@@ -1,4 +1,4 @@
-import { AppError, ErrorCode } from '../../domain/errors';
+import { AppError, ErrorCode, throwIfCancelled } from '../../domain/errors';
 import { joinFileUri } from '../../utils/fileNames';
 import { logWarning } from '../../utils/logging';
 import { createSerialQueue } from '../../utils/serialQueue';
@@ -59,11 +59,15 @@ export function createAttachmentStore({
     }
   }
 
-  /** Returns the URI of a photo's thumbnail, and generates it, if missing, from `sourceUri` or the stored file. */
-  async function ensureThumbnail(attachment, sourceUri) {
+  /**
+   * Returns the URI of a photo's thumbnail. A missing one is generated from `sourceUri` or the stored
+   * file, unless `signal` is aborted while the request is queued.
+   */
+  async function ensureThumbnail(attachment, { sourceUri, signal } = {}) {
     const thumbnailUri = getThumbnailUri(attachment);
     if (!(await hasFile(thumbnailUri))) {
       await enqueueImageOperation(async () => {
+        throwIfCancelled(signal);
         // An earlier operation in the queue can have generated it.
         if (!(await hasFile(thumbnailUri))) {
           await generateThumbnail(attachment, sourceUri ?? (await requireFile(attachment)));
@@ -95,7 +99,10 @@ export function createAttachmentStore({
   async function deleteUnreferencedFiles(attachments) {
     try {
       const referencedIds = attachments.length > 0 && (await listReferencedIds());
-      await deleteFiles(attachments.filter(({ id }) => !referencedIds.has(id)));
+      // A thumbnail that is being generated would otherwise outlive its photo.
+      await enqueueImageOperation(() =>
+        deleteFiles(attachments.filter(({ id }) => !referencedIds.has(id))),
+      );
     } catch (error) {
       logWarning('Listing the referenced attachment ids failed', error);
     }
