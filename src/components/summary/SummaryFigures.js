@@ -17,28 +17,22 @@ export function SummaryFigures({ summary: { dayCounts, totalMinutes, blockCount 
   const statuses = [...ABSENCE_KINDS, 'missing'].filter((status) => dayCounts[status] > 0);
 
   const renderFigure = (name, count) => (
-    <SectionCard>
-      <View accessible testID={`summary-${name}`}>
-        <Text
-          variant="titleLarge"
-          style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.primary }]}
-        >
-          {formatNumber(count)}
-        </Text>
-        <SecondaryText style={layoutStyles.centeredText}>
-          {translateMessage(`summary.${name}`, { count })}
-        </SecondaryText>
-      </View>
-    </SectionCard>
+    <View accessible>
+      <Text
+        variant="titleLarge"
+        style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.primary }]}
+      >
+        {formatNumber(count)}
+      </Text>
+      <SecondaryText style={layoutStyles.centeredText}>
+        {translateMessage(`summary.${name}`, { count })}
+      </SecondaryText>
+    </View>
   );
 
   return (
     <View style={styles.figures}>
-      <View
-        accessible
-        testID="summary-duration"
-        style={[styles.total, { backgroundColor: colors.brand }]}
-      >
+      <View accessible style={[styles.total, { backgroundColor: colors.brand }]}>
         <Text
           variant="headlineSmall"
           style={[layoutStyles.bold, layoutStyles.centeredText, { color: colors.onBrand }]}
@@ -49,10 +43,12 @@ export function SummaryFigures({ summary: { dayCounts, totalMinutes, blockCount 
           {translateMessage('common.blockCount', { count: blockCount })}
         </Text>
       </View>
-      <FlexibleRow>
-        {renderFigure('daysWorked', dayCounts.worked)}
-        {renderFigure('daysAbsent', dayCounts.absent)}
-      </FlexibleRow>
+      <SectionCard>
+        <FlexibleRow minItemWidth={110}>
+          {renderFigure('daysWorked', dayCounts.worked)}
+          {renderFigure('daysAbsent', dayCounts.absent)}
+        </FlexibleRow>
+      </SectionCard>
       {statuses.length > 0 && (
         <View style={layoutStyles.wrappingRow}>
           {statuses.map((status) => (

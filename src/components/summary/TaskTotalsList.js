@@ -22,12 +22,7 @@ export function TaskTotalsList({ tasks, maxMinutes }) {
   return (
     <>
       {tasks.slice(0, visibleCount).map((task) => (
-        <View
-          key={task.taskKey}
-          accessible
-          testID="task-totals"
-          style={maxMinutes && styles.taskWithBar}
-        >
+        <View key={task.taskKey} accessible style={maxMinutes && styles.taskWithBar}>
           <Text variant="bodyMedium" numberOfLines={2}>
             {task.description}
           </Text>

@@ -140,5 +140,7 @@ export default {
   errors: {
     ABSENCE_INVALID: 'Check the absence’s days and remark',
     CATEGORY_INVALID: 'Check the category’s name and target',
+    NOTIFICATION_PERMISSION_DENIED:
+      'Notifications are off for Dayfolio. Allow them in settings to use the reminder.',
   },
 };

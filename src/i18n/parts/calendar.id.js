@@ -137,5 +137,7 @@ export default {
   errors: {
     ABSENCE_INVALID: 'Periksa tanggal dan keterangan ketidakhadiran',
     CATEGORY_INVALID: 'Periksa nama dan target RHK',
+    NOTIFICATION_PERMISSION_DENIED:
+      'Notifikasi Dayfolio nonaktif. Izinkan di pengaturan untuk memakai pengingat.',
   },
 };
