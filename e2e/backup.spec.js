@@ -1,10 +1,11 @@
 import { callDevControl, listStoredFiles, openApp } from './support/app';
-import { answerDialog, getButton, getTab, getText } from './support/controls';
+import { answerDialog, chooseOption, getButton, getTab, getText } from './support/controls';
 import { chooseFiles, createJsonFile, downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getBlockCards, getReportRows } from './support/reports';
 import { SAMPLE_PROFILE } from '../dev/sampleData/sampleProfile';
 import {
+  createAttachmentRecord,
   createBackupDocument,
   createBlockRecord,
   createReportRecord,
@@ -87,20 +88,28 @@ test('acceptance check 11: an invalid file is refused and changes nothing', asyn
   expect(await downloadBackup(page)).toEqual({ ...backup, exportedAt: expect.any(String) });
 });
 
-test('Merge shows the counts and names the date whose blocks were skipped', async ({ page }) => {
+test('Merge shows the counts, and names skipped blocks and damaged attachments', async ({
+  page,
+}) => {
   await openProfileTab(page);
   const profile = { ...createBackupDocument().profile, ...SAMPLE_PROFILE };
   const reports = ['02', '03', '04'].map((day) =>
     createReportRecord(day, `2026-03-${day}`, { profileSnapshot: profile }),
   );
+  reports[2].blocks[0].attachments.push(
+    createAttachmentRecord('', { fileName: 'scan.pdf', dataBase64: 'QU*D' }),
+  );
   await chooseBackup(page, createBackupDocument({ profile, reports }));
   await getButton(page, 'Merge').click();
+  await expect(getText(page, /adds that block and deletes none/)).toBeVisible();
   await getButton(page, 'Finish merge').click();
+  await expect(page.getByRole('dialog')).toContainText('4 Mar 2026, scan.pdf');
+  await answerDialog(page, 'Restore the rest');
 
   await expect(getText(page, / added, /)).toHaveText([
     '1 added, 2 skipped',
     '2 added, 1 skipped',
-    '2 added, 1 skipped',
+    '2 added, 2 skipped',
     '1 added, 0 skipped',
   ]);
   await expect(
@@ -126,7 +135,9 @@ test('Replace all states what it deletes, and can be retried after full storage'
 
   await callDevControl(page, 'setControl', 'storage', 'full');
   await answerDialog(page, 'Replace');
-  await expect(getText(page, /^Storage is full/)).toBeVisible();
+  await expect(getText(page, /^Storage is full/)).toHaveText(
+    'Storage is full. Free some space, then restore again. Your data has not changed.',
+  );
   expect(await listStoredFiles(page, 'documents/attachments')).toHaveLength(2);
 
   await callDevControl(page, 'setControl', 'storage', null);
@@ -137,7 +148,7 @@ test('Replace all states what it deletes, and can be retried after full storage'
   expect(await listStoredFiles(page, 'documents')).toEqual([]);
 });
 
-test('a backup can be retried after full storage, and asks before it is left unsaved', async ({
+test('a backup counts only once it is saved or confirmed as sent, and leaving deletes it', async ({
   page,
 }) => {
   allowWarnings(/availableBytes/);
@@ -148,10 +159,32 @@ test('a backup can be retried after full storage, and asks before it is left uns
   expect(await listStoredFiles(page, 'cache')).toEqual([]);
 
   await callDevControl(page, 'setControl', 'storage', null);
-  await getButton(page, 'Retry').click();
-  await expect(getText(page, 'Your backup is ready')).toBeVisible();
+  await getButton(page, 'Leave attachments out').click();
+  await expect(getText(page, 'Photos and PDFs are not in this backup.')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(page.getByRole('dialog')).toContainText('Leave without saving the backup?');
   await answerDialog(page, 'Leave');
+  await expect.poll(() => listStoredFiles(page, 'cache')).toEqual([]);
+
+  await getButton(page, 'Backup to JSON').click();
+  await expect(getText(page, /Original photos can hold the location/)).toBeVisible();
+  await getButton(page, 'Share').click();
+  await answerDialog(page, 'Not sent');
+  await getButton(page, 'Back').click();
+  await answerDialog(page, 'Leave');
   await expect(getButton(page, 'Backup to JSON')).toContainText('No backup created yet');
+
+  await getButton(page, 'Backup to JSON').click();
+  await chooseOption(page, 'Period', 'March 2026');
+  const { filePath } = await downloadFile(page, getButton(page, 'Share'));
+  await answerDialog(page, 'Yes, it was sent');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Backup to JSON')).toContainText(/6 Mar 2026.*only March 2026/);
+
+  await chooseFiles(page, getButton(page, 'Restore from JSON'), filePath);
+  await expect(getText(page, /^Merge is recommended/)).toBeVisible();
+  const sharedFiles = (await listStoredFiles(page, 'cache')).filter((path) =>
+    /Dayfolio/.test(path),
+  );
+  expect(sharedFiles).toHaveLength(2);
 });

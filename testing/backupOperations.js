@@ -30,7 +30,10 @@ export async function restoreContent(
 
 /** Returns the result of `writeBackup` with the `text` of its file. */
 export async function exportBackup({ services: { backupService } }, options) {
-  const result = await backupService.writeBackup(await backupService.prepareBackup(), options);
+  const result = await backupService.writeBackup(
+    await backupService.prepareBackup(options),
+    options,
+  );
   return { ...result, text: readFileSync(new URL(result.file.uri), 'utf8') };
 }
 

@@ -41,21 +41,22 @@ export function createFaultInjector() {
 
   return {
     overrideAdapters: ({ fileSystem, openDatabase }) => ({
-      fileSystem: wrapMethods(
+      // Changed in place, so that the adapters that are built on it fail with it.
+      fileSystem: Object.assign(
         fileSystem,
-        () => new AppError(ErrorCode.STORAGE_FULL, 'injected ENOSPC'),
+        wrapMethods(fileSystem, () => new AppError(ErrorCode.STORAGE_FULL, 'injected ENOSPC')),
       ),
       openDatabase: async () =>
         wrapMethods(await openDatabase(), () => new Error('database or disk is full')),
     }),
 
-    /** `nextFault` is `{ type, operationIndex }` or null. Returns `operation`'s `error` and `operationCount`. */
+    /** `nextFault` is `{ type, operationIndex }` or null. Returns `{ result, error, operationCount }`. */
     async runWithFault(nextFault, operation) {
       fault = nextFault;
       operationCount = 0;
-      const [{ reason: error }] = await Promise.allSettled([operation()]);
+      const [{ value: result, reason: error }] = await Promise.allSettled([operation()]);
       fault = null;
-      return { error, operationCount };
+      return { result, error, operationCount };
     },
   };
 }

@@ -28,7 +28,7 @@ export function selectBackupNotice({
     return { kind: 'failure', failureReason };
   }
   const promptDayCount = mode === 'paused' ? 1 : WEEKLY_PROMPT_DAYS;
-  if (isOlderThan(unprotectedSince, promptDayCount) && !isDismissed(WEEKLY_PROMPT_DAYS)) {
+  if (isOlderThan(unprotectedSince, promptDayCount) && !isDismissed(promptDayCount)) {
     return { kind: PROMPT_KINDS_BY_MODE[mode], since: unprotectedSince };
   }
   if (mode === 'off') {

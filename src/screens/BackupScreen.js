@@ -1,25 +1,21 @@
 import { BackupProgress } from '../components/backup/BackupProgress';
 import { BackupResult } from '../components/backup/BackupResult';
+import { BackupScopeCard } from '../components/backup/BackupScopeCard';
+import { UnwrittenBackup } from '../components/backup/UnwrittenBackup';
 import { ActionButton } from '../components/common/ActionButton';
-import { EmptyState } from '../components/common/EmptyState';
 import { FlexibleRow } from '../components/common/FlexibleRow';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useBackup } from '../hooks/backup/useBackup';
-import { describeBackupError } from '../i18n/backupErrors';
 
 export function BackupScreen() {
-  const localizer = useLocalizer();
-  const { translateMessage, formatFileSize } = localizer;
+  const { translateMessage } = useLocalizer();
   const backup = useBackup();
-  const { result, largePlan, error } = backup;
+  const { plan, result, createBackup } = backup;
 
   function renderContent() {
-    if (result) {
-      return <BackupResult result={result} />;
-    }
-    if (backup.isRunning) {
+    if (backup.isRunning && !result) {
       return (
         <BackupProgress
           progress={backup.progress}
@@ -28,45 +24,16 @@ export function BackupScreen() {
         />
       );
     }
-    if (largePlan) {
-      return (
-        <EmptyState
-          icon="alert-outline"
-          tone="warning"
-          title={translateMessage('backup.largeTitle')}
-          message={translateMessage('backup.largeMessage', {
-            size: formatFileSize(largePlan.sizeBytes),
-            reducedSize: formatFileSize(largePlan.sizeWithoutAttachmentsBytes),
-          })}
-        >
-          <ActionButton
-            label={translateMessage('backup.withAttachments')}
-            onPress={() => backup.continueBackup(true)}
-          />
-          <ActionButton
-            mode="outlined"
-            label={translateMessage('backup.withoutAttachments')}
-            onPress={() => backup.continueBackup(false)}
-          />
-        </EmptyState>
-      );
-    }
-    return (
-      <EmptyState
-        icon={error ? 'alert-circle-outline' : 'database-export-outline'}
-        tone={error ? 'error' : 'info'}
-        title={translateMessage('backup.cancelledTitle')}
-        message={
-          error
-            ? describeBackupError(error, localizer)
-            : translateMessage('backup.cancelledMessage')
-        }
-      >
-        <ActionButton
-          label={translateMessage(error ? 'common.retry' : 'backup.create')}
-          onPress={backup.startBackup}
-        />
-      </EmptyState>
+    const scopeCard = plan && (
+      <BackupScopeCard plan={plan} isWritten={Boolean(result)} onChange={createBackup} />
+    );
+    return result ? (
+      <BackupResult result={result}>{scopeCard}</BackupResult>
+    ) : (
+      <>
+        <UnwrittenBackup {...backup} />
+        {scopeCard}
+      </>
     );
   }
 
@@ -89,7 +56,7 @@ export function BackupScreen() {
 
   return (
     <ScreenLayout title={translateMessage('settings.backup')} footer={footer}>
-      <ScrollContent>{renderContent()}</ScrollContent>
+      <ScrollContent tabIndex={0}>{renderContent()}</ScrollContent>
     </ScreenLayout>
   );
 }

@@ -1,9 +1,9 @@
+import { BackupChooser } from '../components/backup/BackupChooser';
 import { BackupPreview } from '../components/backup/BackupPreview';
 import { BackupProgress } from '../components/backup/BackupProgress';
 import { MergeReview } from '../components/backup/MergeReview';
 import { RestoreResult } from '../components/backup/RestoreResult';
 import { ActionButton } from '../components/common/ActionButton';
-import { EmptyState } from '../components/common/EmptyState';
 import { FlexibleRow } from '../components/common/FlexibleRow';
 import { Notice } from '../components/common/Notice';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -11,28 +11,33 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { ErrorCode, hasErrorCode } from '../domain/errors';
 import { useRestore } from '../hooks/backup/useRestore';
-import { describeBackupError } from '../i18n/backupErrors';
+import { describeRestoreError } from '../i18n/backupErrors';
 
-export function RestoreScreen({ navigation }) {
+/** `route.params` is the optional `origin` of `useRestore`. */
+export function RestoreScreen({ navigation, route }) {
   const localizer = useLocalizer();
   const { translateMessage } = localizer;
-  const restore = useRestore();
+  const origin = route.params ?? {};
+  const restore = useRestore(origin);
   const { backup, result, error } = restore;
   const isFileInvalid = hasErrorCode(error, ErrorCode.BACKUP_INVALID);
   const failure = error && {
     tone: 'error',
     title: translateMessage(isFileInvalid ? 'errors.BACKUP_INVALID' : 'restore.failedTitle'),
-    message: [
-      describeBackupError(error, localizer),
-      isFileInvalid && translateMessage('restore.dataUnchanged'),
-    ]
-      .filter(Boolean)
-      .join('\n\n'),
+    message: `${describeRestoreError(error, localizer)}\n\n${translateMessage('restore.dataUnchanged')}`,
   };
 
   const renderLayout = (content, footer) => (
-    <ScreenLayout title={translateMessage('settings.restore')} footer={footer}>
-      <ScrollContent tabIndex={0}>{content}</ScrollContent>
+    <ScreenLayout
+      title={translateMessage(
+        origin.isFromDirectory ? 'restore.fromDirectory' : 'settings.restore',
+      )}
+      footer={footer}
+    >
+      {/* Each step starts at the top. */}
+      <ScrollContent key={Boolean(footer)} tabIndex={0}>
+        {content}
+      </ScrollContent>
     </ScreenLayout>
   );
 
@@ -54,7 +59,7 @@ export function RestoreScreen({ navigation }) {
       />,
     );
   }
-  if (restore.mergeReview && !isFileInvalid) {
+  if (restore.mergeReview) {
     return (
       <ScreenLayout
         title={translateMessage('merge.reviewTitle')}
@@ -66,11 +71,18 @@ export function RestoreScreen({ navigation }) {
       </ScreenLayout>
     );
   }
-  if (backup && !isFileInvalid) {
+  if (backup) {
     return renderLayout(
       <>
         {failure && <Notice {...failure} />}
-        <BackupPreview backup={backup} onChooseFile={restore.chooseFile} />
+        <BackupPreview backup={backup} />
+        {!origin.isFromDirectory && (
+          <ActionButton
+            mode="text"
+            label={translateMessage('restore.file.chooseAnother')}
+            onPress={restore.openPicker}
+          />
+        )}
       </>,
       <FlexibleRow>
         <ActionButton
@@ -83,17 +95,5 @@ export function RestoreScreen({ navigation }) {
       </FlexibleRow>,
     );
   }
-  return renderLayout(
-    <EmptyState
-      icon={failure ? 'file-alert-outline' : 'backup-restore'}
-      title={translateMessage('restore.chooseTitle')}
-      message={translateMessage('restore.chooseMessage')}
-      {...failure}
-    >
-      <ActionButton
-        label={translateMessage(isFileInvalid ? 'restore.chooseAnotherFile' : 'restore.chooseFile')}
-        onPress={restore.chooseFile}
-      />
-    </EmptyState>,
-  );
+  return renderLayout(<BackupChooser {...origin} {...restore} failure={failure} />);
 }

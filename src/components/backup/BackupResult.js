@@ -7,14 +7,20 @@ import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
 
-export function BackupResult({ result }) {
+/** `children` appear above the content of the file. */
+export function BackupResult({ result, children }) {
   const { translateMessage, formatDate, formatFileSize } = useLocalizer();
   return (
     <>
       <Notice
         tone="success"
         title={translateMessage('backup.readyTitle')}
-        message={translateMessage('backup.readyMessage')}
+        message={[
+          translateMessage('backup.readyMessage'),
+          result.includesAttachments && translateMessage('backup.locationWarning'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       />
       {!result.includesAttachments && (
         <Notice tone="warning" message={translateMessage('backup.attachmentsOmitted')} />
@@ -24,6 +30,7 @@ export function BackupResult({ result }) {
         items={result.missingFiles}
         formatItem={({ date, fileName }) => `${formatDate(date, 'medium')}: ${fileName}`}
       />
+      {children}
       <SectionCard title={translateMessage('restore.contentTitle')}>
         <SecondaryText>{`${result.fileName}\n${formatFileSize(result.sizeBytes)}`}</SecondaryText>
         <Divider />

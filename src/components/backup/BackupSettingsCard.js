@@ -1,34 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { RestoreRows } from './RestoreRows';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useBackupStatusQuery } from '../../hooks/backup/useBackupStatusQuery';
+import { useQuery } from '../../hooks/common/useQuery';
+import { describeAutomaticStatus, describeLastBackup } from '../../i18n/backupStatus';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 
 export function BackupSettingsCard() {
   const navigation = useNavigation();
-  const { translateMessage, formatDate } = useLocalizer();
-  const { settings } = useSettings();
-  const lastBackupText = settings.lastBackupAt
-    ? translateMessage('settings.lastBackup', {
-        dateTime: formatDate(settings.lastBackupAt, 'dateTime'),
-      })
-    : translateMessage('settings.noBackup');
+  const localizer = useLocalizer();
+  const { translateMessage } = localizer;
+  const { automaticBackupService, backupStatusService } = useServices();
+  const { lastBackupAt } = useSettings().settings;
+  const { data: status } = useBackupStatusQuery(automaticBackupService.getStatus);
+  const { data: period } = useQuery(backupStatusService.getLastBackupPeriod);
 
   return (
     <SectionCard title={translateMessage('settings.dataSection')} isPadded={false}>
       <ListRow
-        icon="database-export-outline"
-        title={translateMessage('settings.backup')}
-        description={lastBackupText}
-        onPress={() => navigation.navigate('Backup')}
+        icon="folder-sync-outline"
+        title={translateMessage('automaticBackup.title')}
+        description={
+          status ? describeAutomaticStatus(status, localizer) : translateMessage('common.loading')
+        }
+        onPress={() => navigation.navigate('AutomaticBackup')}
       />
       <ListRow
-        icon="backup-restore"
-        title={translateMessage('settings.restore')}
-        description={translateMessage('settings.restoreHint')}
-        onPress={() => navigation.navigate('Restore')}
+        icon="database-export-outline"
+        title={translateMessage('settings.backup')}
+        description={describeLastBackup({ lastBackupAt, period }, localizer)}
+        onPress={() => navigation.navigate('Backup')}
       />
+      <RestoreRows />
     </SectionCard>
   );
 }

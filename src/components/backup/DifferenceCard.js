@@ -13,7 +13,14 @@ import { Touchable } from '../common/Touchable';
 const CONTEXT_LINE_COUNT = 3;
 
 /** Both versions of a record, as radio buttons. The lines that differ are bold. */
-export function DifferenceCard({ typeName, localRecord, backupRecord, isBackupChosen, onChoose }) {
+export function DifferenceCard({
+  typeName,
+  localRecord,
+  backupRecord,
+  withheldBlockCount,
+  isBackupChosen,
+  onChoose,
+}) {
   const localizer = useLocalizer();
   const title = localizer.translateMessage(`merge.types.${typeName}`);
   const [localVersion, backupVersion] = [localRecord, backupRecord].map((record) => ({
@@ -27,6 +34,14 @@ export function DifferenceCard({ typeName, localRecord, backupRecord, isBackupCh
 
   return (
     <SectionCard title={title}>
+      {typeName === 'reports' && (
+        <SecondaryText>
+          {localizer.translateMessage(
+            withheldBlockCount > 0 ? 'merge.finalReportHint' : 'merge.reportHint',
+            { count: withheldBlockCount },
+          )}
+        </SecondaryText>
+      )}
       <View role="radiogroup" aria-label={title} style={styles.versions}>
         <VersionOption
           label={localizer.translateMessage('merge.localVersion')}

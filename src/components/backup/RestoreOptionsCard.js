@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { RestoreRows } from './RestoreRows';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 
 /** The first-run screen's alternatives to typing a profile. */
 export function RestoreOptionsCard() {
-  const navigation = useNavigation();
   const { translateMessage } = useLocalizer();
   return (
     <SectionCard title={translateMessage('profile.restoreHint')} isPadded={false}>
-      <ListRow
-        icon="backup-restore"
-        title={translateMessage('settings.restore')}
-        onPress={() => navigation.navigate('Restore')}
-      />
+      <RestoreRows />
     </SectionCard>
   );
 }

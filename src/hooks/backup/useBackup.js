@@ -1,55 +1,52 @@
 import { useState } from 'react';
 
+import { useBackupDelivery } from './useBackupDelivery';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../contexts/SettingsContext';
-import { logWarning } from '../../utils/logging';
 import { useFeedback } from '../common/useFeedback';
-import { useFileActions } from '../common/useFileActions';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useMountEffect } from '../common/useMountEffect';
 import { useOperation } from '../common/useOperation';
 
-/** Starts a backup on mount. A `largePlan` waits for `continueBackup(includesAttachments)`. */
+/**
+ * Starts a backup of everything on mount. `createBackup(changes)` starts again with `changes` to
+ * `plan.scope`. While `needsSizeChoice`, nothing is written until `changes.includesAttachments` is given.
+ */
 export function useBackup() {
   const { backupService } = useServices();
-  const { updateSettings } = useSettings();
   const { translateMessage } = useLocalizer();
   const { requestConfirmation, showMessage } = useFeedback();
   const { runOperation, ...operation } = useOperation({ isErrorInline: true, keepsAwake: true });
-  const [largePlan, setLargePlan] = useState(null);
-  const [result, setResult] = useState(null);
-  const [isDelivered, setIsDelivered] = useState(false);
+  const [{ plan, result, needsSizeChoice }, setState] = useState({});
+  const { isDelivered, ...fileActions } = useBackupDelivery(result);
 
-  // The file in the cache does not count as a backup, because the next launch deletes it.
-  const fileActions = useFileActions(result?.file, () => {
-    setIsDelivered(true);
-    updateSettings({ lastBackupAt: result.exportedAt }).catch((error) =>
-      logWarning('Storing lastBackupAt failed', error),
-    );
-  });
-
-  async function writeBackup(plan, options) {
-    setResult(await backupService.writeBackup(plan, options));
-  }
-
-  const startBackup = () =>
+  const createBackup = (changes) =>
     runOperation(async (operationOptions) => {
-      const plan = await backupService.prepareBackup(operationOptions);
-      await (plan.isLarge ? setLargePlan(plan) : writeBackup(plan, operationOptions));
+      setState({ plan });
+      const nextPlan = await backupService.prepareBackup({
+        ...plan?.scope,
+        ...changes,
+        ...operationOptions,
+      });
+      const isSizeAccepted = needsSizeChoice && changes?.includesAttachments;
+      const needsChoice = nextPlan.isLarge && !isSizeAccepted;
+      setState({ plan: nextPlan, needsSizeChoice: needsChoice });
+      if (!needsChoice) {
+        const nextResult = await backupService.writeBackup(nextPlan, operationOptions);
+        setState({ plan: nextPlan, result: nextResult });
+      }
     });
 
-  const continueBackup = (includesAttachments) =>
-    runOperation((operationOptions) => {
-      setLargePlan(null);
-      return writeBackup(largePlan, { ...operationOptions, includesAttachments });
-    });
+  useMountEffect(createBackup);
 
-  useMountEffect(startBackup);
-
-  useLeaveGuard(operation.isRunning || (result !== null && !isDelivered), () => {
-    if (operation.isRunning) {
-      showMessage(translateMessage('backupProgress.leaveHint'));
+  const showWaitMessage = () =>
+    showMessage(
+      translateMessage(operation.isRunning ? 'backupProgress.leaveHint' : 'backup.savingHint'),
+    );
+  const isBusy = operation.isRunning || fileActions.isSaving;
+  useLeaveGuard(isBusy || (result !== undefined && !isDelivered), () => {
+    if (isBusy) {
+      showWaitMessage();
       return false;
     }
     return requestConfirmation({
@@ -62,9 +59,10 @@ export function useBackup() {
   return {
     ...operation,
     ...fileActions,
-    largePlan,
+    plan,
     result,
-    startBackup,
-    continueBackup,
+    needsSizeChoice,
+    // A new backup deletes the file that Save is copying.
+    createBackup: fileActions.isSaving ? showWaitMessage : createBackup,
   };
 }

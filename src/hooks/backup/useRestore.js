@@ -1,119 +1,78 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useBackupSelection } from './useBackupSelection';
 import { useMergeReview } from './useMergeReview';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useProfile } from '../../contexts/ProfileContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { isSameEmployee } from '../../domain/profile';
+import {
+  describeEmployeeQuestion,
+  describeOmissionsQuestion,
+  describeReplacementQuestion,
+} from '../../i18n/restoreQuestions';
 import { useFeedback } from '../common/useFeedback';
 import { useLeaveGuard } from '../common/useLeaveGuard';
-import { useMountEffect } from '../common/useMountEffect';
 import { useOperation } from '../common/useOperation';
 
-function describeReplacement(localCounts, backupCounts, translateMessage) {
-  const translateCount = (key, type) => translateMessage(key, { count: localCounts[type] });
-  const deletionText =
-    localCounts.reports + localCounts.notes === 0
-      ? translateMessage('restore.replaceEmptyMessage')
-      : translateMessage('restore.replaceMessage', {
-          reports: translateCount('common.reportCount', 'reports'),
-          attachments: translateCount('backupRecords.attachmentCount', 'attachments'),
-          notes: translateCount('backupRecords.noteCount', 'notes'),
-        });
-  return backupCounts.attachments === 0
-    ? `${deletionText}\n\n${translateMessage('restore.noAttachments')}`
-    : deletionText;
-}
-
-/** Opens the file picker on mount. `backup` is the validated file, until a restore has a `result`. */
-export function useRestore() {
+/** `origin` is described in `useBackupSelection`. `backup` is set until a restore has a `result`. */
+export function useRestore(origin) {
   const { restoreService } = useServices();
   const { profile } = useProfile();
-  const { translateMessage } = useLocalizer();
+  const localizer = useLocalizer();
   const { requestConfirmation, showMessage } = useFeedback();
   const { runOperation, ...operation } = useOperation({ isErrorInline: true, keepsAwake: true });
   const confirmationOperation = useOperation();
-  const [backup, setBackup] = useState(null);
-  const [review, setReview] = useState(null);
+  const selection = useBackupSelection(origin, runOperation);
+  const { backup, clearBackup } = selection;
+  const [reviewState, setReviewState] = useState(null);
   const [result, setResult] = useState(null);
+  const review = backup && reviewState?.backup === backup ? reviewState.review : null;
 
-  const chooseFile = () =>
-    runOperation(async (operationOptions) => {
-      const pickedFile = await restoreService.pickBackupFile();
-      if (pickedFile) {
-        setBackup(null);
-        setReview(null);
-        setBackup(await restoreService.openBackup(pickedFile, operationOptions));
-      }
-    });
+  const confirmOmissions = (omissions) =>
+    requestConfirmation(describeOmissionsQuestion(omissions, localizer));
 
   const runRestore = (restoreBackup, prefersBackup) =>
-    runOperation(async (operationOptions) => {
-      setResult(await restoreBackup(backup, { ...operationOptions, prefersBackup }));
-      setBackup(null);
-      setReview(null);
+    runOperation(async (options) => {
+      setResult(await restoreBackup(backup, { ...options, prefersBackup, confirmOmissions }));
+      clearBackup();
     });
 
   const replaceAllData = () =>
     confirmationOperation.runOperation(async () => {
-      const localCounts = await restoreService.countLocalRecords();
-      const isConfirmed = await requestConfirmation({
-        title: translateMessage('restore.replaceTitle'),
-        message: describeReplacement(localCounts, backup.counts, translateMessage),
-        confirmLabel: translateMessage('restore.replace'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
+      const counts = await restoreService.countReplacedRecords(backup.period);
+      if (await requestConfirmation(describeReplacementQuestion(backup, counts, localizer))) {
         await runRestore(restoreService.replaceAllData);
       }
     });
 
-  function confirmOtherEmployee() {
-    const formatEmployee = ({ fullName, employeeId }) => `${fullName} (${employeeId})`;
-    return requestConfirmation({
-      title: translateMessage('merge.otherEmployeeTitle'),
-      message: translateMessage('merge.otherEmployeeMessage', {
-        backupEmployee: formatEmployee(backup.profile),
-        localEmployee: formatEmployee(profile),
-      }),
-      confirmLabel: translateMessage('restore.merge'),
-    });
-  }
-
   /** Merges at once, unless the user has something to review. */
   const startMerge = () =>
     confirmationOperation.runOperation(async () => {
-      if (profile && !isSameEmployee(profile, backup.profile) && !(await confirmOtherEmployee())) {
-        return;
-      }
-      const nextReview = await runOperation((options) =>
-        restoreService.reviewMerge(backup, options),
-      );
+      const isAccepted =
+        !profile ||
+        isSameEmployee(profile, backup.profile) ||
+        (await requestConfirmation(describeEmployeeQuestion(backup.profile, profile, localizer)));
+      const nextReview =
+        isAccepted &&
+        (await runOperation((options) => restoreService.reviewMerge(backup, options)));
       if (nextReview && nextReview.omissions.length > 0) {
-        setReview(nextReview);
+        setReviewState({ backup, review: nextReview });
       } else if (nextReview) {
         await runRestore(restoreService.mergeBackup);
       }
     });
 
-  useMountEffect(chooseFile);
-
-  useEffect(
-    () => () => {
-      if (backup) {
-        restoreService.closeBackup(backup);
-      }
-    },
-    [backup, restoreService],
-  );
-
   // Leaving during the second pass would hide whether the data was changed.
   const isRestoring = operation.progress !== null && backup !== null;
-  useLeaveGuard(isRestoring || review !== null, () => {
+  const hasPreviousStep = review !== null || (backup !== null && selection.installations !== null);
+  useLeaveGuard(isRestoring || hasPreviousStep, () => {
     if (isRestoring) {
-      showMessage(translateMessage('backupProgress.leaveHint'));
+      showMessage(localizer.translateMessage('backupProgress.leaveHint'));
+    } else if (review) {
+      setReviewState(null);
     } else {
-      setReview(null);
+      clearBackup();
     }
     return false;
   });
@@ -123,10 +82,9 @@ export function useRestore() {
 
   return {
     ...operation,
-    backup,
+    ...selection,
     mergeReview,
     result,
-    chooseFile,
     startMerge,
     finishMerge,
     replaceAllData,

@@ -5,9 +5,9 @@ import { useServices } from '../../contexts/ServicesContext';
 
 /**
  * Returns the Share and Save actions of an exported `file`: `{ uri, mimeType }`. It calls
- * `onDelivered` after the file was saved or offered in the share sheet.
+ * `onSaved` after the file was saved, and `onShared` after the share sheet has closed.
  */
-export function useFileActions(file, onDelivered) {
+export function useFileActions(file, { onSaved, onShared } = {}) {
   const { sharing } = useServices().adapters;
   const { translateMessage } = useLocalizer();
   const { showMessage } = useFeedback();
@@ -18,7 +18,7 @@ export function useFileActions(file, onDelivered) {
     saveOperation.runOperation(async () => {
       const fileName = await sharing.saveFile(file);
       if (fileName !== null) {
-        onDelivered?.();
+        await onSaved?.();
         showMessage(translateMessage('common.savedAs', { fileName }));
       }
     });
@@ -27,7 +27,7 @@ export function useFileActions(file, onDelivered) {
   const shareFile = () =>
     shareOperation.runOperation(async () => {
       await sharing.shareFile(file);
-      onDelivered?.();
+      await onShared?.();
     });
 
   return { shareFile, saveFile, isSaving: saveOperation.isRunning };

@@ -2,7 +2,67 @@ export default {
   errors: {
     DIRECTORY_UNAVAILABLE: 'Dayfolio cannot open this folder. Choose it again.',
   },
+  automaticBackup: {
+    title: 'Automatic backup',
+    off: 'Off',
+    modes: { on: 'Switched on', paused: 'Paused until you choose the folder again' },
+    directory: 'Folder: {name}',
+    runBackup: 'Back up now',
+    upToDate: 'The backup is up to date',
+    disable: 'Switch off',
+    disableTitle: 'Switch automatic backup off?',
+    disableMessage: 'The backups that are already in the folder stay there.',
+    otherTitle: 'This folder has an earlier backup',
+    otherMessage:
+      'It is from another installation of Dayfolio, last updated {dateTime}. It stays as it is, and you can restore it at any time.',
+    guideTitle: 'How it works',
+    guide: {
+      schedule:
+        'Choose a folder once, such as Documents. Dayfolio then backs up there after every change, and copies each photo only once.',
+      temporaryAccess:
+        'This phone lets Dayfolio use a folder only until the app closes. Choose the same folder again to add what is new; History reminds you.',
+      retention: 'You can go back to any of the last 7 days and 6 months that have a backup.',
+      location:
+        'The folder stays if you uninstall Dayfolio, but a folder on this phone is lost with the phone. Keep a copy elsewhere too.',
+      privacy:
+        'Anyone who can open the folder can read the backup. Original photos can hold the location where they were taken.',
+    },
+    failedTitle: 'Automatic backup failed',
+    failures: {
+      directoryUnavailable:
+        'The folder was deleted, or Dayfolio may no longer use it. Choose a folder again.',
+      storageFull: 'Storage is full. Free some space and back up again.',
+      writeFailed:
+        'The backup could not be written to the folder. Back up again, and choose another folder if that fails.',
+      textTooLarge: 'A backup holds at most 100 MB of text. Delete long notes and back up again.',
+      recordInvalid:
+        'One of your entries did not pass the backup’s check. Earlier backups are kept. Update Dayfolio and back up again.',
+    },
+  },
+  backupNotices: {
+    offer: 'Your reports exist only in this app. Choose a folder to switch on automatic backup.',
+    overdue: 'Your changes since {date} are not in any backup.',
+    paused: 'Choose your backup folder again to add your changes since {date}.',
+    unfinished: 'The automatic backup does not have your changes since {date} yet.',
+    monthly: 'A folder on this phone is lost with the phone. Send a backup somewhere else too.',
+    dismiss: 'Not now',
+  },
   backup: {
+    allPeriods: 'Everything',
+    attachmentSize: '{size} of attachments',
+    lastPeriodBackup: '{text} (only {period})',
+    locationWarning: 'Original photos can hold the location where they were taken.',
+    noSpaceMessage:
+      'Storage is full: this backup needs {size}. Without attachments it needs only {reducedSize}, but your photos and PDFs cannot be restored from it.',
+    savingHint: 'Wait until the file is saved.',
+    sentTitle: 'Was the file sent?',
+    sentMessage: 'It counts as a backup only if it arrived somewhere outside Dayfolio.',
+    sent: 'Yes, it was sent',
+    notSent: 'Not sent',
+    failures: {
+      STORAGE_FULL: 'Storage is full. Free some space and try again.',
+      UNEXPECTED: 'The file could not be written. Try again.',
+    },
     create: 'Create backup',
     cancelledTitle: 'No backup was created',
     cancelledMessage: 'A backup is one file with your profile, reports, attachments and notes.',
@@ -24,9 +84,47 @@ export default {
     leave: 'Leave',
   },
   restore: {
-    chooseFile: 'Choose file',
-    chooseAnotherFile: 'Choose another file',
-    chooseTitle: 'Choose a backup file',
+    fromDirectory: 'Restore from folder',
+    fromDirectoryHint: 'Load an automatic backup',
+    file: {
+      title: 'Choose a backup file',
+      choose: 'Choose file',
+      chooseAnother: 'Choose another file',
+    },
+    directory: {
+      title: 'Choose your backup folder',
+      choose: 'Choose folder',
+      chooseAnother: 'Choose another folder',
+      emptyTitle: 'No backups in this folder',
+      emptyMessage:
+        'Choose the folder whose name starts with “Dayfolio-backup”, or the one that contains it. For a single backup file, use Restore from JSON.',
+      ownBackups: 'This phone',
+      otherBackups: 'Earlier installation or other phone',
+      newest: 'Newest',
+      damagedSnapshots: {
+        one: 'The backup of {dateTimes} is damaged. This is the one before it.',
+        other: 'The backups of {dateTimes} are damaged. This is the one before them.',
+      },
+    },
+    failures: {
+      STORAGE_FULL: 'Storage is full. Free some space, then restore again.',
+      FILE_NOT_FOUND: 'The backup is no longer available. Choose it again.',
+      DIRECTORY_UNAVAILABLE: 'The folder is no longer available. Choose it again.',
+      UNEXPECTED: 'The backup could not be read or stored. Try again.',
+    },
+    periodTitle: 'This backup covers only {period}',
+    periodMessage: 'Merge is recommended. Replace all would also delete your work of other dates.',
+    replacePeriodMessage:
+      'The backup covers only {period}, so it will not bring back {records} from other dates. Merge keeps them.',
+    lacksFiles:
+      'This file is part of an automatic backup, whose attachments are separate files. Use Restore from folder to get them too.',
+    damagedTitle: {
+      one: '{count} attachment is damaged or missing',
+      other: '{count} attachments are damaged or missing',
+    },
+    moreDamaged: '• and {count} more',
+    damagedMessage: 'Everything else in the backup can be restored. Nothing has changed yet.',
+    restoreRest: 'Restore the rest',
     chooseMessage: 'You will see what it contains before anything changes.',
     failedTitle: 'The backup was not restored',
     dataUnchanged: 'Your data has not changed.',
@@ -41,7 +139,7 @@ export default {
     replace: 'Replace',
     replaceTitle: 'Replace all data?',
     replaceMessage:
-      'This deletes {reports}, {attachments} and {notes} from this phone, and replaces your profile and settings. This cannot be undone.',
+      'This deletes {records} from this phone, and replaces your profile and settings. This cannot be undone.',
     replaceEmptyMessage:
       'This phone has no reports or notes to delete. The backup’s profile and settings will be used.',
     replacedTitle: 'Backup restored',
@@ -51,6 +149,8 @@ export default {
   },
   backupProgress: {
     loading: 'Collecting your reports…',
+    checking: 'Checking the folder…',
+    copying: 'Copying attachments…',
     measuring: 'Checking the size…',
     writing: 'Writing the backup…',
     reading: 'Reading the file…',
@@ -67,8 +167,14 @@ export default {
     blocks: 'Blocks',
     attachments: 'Attachments',
     notes: 'Notes',
-    attachmentCount: { one: '{count} attachment', other: '{count} attachments' },
-    noteCount: { one: '{count} note', other: '{count} notes' },
+    list: '{items} and {lastItem}',
+    counts: {
+      categories: { one: '{count} category', other: '{count} categories' },
+      reports: { one: '{count} report', other: '{count} reports' },
+      attachments: { one: '{count} attachment', other: '{count} attachments' },
+      absences: { one: '{count} absence', other: '{count} absences' },
+      notes: { one: '{count} note', other: '{count} notes' },
+    },
     categories: 'Categories',
     absences: 'Absences',
   },
@@ -83,8 +189,8 @@ export default {
   },
   backupReasons: {
     fileEmpty: 'The file is empty. Copy or download it again.',
-    notJson:
-      'Choose the file that Backup to JSON created. If you edited it, save it as JSON with UTF-8 encoding.',
+    notJson: 'This is another kind of file. Choose the file that Backup to JSON created.',
+    snapshotsDamaged: 'This backup is damaged, and the folder has no intact one before it.',
     markerMissing: 'This file was not created by Backup to JSON.',
     encodingInvalid:
       'The text is damaged or not in UTF-8. If you edited the file, save it with UTF-8 encoding.',
@@ -103,6 +209,7 @@ export default {
     descriptionTooShort: 'The task description has fewer than 5 characters.',
     attachmentTooLarge: 'It is larger than 15 MB.',
     attachmentCorrupt: 'Its content is damaged.',
+    attachmentMissing: 'Its file is missing.',
     tooMany: {
       blocks: 'It has more than 20 blocks.',
       attachments: 'It has more than 10 attachments.',
@@ -115,6 +222,13 @@ export default {
     reviewTitle: 'Review differences',
     differenceCount: { one: '{count} item differs', other: '{count} items differ' },
     reviewHint: 'Choose the version to keep. Nothing changes until you finish.',
+    reportHint:
+      'Your choice sets the date, status, template and profile details. No block is deleted either way.',
+    finalReportHint: {
+      one: 'This report is Final, and the backup has {count} more block for it. Choosing the backup adds that block and deletes none.',
+      other:
+        'This report is Final, and the backup has {count} more blocks for it. Choosing the backup adds those blocks and deletes none.',
+    },
     chooseAll: 'Choose for all',
     allLocal: 'All from this phone',
     allBackup: 'All from the backup',
@@ -145,6 +259,8 @@ export default {
       reportFinal: 'the report on this phone is Final',
       dateUsed: 'this phone has another day’s work on that date',
       blockElsewhere: 'this phone has it on another date',
+      attachmentCorrupt: 'it is damaged in the backup',
+      attachmentMissing: 'its file is missing from the backup',
       blockLimit: 'the report would have more than 20 blocks',
       attachmentLimit: 'the block would have more than 10 attachments',
     },

@@ -2,7 +2,69 @@ export default {
   errors: {
     DIRECTORY_UNAVAILABLE: 'Dayfolio tidak dapat membuka folder ini. Pilih foldernya lagi.',
   },
+  automaticBackup: {
+    title: 'Cadangan otomatis',
+    off: 'Nonaktif',
+    modes: { on: 'Aktif', paused: 'Dijeda sampai folder dipilih lagi' },
+    directory: 'Folder: {name}',
+    runBackup: 'Cadangkan',
+    upToDate: 'Cadangan sudah mutakhir',
+    disable: 'Nonaktifkan',
+    disableTitle: 'Nonaktifkan cadangan otomatis?',
+    disableMessage: 'Cadangan yang sudah ada di folder tidak dihapus.',
+    otherTitle: 'Folder ini berisi cadangan sebelumnya',
+    otherMessage:
+      'Cadangan itu berasal dari pemasangan Dayfolio yang lain, terakhir diperbarui {dateTime}. Isinya tidak akan diubah dan dapat dipulihkan kapan saja.',
+    guideTitle: 'Cara kerja',
+    guide: {
+      schedule:
+        'Pilih folder sekali saja, misalnya Dokumen. Dayfolio lalu mencadangkan setiap perubahan ke sana, dan tiap foto hanya disalin satu kali.',
+      temporaryAccess:
+        'Di ponsel ini, izin folder berakhir saat Dayfolio ditutup. Pilih lagi folder yang sama untuk menambahkan data baru; Riwayat akan mengingatkan Anda.',
+      retention: 'Anda dapat kembali ke 7 hari dan 6 bulan terakhir yang memiliki cadangan.',
+      location:
+        'Folder tetap ada meski Dayfolio dihapus, tetapi folder di ponsel ini ikut hilang bersama ponselnya. Simpan juga salinan di tempat lain.',
+      privacy:
+        'Siapa pun yang dapat membuka folder itu dapat membaca cadangannya. Foto asli dapat memuat lokasi pengambilannya.',
+    },
+    failedTitle: 'Cadangan otomatis gagal',
+    failures: {
+      directoryUnavailable:
+        'Foldernya sudah dihapus, atau Dayfolio tidak lagi diizinkan memakainya. Pilih folder lagi.',
+      storageFull: 'Penyimpanan penuh. Kosongkan sebagian ruang, lalu cadangkan lagi.',
+      writeFailed:
+        'Cadangan tidak dapat ditulis ke folder. Cadangkan lagi, dan pilih folder lain jika masih gagal.',
+      textTooLarge:
+        'Cadangan memuat paling banyak 100 MB teks. Hapus catatan panjang, lalu cadangkan lagi.',
+      recordInvalid:
+        'Salah satu entri Anda tidak lolos pemeriksaan cadangan. Cadangan sebelumnya tetap ada. Perbarui Dayfolio, lalu cadangkan lagi.',
+    },
+  },
+  backupNotices: {
+    offer: 'Laporan Anda hanya ada di aplikasi ini. Pilih folder untuk cadangan otomatis.',
+    overdue: 'Perubahan Anda sejak {date} belum dicadangkan.',
+    paused: 'Pilih lagi folder cadangan untuk menambahkan perubahan sejak {date}.',
+    unfinished: 'Perubahan Anda sejak {date} belum masuk ke cadangan otomatis.',
+    monthly:
+      'Jika ponsel hilang, folder di dalamnya ikut hilang. Kirim juga cadangan ke tempat lain.',
+    dismiss: 'Nanti saja',
+  },
   backup: {
+    allPeriods: 'Semua',
+    attachmentSize: 'Lampiran {size}',
+    lastPeriodBackup: '{text} (hanya {period})',
+    locationWarning: 'Foto asli dapat memuat lokasi pengambilannya.',
+    noSpaceMessage:
+      'Penyimpanan penuh: cadangan ini memerlukan {size}. Tanpa lampiran hanya perlu {reducedSize}, tetapi foto dan PDF Anda tidak dapat dipulihkan darinya.',
+    savingHint: 'Tunggu sampai berkas tersimpan.',
+    sentTitle: 'Apakah berkas sudah terkirim?',
+    sentMessage: 'Berkas baru dihitung sebagai cadangan jika sudah tersimpan di luar Dayfolio.',
+    sent: 'Sudah terkirim',
+    notSent: 'Belum',
+    failures: {
+      STORAGE_FULL: 'Penyimpanan penuh. Kosongkan sebagian ruang, lalu coba lagi.',
+      UNEXPECTED: 'Berkas tidak dapat ditulis. Coba lagi.',
+    },
     create: 'Buat cadangan',
     cancelledTitle: 'Cadangan tidak dibuat',
     cancelledMessage:
@@ -25,9 +87,48 @@ export default {
     leave: 'Keluar',
   },
   restore: {
-    chooseFile: 'Pilih berkas',
-    chooseAnotherFile: 'Pilih berkas lain',
-    chooseTitle: 'Pilih berkas cadangan',
+    fromDirectory: 'Pulihkan dari folder',
+    fromDirectoryHint: 'Muat cadangan otomatis',
+    file: {
+      title: 'Pilih berkas cadangan',
+      choose: 'Pilih berkas',
+      chooseAnother: 'Pilih berkas lain',
+    },
+    directory: {
+      title: 'Pilih folder cadangan Anda',
+      choose: 'Pilih folder',
+      chooseAnother: 'Pilih folder lain',
+      emptyTitle: 'Tidak ada cadangan di folder ini',
+      emptyMessage:
+        'Pilih folder yang namanya diawali “Dayfolio-backup”, atau folder yang memuatnya. Untuk satu berkas cadangan, gunakan Pulihkan dari JSON.',
+      ownBackups: 'Ponsel ini',
+      otherBackups: 'Pemasangan sebelumnya atau ponsel lain',
+      newest: 'Terbaru',
+      damagedSnapshots: {
+        one: 'Cadangan {dateTimes} rusak. Ini adalah cadangan sebelumnya.',
+        other: 'Cadangan {dateTimes} rusak. Ini adalah cadangan sebelumnya.',
+      },
+    },
+    failures: {
+      STORAGE_FULL: 'Penyimpanan penuh. Kosongkan sebagian ruang, lalu pulihkan lagi.',
+      FILE_NOT_FOUND: 'Cadangan sudah tidak tersedia. Pilih lagi.',
+      DIRECTORY_UNAVAILABLE: 'Folder sudah tidak tersedia. Pilih lagi.',
+      UNEXPECTED: 'Cadangan tidak dapat dibaca atau disimpan. Coba lagi.',
+    },
+    periodTitle: 'Cadangan ini hanya mencakup {period}',
+    periodMessage:
+      'Sebaiknya pilih Gabungkan. Ganti semua juga akan menghapus pekerjaan Anda pada tanggal lain.',
+    replacePeriodMessage:
+      'Cadangan ini hanya mencakup {period}, sehingga {records} dari tanggal lain tidak akan kembali. Pilih Gabungkan untuk mempertahankannya.',
+    lacksFiles:
+      'Berkas ini bagian dari cadangan otomatis, yang lampirannya disimpan terpisah. Gunakan Pulihkan dari folder agar lampiran ikut pulih.',
+    damagedTitle: {
+      one: '{count} lampiran rusak atau hilang',
+      other: '{count} lampiran rusak atau hilang',
+    },
+    moreDamaged: '• dan {count} lainnya',
+    damagedMessage: 'Isi cadangan yang lain dapat dipulihkan. Belum ada data yang berubah.',
+    restoreRest: 'Pulihkan sisanya',
     chooseMessage: 'Anda akan melihat isinya sebelum ada yang berubah.',
     failedTitle: 'Cadangan tidak dipulihkan',
     dataUnchanged: 'Data Anda tidak berubah.',
@@ -42,7 +143,7 @@ export default {
     replace: 'Ganti',
     replaceTitle: 'Ganti semua data?',
     replaceMessage:
-      'Tindakan ini menghapus {reports}, {attachments}, dan {notes} dari ponsel ini, serta mengganti profil dan pengaturan Anda. Tindakan ini tidak dapat dibatalkan.',
+      'Tindakan ini menghapus {records} dari ponsel ini, serta mengganti profil dan pengaturan Anda. Tindakan ini tidak dapat dibatalkan.',
     replaceEmptyMessage:
       'Tidak ada laporan atau catatan yang akan dihapus dari ponsel ini. Profil dan pengaturan dari cadangan akan digunakan.',
     replacedTitle: 'Cadangan dipulihkan',
@@ -52,6 +153,8 @@ export default {
   },
   backupProgress: {
     loading: 'Mengumpulkan laporan Anda…',
+    checking: 'Memeriksa folder…',
+    copying: 'Menyalin lampiran…',
     measuring: 'Memeriksa ukuran…',
     writing: 'Menulis cadangan…',
     reading: 'Membaca berkas…',
@@ -68,8 +171,14 @@ export default {
     blocks: 'Kegiatan',
     attachments: 'Lampiran',
     notes: 'Catatan',
-    attachmentCount: { one: '{count} lampiran', other: '{count} lampiran' },
-    noteCount: { one: '{count} catatan', other: '{count} catatan' },
+    list: '{items} dan {lastItem}',
+    counts: {
+      categories: { one: '{count} RHK', other: '{count} RHK' },
+      reports: { one: '{count} laporan', other: '{count} laporan' },
+      attachments: { one: '{count} lampiran', other: '{count} lampiran' },
+      absences: { one: '{count} ketidakhadiran', other: '{count} ketidakhadiran' },
+      notes: { one: '{count} catatan', other: '{count} catatan' },
+    },
     categories: 'Rencana Hasil Kerja (RHK)',
     absences: 'Ketidakhadiran',
   },
@@ -84,8 +193,8 @@ export default {
   },
   backupReasons: {
     fileEmpty: 'Berkas ini kosong. Salin atau unduh lagi.',
-    notJson:
-      'Pilih berkas yang dibuat lewat Cadangkan ke JSON. Jika Anda mengubahnya, simpan sebagai JSON dengan pengodean UTF-8.',
+    notJson: 'Jenis berkas ini berbeda. Pilih berkas yang dibuat lewat Cadangkan ke JSON.',
+    snapshotsDamaged: 'Cadangan ini rusak, dan tidak ada cadangan utuh sebelumnya di folder ini.',
     markerMissing: 'Berkas ini tidak dibuat lewat Cadangkan ke JSON.',
     encodingInvalid:
       'Teksnya rusak atau bukan UTF-8. Jika Anda mengubah berkas ini, simpan dengan pengodean UTF-8.',
@@ -105,6 +214,7 @@ export default {
     descriptionTooShort: 'Uraian kegiatan kurang dari 5 karakter.',
     attachmentTooLarge: 'Ukurannya lebih dari 15 MB.',
     attachmentCorrupt: 'Isinya rusak.',
+    attachmentMissing: 'Berkasnya tidak ada.',
     tooMany: {
       blocks: 'Isinya lebih dari 20 kegiatan.',
       attachments: 'Isinya lebih dari 10 lampiran.',
@@ -117,6 +227,13 @@ export default {
     reviewTitle: 'Tinjau perbedaan',
     differenceCount: { one: '{count} data berbeda', other: '{count} data berbeda' },
     reviewHint: 'Pilih versi yang dipakai. Belum ada yang berubah sampai Anda menyelesaikannya.',
+    reportHint:
+      'Pilihan Anda menentukan tanggal, status, templat, dan data profil. Tidak ada kegiatan yang dihapus.',
+    finalReportHint: {
+      one: 'Laporan ini berstatus Final, dan cadangan berisi {count} kegiatan lain. Memilih cadangan akan menambahkannya tanpa menghapus kegiatan apa pun.',
+      other:
+        'Laporan ini berstatus Final, dan cadangan berisi {count} kegiatan lain. Memilih cadangan akan menambahkannya tanpa menghapus kegiatan apa pun.',
+    },
     chooseAll: 'Pilih untuk semua',
     allLocal: 'Semua dari ponsel',
     allBackup: 'Semua dari cadangan',
@@ -147,6 +264,8 @@ export default {
       reportFinal: 'laporan di ponsel ini berstatus Final',
       dateUsed: 'tanggal itu berisi pekerjaan hari lain di ponsel ini',
       blockElsewhere: 'di ponsel ini tercatat pada tanggal lain',
+      attachmentCorrupt: 'isinya rusak di dalam cadangan',
+      attachmentMissing: 'berkasnya tidak ada di cadangan',
       blockLimit: 'laporan akan berisi lebih dari 20 kegiatan',
       attachmentLimit: 'kegiatan akan berisi lebih dari 10 lampiran',
     },

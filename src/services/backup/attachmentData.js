@@ -6,8 +6,8 @@ import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
 const MAX_DATA_LENGTH = getBase64Length(MAX_ATTACHMENT_BYTES) * 1.25;
 
 /** Padding, escapes and line breaks make the decoded size smaller than this. */
-export function getMaxDecodedBytes({ dataRange }) {
-  return Math.ceil(((dataRange.endOffset - dataRange.startOffset) * 3) / 4);
+export function getMaxDecodedBytes({ dataRange, sizeBytes }) {
+  return dataRange ? Math.ceil(((dataRange.endOffset - dataRange.startOffset) * 3) / 4) : sizeBytes;
 }
 
 // The platform decoders behind `writeBase64` skip invalid characters. `atob` refuses them, and on
@@ -22,6 +22,9 @@ function decodeBase64(base64) {
 
 /** Returns the validated, unwrapped `base64` of an attachment in a backup, and its `sizeBytes`. */
 export async function readAttachmentData(backupReader, attachment, onChunk) {
+  if (!attachment.dataRange) {
+    throw createInvalidBackupError('attachmentMissing', { location: attachment.location });
+  }
   try {
     const base64 = await backupReader.readDataString(
       attachment.dataRange,

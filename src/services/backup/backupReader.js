@@ -8,7 +8,8 @@ const HEAD_BYTES = 64 * 1024;
 const TOP_LEVEL_KEY_PATTERN =
   /"(?:format|schemaVersion|exportedAt|profile|settings|reports|notes)"/;
 const MAX_PARTIAL_ESCAPE_LENGTH = 5;
-const MAX_ARGUMENT_COUNT = 4096;
+// An opening brace in either byte order, after an optional byte order mark.
+const UTF_16_PATTERN = /^\ufffd*(?:\0\{|\{\0)/;
 
 const removeNulFromValue = (_, value) => (isString(value) ? removeNulCharacters(value) : value);
 
@@ -29,15 +30,6 @@ function decodeUtf8(decoder, bytes, options) {
   }
 }
 
-// On Hermes, this takes less than half the time of TextDecoder, which Expo implements in JavaScript.
-function decodeLatin1(bytes) {
-  let text = '';
-  for (let index = 0; index < bytes.length; index += MAX_ARGUMENT_COUNT) {
-    text += String.fromCharCode.apply(null, bytes.subarray(index, index + MAX_ARGUMENT_COUNT));
-  }
-  return text;
-}
-
 /** Returns an index near the end of a JSON string's content `text` that is not inside an escape. */
 function findEscapeBoundary(text) {
   const backslashIndex = text.indexOf('\\', text.length - MAX_PARTIAL_ESCAPE_LENGTH);
@@ -56,12 +48,12 @@ function findEscapeBoundary(text) {
  * time. Each function awaits `onChunk(fraction)` before every chunk.
  */
 export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES }) {
-  /** Calls `consumeBytes(bytes, isLast)` with each chunk of a byte range. */
-  async function readRange({ startOffset, endOffset }, onChunk, consumeBytes) {
+  /** Awaits `readChunk(offset, length, isLast)` for each chunk of a byte range. */
+  async function readRange({ startOffset, endOffset }, onChunk, readChunk) {
     for (let offset = startOffset; offset < endOffset; offset += chunkBytes) {
       await onChunk((offset - startOffset) / (endOffset - startOffset));
-      const bytes = await reader.readBytes(offset, Math.min(chunkBytes, endOffset - offset));
-      consumeBytes(bytes, offset + chunkBytes >= endOffset);
+      const length = Math.min(chunkBytes, endOffset - offset);
+      await readChunk(offset, length, offset + length === endOffset);
     }
   }
 
@@ -70,7 +62,10 @@ export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES
     const head = new TextDecoder().decode(
       await reader.readBytes(0, Math.min(HEAD_BYTES, fileBytes)),
     );
-    if (!head.trimStart().startsWith('{') || head.includes('\0')) {
+    if (UTF_16_PATTERN.test(head)) {
+      throw createInvalidBackupError('encodingInvalid');
+    }
+    if (!head.trimStart().startsWith('{')) {
       throw createInvalidBackupError(fileBytes === 0 ? 'fileEmpty' : 'notJson');
     }
     if (!TOP_LEVEL_KEY_PATTERN.test(decodeUnicodeEscapes(head))) {
@@ -114,7 +109,8 @@ export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES
       await readRange(
         textRange,
         () => onChunk(1),
-        (bytes) => parts.push(decodeUtf8(decoder, bytes, { stream: true })),
+        async (offset, length) =>
+          parts.push(decodeUtf8(decoder, await reader.readBytes(offset, length), { stream: true })),
       );
       parts.push(isLastRange ? decodeUtf8(decoder) : index);
     }
@@ -123,13 +119,13 @@ export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES
 
   /**
    * Returns the unescaped string at `dataRange`, and throws as soon as it exceeds `maxLength`. A
-   * byte outside ASCII becomes one character, which Base64 validation refuses.
+   * byte outside ASCII gives a character that Base64 validation refuses.
    */
   async function readDataString(dataRange, maxLength, onChunk) {
     let value = '';
     let remainder = '';
-    await readRange(dataRange, onChunk, (bytes, isLast) => {
-      const text = remainder + decodeLatin1(bytes);
+    await readRange(dataRange, onChunk, async (offset, length, isLast) => {
+      const text = remainder + (await reader.readAscii(offset, length));
       const boundaryIndex = isLast ? text.length : findEscapeBoundary(text);
       value += text.includes('\\') ? parseJson(`"${text.slice(0, boundaryIndex)}"`) : text;
       remainder = text.slice(boundaryIndex);

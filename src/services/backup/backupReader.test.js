@@ -9,7 +9,10 @@ const INVALID = Symbol('invalid');
 
 /** Reads `bytes` in chunks and puts each attachment string back. */
 async function readInChunks(bytes, chunkBytes) {
-  const reader = { readBytes: async (offset, length) => bytes.subarray(offset, offset + length) };
+  const reader = {
+    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+    readAscii: async (offset, length) => bytes.toString('utf8', offset, offset + length),
+  };
   const backupReader = createBackupReader({ reader, fileBytes: bytes.length, chunkBytes });
   try {
     const { content, dataRanges } = await backupReader.readContent(ignoreChunk);

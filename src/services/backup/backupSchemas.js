@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { listChildTypeNames, RECORD_TYPES, VALUE_TYPES } from './recordTypes';
+import { getPeriod } from '../../domain/periods';
 import { normalizeProfile, PROFILE_FIELDS } from '../../domain/profile';
 import { pickExportedValues } from '../../domain/valueDefinitions';
 import { mapValues, pickFields } from '../../utils/collections';
@@ -18,6 +19,10 @@ const dateTimeSchema = z
   .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true, local: true }))
   .transform((text) => new Date(text).toISOString());
+
+const periodSchema = z
+  .object({ type: z.enum(['month', 'year']), startDate: z.iso.date() })
+  .transform(({ type, startDate }) => getPeriod(type, startDate));
 
 const employeeIdSchema = z
   .string({ error: ({ input }) => (typeof input === 'number' ? 'employeeIdNumeric' : undefined) })
@@ -67,6 +72,7 @@ const createValuesSchema = ({ definitions }) =>
 export const SCHEMAS = {
   backup: z.object({
     exportedAt: dateTimeSchema,
+    period: allowAbsence(periodSchema, null),
     profile: z.looseObject({}),
     ...mapValues(VALUE_TYPES, createValuesSchema),
     ...createChildrenShape(undefined),

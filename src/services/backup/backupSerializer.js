@@ -17,12 +17,9 @@ function* serializeArray(items, serializeItem) {
   yield ']';
 }
 
-function* serializeDocument({ records, ...header }, includesAttachments) {
-  const recordsByParentId = mapValues(RECORD_TYPES, ({ parent, hasFile }, typeName) =>
-    groupItems(
-      hasFile && !includesAttachments ? [] : records[typeName],
-      (record) => record[parent?.key],
-    ),
+function* serializeDocument({ records, ...header }) {
+  const recordsByParentId = mapValues(RECORD_TYPES, ({ parent }, typeName) =>
+    groupItems(records[typeName], (record) => record[parent?.key]),
   );
 
   function* serializeChildren(parentName, parentId) {
@@ -37,7 +34,7 @@ function* serializeDocument({ records, ...header }, includesAttachments) {
   function* serializeRecord(typeName, record) {
     const { hasFile, unexportedFields = [] } = RECORD_TYPES[typeName];
     yield serializeObjectPrefix(omitFields(record, unexportedFields));
-    if (hasFile) {
+    if (hasFile && !record.sha256) {
       yield* [`,"${ATTACHMENT_DATA_KEY}":"`, record, '"'];
     }
     yield* serializeChildren(typeName, record.id);
@@ -51,11 +48,12 @@ function* serializeDocument({ records, ...header }, includesAttachments) {
 
 /**
  * Yields the backup of `snapshot` as `{ text, attachment }` segments. If a segment has an
- * `attachment`, the Base64 content of its file follows `text`.
+ * `attachment`, the Base64 content of its file follows `text`. An attachment with a `sha256` is
+ * stored as a separate file, and has no such segment.
  */
-export function* serializeBackup(snapshot, includesAttachments) {
+export function* serializeBackup(snapshot) {
   let text = '';
-  for (const token of serializeDocument(snapshot, includesAttachments)) {
+  for (const token of serializeDocument(snapshot)) {
     const attachment = typeof token === 'string' ? null : token;
     text += attachment ? '' : token;
     if (attachment || text.length >= SEGMENT_LENGTH) {

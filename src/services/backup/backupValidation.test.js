@@ -9,9 +9,10 @@ import {
   createBackupDocument,
   createBlockRecords,
 } from '../../../testing/fixtures/backups';
+import { createPhotoJpeg } from '../../../testing/fixtures/photos';
 import { manageEnvironments } from '../../../testing/manageEnvironments';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
-import { describeBackupError } from '../../i18n/backupErrors';
+import { describeRestoreError } from '../../i18n/backupErrors';
 import { createLocalizer } from '../../i18n/localizer';
 
 const createEnvironment = manageEnvironments();
@@ -52,6 +53,7 @@ test.each([
     'incomplete',
   ],
   ['UTF-16', Buffer.from(VALID_TEXT, 'utf16le'), 'UTF-8'],
+  ['big-endian UTF-16', Buffer.from(`\ufeff${VALID_TEXT}`, 'utf16le').swap16(), 'UTF-8'],
   ['Latin-1', Buffer.from(VALID_TEXT.replace('Ratna', 'Renée'), 'latin1'), 'not in UTF-8'],
   ['a newer version', changeRecord('backup', { schemaVersion: 2, reports: {} }), 'Update the app'],
   ['a textual version', changeRecord('backup', { schemaVersion: '1' }), '“schemaVersion”'],
@@ -158,8 +160,8 @@ test.each([
 
   const localizer = createLocalizer('en');
   expect(localizer.getErrorMessage(error)).toBe('Not a valid backup file');
-  expect(describeBackupError(error, localizer)).toContain(expectedCause);
-  expect(describeBackupError(error, createLocalizer('id'))).not.toContain('undefined');
+  expect(describeRestoreError(error, localizer)).toContain(expectedCause);
+  expect(describeRestoreError(error, createLocalizer('id'))).not.toContain('undefined');
   expect(await readStoredData(environment)).toEqual(expectedData);
   expect(listFiles(environment, 'cache')).toEqual([]);
 });
@@ -177,7 +179,19 @@ test('the first pass accepts a line-wrapped attachment of 15 MB and refuses one 
   );
 
   expect(backup.counts.attachments).toBe(2);
-  expect(describeBackupError(error, createLocalizer('en'))).toBe(
+  expect(describeRestoreError(error, createLocalizer('en'))).toBe(
     `${ATTACHMENT}: It is larger than 15 MB.`,
+  );
+});
+
+test('a photo is refused without advice on text encoding', async () => {
+  const photoBytes = await createPhotoJpeg({ width: 64, height: 48, seed: 1 });
+
+  const error = await openBackupContent(await createEnvironment(), photoBytes).catch(
+    (reason) => reason,
+  );
+
+  expect(describeRestoreError(error, createLocalizer('en'))).toBe(
+    'This is another kind of file. Choose the file that Backup to JSON created.',
   );
 });

@@ -3,7 +3,12 @@ import { ATTACHMENT_DEFAULTS } from '../../domain/attachments';
 import { BLOCK_FIELDS } from '../../domain/blockFields';
 import { validateBlock } from '../../domain/blocks';
 import { getCategoryKey } from '../../domain/categories';
-import { MAX_ATTACHMENTS_PER_BLOCK, MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
+import { formatIsoDate } from '../../domain/dates';
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_ATTACHMENTS_PER_BLOCK,
+  MAX_BLOCKS_PER_REPORT,
+} from '../../domain/limits';
 import {
   ABSENCE_KINDS,
   ATTACHMENT_KINDS,
@@ -20,7 +25,15 @@ import {
   describeCategory,
   describeReport,
 } from '../../i18n/recordDescriptions';
-import { mapValues, omitUndefined } from '../../utils/collections';
+import { groupItems, mapValues, omitUndefined } from '../../utils/collections';
+
+/** The content is either embedded, or a separate file with a known digest and a permitted size. */
+function validateAttachmentContent({ [ATTACHMENT_DATA_KEY]: data, sha256, sizeBytes }) {
+  if (data !== undefined || (sha256 && (sizeBytes ?? Infinity) <= MAX_ATTACHMENT_BYTES)) {
+    return {};
+  }
+  return { [sha256 ? 'sizeBytes' : ATTACHMENT_DATA_KEY]: { code: 'fieldInvalid' } };
+}
 
 /**
  * What a backup holds, in insertion order. A key is a table name and its key in the file.
@@ -28,6 +41,7 @@ import { mapValues, omitUndefined } from '../../utils/collections';
  * - `parent` nests the records in those of another type. `isOptional` types can be absent.
  * - `createShape` returns the zod fields, and `validateRecord` applies the domain's rules.
  *   `completeRecord(record, parentRecord, backup)` supplies defaults that depend on other records.
+ * - `getDateRange` decides whether a backup of one period has the record. By default it does.
  * - `nameField` names a record in an error, and `describeRecord` returns its lines in Merge's
  *   review, of which the first is its name.
  * - Merge treats records with equal `getContentKey` or `id` as one, and reviews them if that key or
@@ -64,6 +78,7 @@ export const RECORD_TYPES = {
       profileSnapshot,
       ...timestamps,
     }),
+    getDateRange: ({ date }) => ({ startDate: date, endDate: date }),
     describeRecord: describeReport,
   },
   blocks: {
@@ -100,8 +115,10 @@ export const RECORD_TYPES = {
       addedAt: dateTime.nullish(),
       isFullPage: z.boolean().default(ATTACHMENT_DEFAULTS.isFullPage),
       captureDate: z.iso.date().nullable().default(ATTACHMENT_DEFAULTS.captureDate),
-      [ATTACHMENT_DATA_KEY]: z.string(),
+      [ATTACHMENT_DATA_KEY]: z.string().optional(),
+      sha256: z.string().optional(),
     }),
+    validateRecord: validateAttachmentContent,
     completeRecord: ({ addedAt }, _, backup) => ({ addedAt: addedAt ?? backup.exportedAt }),
     describeRecord: describeAttachment,
   },
@@ -120,6 +137,7 @@ export const RECORD_TYPES = {
     }),
     validateRecord: ({ startDate, endDate }) =>
       endDate < startDate ? { endDate: { code: 'fieldInvalid' } } : {},
+    getDateRange: (absence) => absence,
     getContentKey: ({ startDate, endDate }) => `${startDate}/${endDate}`,
     comparedFields: ['kind', 'remark'],
     describeRecord: describeAbsence,
@@ -135,6 +153,10 @@ export const RECORD_TYPES = {
       source: z.enum(NOTE_SOURCES),
       ...timestamps,
     }),
+    getDateRange({ createdAt, updatedAt }) {
+      const dates = [createdAt, updatedAt].map((time) => formatIsoDate(new Date(time))).sort();
+      return { startDate: dates[0], endDate: dates[1] };
+    },
     getContentKey: ({ title, body }) => JSON.stringify([title, body]),
     comparedFields: [],
     describeRecord: ({ title, body }) => [title, body],
@@ -150,12 +172,13 @@ export const VALUE_TYPES = {
   },
 };
 
-/** Every other table, apart from `profile`, must be listed here. */
-export const EXCLUDED_TABLES = ['editorDrafts'];
+const TYPE_NAMES_BY_PARENT = groupItems(
+  Object.keys(RECORD_TYPES),
+  (typeName) => RECORD_TYPES[typeName].parent?.typeName,
+);
 
 /** Returns the types nested in `parentName`, or the top-level ones if that is undefined. */
-export const listChildTypeNames = (parentName) =>
-  Object.keys(RECORD_TYPES).filter((name) => RECORD_TYPES[name].parent?.typeName === parentName);
+export const listChildTypeNames = (parentName) => TYPE_NAMES_BY_PARENT.get(parentName) ?? [];
 
 /** Returns every stored record, as one flat array per type. */
 export async function loadRecords(repositories) {

@@ -6,7 +6,8 @@ const createRecordLists = () => mapValues(RECORD_TYPES, () => []);
 /**
  * A plan lists, by record type, the `deletedIds`, `updates` and `inserts` of a restore. In a Merge,
  *
- * - a difference is `{ id, typeName, localRecord, backupRecord }`;
+ * - a difference is `{ id, typeName, localRecord, backupRecord }`, and for a report has the
+ *   `withheldBlockCount` that a Final report receives only with the backup's version;
  * - an omission is `{ typeName, record, reason }`, for a record of the backup that is left out.
  */
 export function createRestorePlan(inserts = createRecordLists()) {

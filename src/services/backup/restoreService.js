@@ -1,24 +1,26 @@
-import { getMaxDecodedBytes } from './attachmentData';
+import { createSnapshotReader } from './automatic/snapshotReader';
 import { readBackupFile } from './backupFile';
+import { selectPeriodRecords } from './backupPeriods';
 import { createMergePlanner } from './merge/mergePlanner';
 import { countRecords, loadRecords } from './recordTypes';
-import { createRestorePlan, summarizeRestore } from './restorePlan';
-import { applyPlan, prepareMerge, prepareReplacement } from './restoreTransaction';
-import { requireFreeSpace, verifyFileSize } from './storageChecks';
+import { createRestoreExecutor } from './restoreExecutor';
+import { createRestorePlan } from './restorePlan';
+import { prepareMerge, prepareReplacement } from './restoreTransaction';
 import { createYieldingReporter } from './yieldingReporter';
-import { pickFields, sumValues } from '../../utils/collections';
+import { mapValues, pickFields } from '../../utils/collections';
 import { logWarning } from '../../utils/logging';
 
-const keepLocalVersion = () => false;
-
-export function createRestoreService({
-  runInTransaction,
-  attachmentStore,
-  temporaryFileService,
-  fileSystem,
-  filePicker,
-}) {
-  const createMergePlan = createMergePlanner({ runInTransaction, attachmentStore, fileSystem });
+/**
+ * A restore has two passes. `openBackup` or `openSnapshot` validates and changes no data. Then
+ * `mergeBackup` or `replaceAllData` either succeeds or changes no data. These leave damaged
+ * attachments out only if their option `confirmOmissions(omissions)` resolves to true.
+ */
+export function createRestoreService(dependencies) {
+  const { runInTransaction, attachmentStore, temporaryFileService } = dependencies;
+  const { fileSystem, filePicker, backupDirectory } = dependencies;
+  const createMergePlan = createMergePlanner(dependencies);
+  const executePlan = createRestoreExecutor(dependencies);
+  const snapshotReader = createSnapshotReader(dependencies);
 
   /** Returns the picked file, or null. Android can give a JSON file any type, so none is excluded. */
   async function pickBackupFile() {
@@ -26,10 +28,7 @@ export function createRestoreService({
     return pickedFile ?? null;
   }
 
-  /**
-   * The first pass: validates `pickedFile` and changes no data. Returns the backup's records and
-   * their `counts`. `closeBackup`, a failure or the next launch deletes the picked copy.
-   */
+  /** `closeBackup`, a failure or the next launch deletes the picked copy. */
   async function openBackup(pickedFile, operationOptions) {
     const reportProgress = createYieldingReporter(operationOptions);
     let { uri } = pickedFile;
@@ -38,109 +37,59 @@ export function createRestoreService({
       await fileSystem.moveFile(uri, temporaryUri);
       uri = temporaryUri;
       const backup = await readBackupFile(fileSystem, uri, reportProgress);
-      return {
-        ...backup,
-        uri,
-        fileName: pickedFile.fileName,
-        counts: countRecords(backup.records),
-      };
+      // A snapshot that is picked as a file comes without its directory.
+      const lacksFiles = backup.records.attachments.some(({ dataRange }) => !dataRange);
+      return { ...backup, uri, fileName: pickedFile.fileName, lacksFiles };
     } catch (error) {
       await temporaryFileService.deleteTemporaryEntry(uri);
       throw error;
     }
   }
 
-  /** Counts what Replace all would delete. */
-  async function countLocalRecords() {
-    return countRecords(await runInTransaction(loadRecords));
-  }
-
-  /** Writes the files of `attachments`. Adds each row to `stagedRows` before its file exists. */
-  async function stageFiles(readAttachment, { attachments, stagedRows, reportProgress }) {
-    await requireFreeSpace(fileSystem, sumValues(attachments, getMaxDecodedBytes));
-    await attachmentStore.createDirectories();
-    for (const [index, attachment] of attachments.entries()) {
-      const { base64, sizeBytes } = await readAttachment(attachment, (fraction) =>
-        reportProgress('staging', (index + fraction) / attachments.length),
-      );
-      // A new id gives a new path, so no file of a local attachment is overwritten.
-      const row = { ...attachment, ...attachmentStore.allocateFile(attachment.kind), sizeBytes };
-      stagedRows.push(row);
-      await fileSystem.writeBase64(attachmentStore.getFileUri(row), base64);
-      await verifyFileSize(fileSystem, attachmentStore.getFileUri(row), sizeBytes);
-    }
-  }
-
-  /** Stages the files of `plan`, then runs `prepareDatabase` and the plan in one transaction. */
-  function executePlan({ backup, plan, prepareDatabase, reportProgress }) {
-    return attachmentStore.runExclusively(async () => {
-      await reportProgress('staging', 0);
-      const stagedRows = [];
-      try {
-        await backup.runWithAttachmentReader((readAttachment) =>
-          stageFiles(readAttachment, {
-            attachments: plan.inserts.attachments,
-            stagedRows,
-            reportProgress,
-          }),
-        );
-        return await runInTransaction(async (repositories) => {
-          const outcome = await prepareDatabase(repositories, backup, plan);
-          const inserts = { ...plan.inserts, attachments: stagedRows };
-          await applyPlan(repositories, { ...plan, inserts }, (fraction) =>
-            reportProgress('saving', fraction),
-          );
-          return { ...summarizeRestore(backup.counts, plan), ...outcome };
-        });
-      } catch (error) {
-        await attachmentStore.deleteUnreferencedFiles(stagedRows);
-        throw error;
-      }
-    });
+  /** Counts what Replace all would delete, and the part of it that a backup of `period` cannot hold. */
+  async function countReplacedRecords(period) {
+    const records = await runInTransaction(loadRecords);
+    const periodRecords = period ? selectPeriodRecords(records, period) : records;
+    const counts = countRecords(records);
+    return {
+      counts,
+      countsOutsidePeriod: mapValues(counts, (count, name) => count - periodRecords[name].length),
+    };
   }
 
   /** Returns the `differences` and `omissions` that `mergeBackup` would have. Writes nothing. */
-  async function reviewMerge(
-    backup,
-    { prefersBackup = keepLocalVersion, ...operationOptions } = {},
-  ) {
-    const plan = await createMergePlan(
-      backup,
-      prefersBackup,
-      createYieldingReporter(operationOptions),
-    );
+  async function reviewMerge(backup, { prefersBackup, ...operationOptions } = {}) {
+    const reportProgress = createYieldingReporter(operationOptions);
+    const plan = await createMergePlan({ backup, prefersBackup, reportProgress });
     return pickFields(plan, ['differences', 'omissions']);
   }
 
-  /**
-   * The second pass of Merge. A difference takes the backup's version if
-   * `prefersBackup(differenceId)`. A failure or cancellation changes no data.
-   */
+  /** A difference takes the backup's version if `prefersBackup(differenceId)`. */
   async function mergeBackup(
     backup,
-    { prefersBackup = keepLocalVersion, ...operationOptions } = {},
+    { prefersBackup, confirmOmissions, ...operationOptions } = {},
   ) {
     const reportProgress = createYieldingReporter(operationOptions);
-    const plan = await createMergePlan(backup, prefersBackup, reportProgress);
     const result = await executePlan({
       backup,
-      plan,
+      plan: await createMergePlan({ backup, prefersBackup, reportProgress }),
       prepareDatabase: prepareMerge,
+      confirmOmissions,
       reportProgress,
     });
     return { ...result, isMerge: true };
   }
 
-  /** The second pass of Replace all. A failure or cancellation changes no data. */
-  async function replaceAllData(backup, operationOptions) {
+  async function replaceAllData(backup, { confirmOmissions, signal, onProgress } = {}) {
     const result = await executePlan({
       backup,
       plan: createRestorePlan(backup.records),
       prepareDatabase: prepareReplacement,
-      reportProgress: createYieldingReporter(operationOptions),
+      confirmOmissions,
+      reportProgress: createYieldingReporter({ signal, onProgress }),
     });
     // The transaction is committed, so this stage ignores the signal and cannot fail.
-    await createYieldingReporter({ onProgress: operationOptions?.onProgress })('finishing', 1);
+    await createYieldingReporter({ onProgress })('finishing', 1);
     await attachmentStore
       .deleteOrphanedFiles()
       .catch((error) => logWarning('Deleting the replaced attachment files failed', error));
@@ -150,8 +99,16 @@ export function createRestoreService({
   return {
     pickBackupFile,
     openBackup,
-    closeBackup: (backup) => temporaryFileService.deleteTemporaryEntry(backup.uri),
-    countLocalRecords,
+    closeBackup: async ({ uri }) => uri && temporaryFileService.deleteTemporaryEntry(uri),
+    pickDirectory: () => backupDirectory.pickDirectory(),
+    listInstallations: snapshotReader.listInstallations,
+    openSnapshot: (installation, snapshotIndex, operationOptions) =>
+      snapshotReader.openSnapshot(
+        installation,
+        snapshotIndex,
+        createYieldingReporter(operationOptions),
+      ),
+    countReplacedRecords,
     reviewMerge,
     mergeBackup,
     replaceAllData,

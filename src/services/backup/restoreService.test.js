@@ -155,7 +155,7 @@ test('Replace all deletes the local records, files and editor drafts', async () 
   const { editorDraftService, restoreService } = environment.services;
   await restoreContent(environment, createBackupDocument());
   await editorDraftService.storeContent(getNoteEditorDraftKey('note-1'), { body: 'Unsaved' });
-  expect(await restoreService.countLocalRecords()).toEqual({
+  expect((await restoreService.countReplacedRecords()).counts).toEqual({
     reports: 2,
     blocks: 2,
     attachments: 2,
@@ -222,3 +222,42 @@ test.each(['staging', 'saving'])(
     expect(await readStoredData(environment)).toEqual(expectedData);
   },
 );
+
+describe('a backup in which only an attachment is damaged', () => {
+  const text = JSON.stringify(createBackupDocument());
+  const dataOffset = text.indexOf('"dataBase64":"') + '"dataBase64":"'.length;
+  const overwriteData = (byte) => Buffer.from(text).fill(byte, dataOffset + 2, dataOffset + 6);
+
+  test.each([
+    ['replaceAllData', 0x00],
+    ['replaceAllData', 0xff],
+    ['mergeBackup', 0x2a],
+  ])('%s names it and restores the rest, after bytes became %i', async (methodName, byte) => {
+    const environment = await createEnvironment();
+    const expectedData = await readStoredData(environment);
+    const confirmOmissions = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
+    const runRestore = () =>
+      restoreContent(environment, overwriteData(byte), methodName, { confirmOmissions });
+
+    await expect(runRestore()).rejects.toMatchObject({ code: ErrorCode.CANCELLED });
+    expect(await readStoredData(environment)).toEqual(expectedData);
+
+    expect(await runRestore()).toMatchObject({
+      added: { reports: 2, blocks: 2, attachments: 1, notes: 1 },
+      omissions: [
+        { reason: 'attachmentCorrupt', record: { date: '2026-03-02', fileName: 'minutes.pdf' } },
+      ],
+    });
+    expect((await readStoredData(environment)).orphanedFiles).toEqual([]);
+  });
+
+  test('Merge asks nothing if the phone has that attachment', async () => {
+    const environment = await createEnvironment();
+    await restoreContent(environment, text);
+
+    expect(await restoreContent(environment, overwriteData(0), 'mergeBackup')).toMatchObject({
+      skipped: { attachments: 2 },
+      omissions: [],
+    });
+  });
+});

@@ -20,7 +20,7 @@ const replaceReportFormat = ({ reportFormatRepository }, { reportFormat }) =>
  * Stores the profile, settings and report format of a backup. The notification permission belongs to
  * the phone, so this never switches the reminder on. Returns `{ isReminderPending }`.
  */
-async function replacePreferences(repositories, backup) {
+async function replacePreferences(repositories, { backup, restoredAt }) {
   const { reminderEnabled: isLocallyEnabled } = await repositories.settingsRepository.getValues();
   const isEnabledInBackup = backup.settings.reminderEnabled ?? isLocallyEnabled;
   await repositories.profileRepository.replaceProfile(backup.profile);
@@ -28,27 +28,33 @@ async function replacePreferences(repositories, backup) {
   await repositories.settingsRepository.updateValues({
     ...backup.settings,
     reminderEnabled: isEnabledInBackup && isLocallyEnabled,
+    lastBackupAt: null,
+  });
+  // The phone's earlier backups are of other data, and all of the new data is in `backup`.
+  await repositories.backupStateRepository.updateValues({
+    coveredUntil: restoredAt,
+    periodBackups: [],
   });
   return { isReminderPending: isEnabledInBackup && !isLocallyEnabled };
 }
 
 /** The start of Replace all's transaction. */
-export async function prepareReplacement(repositories, backup) {
+export async function prepareReplacement(repositories, restore) {
   await repositories.editorDraftRepository.deleteAllRecords();
   for (const typeName of listChildTypeNames(undefined).reverse()) {
     await getRepository(repositories, typeName).deleteAllRecords();
   }
-  return replacePreferences(repositories, backup);
+  return replacePreferences(repositories, restore);
 }
 
 /** The start of Merge's transaction. The phone keeps whatever preferences it has set up. */
-export async function prepareMerge(repositories, backup, plan) {
+export async function prepareMerge(repositories, { backup, plan, restoredAt }) {
   if (!isDeepEqual(await loadRecords(repositories), plan.localRecords)) {
     throw new AppError(ErrorCode.UNEXPECTED, 'the local records changed after the plan was made');
   }
   const profile = await repositories.profileRepository.findProfile();
   if (!profile) {
-    return replacePreferences(repositories, backup);
+    return replacePreferences(repositories, { backup, restoredAt });
   }
   const reportFormat = await repositories.reportFormatRepository.getValues();
   // The format can hold the employee's signature.

@@ -64,7 +64,7 @@ export function createAutomaticBackupService(dependencies) {
 
   async function attemptRun(operationOptions) {
     if (suspensionCount > 0 || (await getStatus()).mode !== 'on') {
-      return;
+      return false;
     }
     const state = await loadState();
     const reportProgress = createYieldingReporter({
@@ -77,9 +77,10 @@ export function createAutomaticBackupService(dependencies) {
     if (state.failureReason) {
       await setFailureReason(null);
     }
+    return true;
   }
 
-  /** Brings the directory up to date, if there is one. Never rejects: the status has the failure. */
+  /** Resolves to whether it brought a directory up to date. The status has the cause of a failure. */
   function runBackup({ onProgress } = {}) {
     const { signal } = controller;
     return enqueueOperation(() =>
@@ -88,6 +89,7 @@ export function createAutomaticBackupService(dependencies) {
           logWarning('The automatic backup failed', error);
           await setFailureReason(getFailureReason(error));
         }
+        return false;
       }),
     );
   }

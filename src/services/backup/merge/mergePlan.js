@@ -60,9 +60,9 @@ export async function planMerge({ localRecords, backupRecords, prefersBackup, co
     plan.omissions.push({ typeName, record, reason });
 
   /** Records a difference, and returns whether the backup's version is chosen. */
-  function resolveDifference(typeName, localRecord, backupRecord) {
+  function resolveDifference(typeName, localRecord, backupRecord, details) {
     const id = JSON.stringify([typeName, localRecord.id, backupRecord.id ?? backupRecord.location]);
-    plan.differences.push({ id, typeName, localRecord, backupRecord });
+    plan.differences.push({ id, typeName, localRecord, backupRecord, ...details });
     if (!prefersBackup(id)) {
       omitRecord(typeName, backupRecord, 'versionKept');
     }

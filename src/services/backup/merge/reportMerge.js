@@ -92,12 +92,11 @@ export async function mergeReports(context, allLocalReports, allBackupReports) {
       backupReport,
       localBlocksById,
     });
-    const isDifferent =
-      localReport &&
-      (!hasSameHeader(localReport, backupReport) ||
-        (localReport.status === 'final' && newBlocks.length > 0));
+    const withheldBlockCount = localReport?.status === 'final' ? newBlocks.length : 0;
     const isBackupChosen =
-      isDifferent && context.resolveDifference('reports', localReport, backupReport);
+      localReport &&
+      (!hasSameHeader(localReport, backupReport) || withheldBlockCount > 0) &&
+      context.resolveDifference('reports', localReport, backupReport, { withheldBlockCount });
     comparisons.push({ localReport, backupReport, newBlocks, isBackupChosen });
   }
 

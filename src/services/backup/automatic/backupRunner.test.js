@@ -1,0 +1,79 @@
+import { cpSync, rmSync } from 'node:fs';
+
+import {
+  addBlock,
+  advanceDays,
+  backUpNextDay,
+  getNotice,
+  listBackupPaths,
+  restoreSnapshot,
+  runBackup,
+} from '../../../../testing/automaticBackups';
+import { readStoredData } from '../../../../testing/backupOperations';
+import { createFaultInjector } from '../../../../testing/createFaultInjector';
+import { manageEnvironments } from '../../../../testing/manageEnvironments';
+import { allowWarnings } from '../../../../testing/warnings';
+
+const createEnvironment = manageEnvironments();
+
+/** Prepares a run that adds a subdirectory, a file and a snapshot, and prunes a snapshot and a file. */
+async function prepareRun(phone) {
+  const { reportService, automaticBackupService } = phone.services;
+  await automaticBackupService.chooseDirectory();
+  await reportService.deleteReport(await backUpNextDay(phone, ['deleted']));
+  await addBlock(phone, ['kept']);
+  await runBackup(phone);
+  const previousData = await readStoredData(phone);
+  advanceDays(phone, 1);
+  await addBlock(phone, ['added']);
+  return { previousData, currentData: await readStoredData(phone) };
+}
+
+test.each(['storageFull', 'termination'])(
+  '%s at any operation leaves every listed snapshot whole, and the next run completes',
+  async (type) => {
+    allowWarnings(/disk is full|injected ENOSPC|is damaged/);
+    const { overrideAdapters, runWithFault } = createFaultInjector();
+    const phone = await createEnvironment({ overrideAdapters, now: new Date(2026, 9, 30, 12) });
+    const otherPhone = await createEnvironment({ profile: null });
+    const { previousData, currentData } = await prepareRun(phone);
+    const templatePath = `${otherPhone.rootDirectory}/template`;
+    await phone.closeDatabase();
+    cpSync(phone.rootDirectory, templatePath, { recursive: true });
+
+    async function runFromTemplate(fault) {
+      await phone.closeDatabase();
+      rmSync(phone.rootDirectory, { recursive: true });
+      cpSync(templatePath, phone.rootDirectory, { recursive: true });
+      await phone.relaunchApp();
+      const outcome = await runWithFault(fault, () => runBackup(phone));
+      return { ...outcome, notice: type === 'storageFull' && (await getNotice(phone)) };
+    }
+
+    async function readSnapshotData(snapshotIndex) {
+      await restoreSnapshot(otherPhone, phone, { snapshotIndex });
+      return readStoredData(otherPhone);
+    }
+
+    const { operationCount } = await runFromTemplate(null);
+    const expectedPaths = listBackupPaths(phone, /pdf$/);
+    expect(expectedPaths).toHaveLength(2);
+
+    for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
+      const { result: isComplete, notice } = await runFromTemplate({ type, operationIndex });
+      expect(isComplete ? [currentData] : [previousData, currentData]).toContainEqual(
+        await readSnapshotData(0),
+      );
+      // The oldest snapshot alone references the file that is being pruned.
+      expect((await readSnapshotData(-1)).reports[0].blocks[0].attachments).toHaveLength(1);
+      if (!isComplete && type === 'storageFull') {
+        expect(notice).toEqual({ kind: 'failure', failureReason: 'storageFull' });
+      }
+
+      await phone.relaunchApp();
+      await runBackup(phone);
+      expect(await readSnapshotData(0)).toEqual(currentData);
+      expect(listBackupPaths(phone, /pdf$/)).toEqual(expectedPaths);
+    }
+  },
+);
