@@ -1,28 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { BackupFailure } from './BackupFailure';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { useBackupAction } from '../../hooks/backup/useBackupAction';
 import { useBackupNotice } from '../../hooks/backup/useBackupNotice';
 import { ActionButton } from '../common/ActionButton';
 import { IconAction } from '../common/IconAction';
 import { layoutStyles } from '../common/layoutStyles';
 
-/** History's one message about backups. It is part of the list, so it never needs an answer. */
+const ACTION_NAMES_BY_KIND = {
+  offer: ['chooseDirectory'],
+  overdue: ['chooseDirectory', 'createFile'],
+  paused: ['chooseDirectory'],
+  unfinished: ['runBackup'],
+  monthly: ['createFile'],
+};
+
+/** History's offer or prompt. It is part of the list, so it never needs an answer. */
 export function BackupNotice() {
   const { colors } = useTheme();
   const { translateMessage, formatDate } = useLocalizer();
-  const { notice, actions, dismissNotice } = useBackupNotice();
-  if (!notice) {
+  const { notice, dismissNotice } = useBackupNotice();
+  const createAction = useBackupAction();
+  // BackupFailureNotice is then History's only message.
+  if (!notice || notice.kind === 'failure') {
     return null;
-  }
-  if (notice.kind === 'failure') {
-    return (
-      <View style={styles.container}>
-        <BackupFailure reason={notice.failureReason} action={actions[0]} />
-      </View>
-    );
   }
 
   return (
@@ -46,8 +49,8 @@ export function BackupNotice() {
         />
       </View>
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <ActionButton key={action.label} mode="text" {...action} />
+        {ACTION_NAMES_BY_KIND[notice.kind].map((name) => (
+          <ActionButton key={name} mode="text" {...createAction(name)} />
         ))}
       </View>
     </View>
@@ -65,5 +68,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md - 2,
     paddingLeft: SPACE.md,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // On the right they would be under the floating buttons.
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
 });
