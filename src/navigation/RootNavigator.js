@@ -9,6 +9,7 @@ import { useProfile } from '../contexts/ProfileContext';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AbsenceEditorScreen } from '../screens/AbsenceEditorScreen';
 import { AttachmentViewerScreen } from '../screens/AttachmentViewerScreen';
+import { AutomaticBackupScreen } from '../screens/AutomaticBackupScreen';
 import { BackupScreen } from '../screens/BackupScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { CategoryEditorScreen } from '../screens/CategoryEditorScreen';
