@@ -1,3 +1,6 @@
+import { dirname } from 'node:path';
+
+import { createNodeBackupDirectory } from './adapters/nodeBackupDirectory';
 import { AppError, ErrorCode } from '../src/domain/errors';
 
 /**
@@ -40,15 +43,19 @@ export function createFaultInjector() {
   }
 
   return {
-    overrideAdapters: ({ fileSystem, openDatabase }) => ({
-      // Changed in place, so that the adapters that are built on it fail with it.
-      fileSystem: Object.assign(
+    overrideAdapters({ fileSystem: realFileSystem, backupDirectory, openDatabase }) {
+      const fileSystem = wrapMethods(
+        realFileSystem,
+        () => new AppError(ErrorCode.STORAGE_FULL, 'injected ENOSPC'),
+      );
+      const rootDirectory = dirname(backupDirectory.controls.pickedPath);
+      return {
         fileSystem,
-        wrapMethods(fileSystem, () => new AppError(ErrorCode.STORAGE_FULL, 'injected ENOSPC')),
-      ),
-      openDatabase: async () =>
-        wrapMethods(await openDatabase(), () => new Error('database or disk is full')),
-    }),
+        backupDirectory: createNodeBackupDirectory(fileSystem, rootDirectory),
+        openDatabase: async () =>
+          wrapMethods(await openDatabase(), () => new Error('database or disk is full')),
+      };
+    },
 
     /** `nextFault` is `{ type, operationIndex }` or null. Returns `{ result, error, operationCount }`. */
     async runWithFault(nextFault, operation) {

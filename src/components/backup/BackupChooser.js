@@ -19,7 +19,11 @@ export function BackupChooser({
   if (installations?.length > 0) {
     return (
       <>
-        <Notice message={translateMessage('restore.chooseMessage')} {...failure} />
+        <Notice
+          title={translateText('listTitle')}
+          message={translateMessage('restore.chooseMessage')}
+          {...failure}
+        />
         {installations.map((installation) => (
           <SnapshotList
             key={installation.uri}

@@ -98,6 +98,7 @@ export default {
       emptyTitle: 'No backups in this folder',
       emptyMessage:
         'Choose the folder whose name starts with “Dayfolio-backup”, or the one that contains it. For a single backup file, use Restore from JSON.',
+      listTitle: 'Choose a backup',
       ownBackups: 'This phone',
       otherBackups: 'Earlier installation or other phone',
       newest: 'Newest',

@@ -101,6 +101,7 @@ export default {
       emptyTitle: 'Tidak ada cadangan di folder ini',
       emptyMessage:
         'Pilih folder yang namanya diawali “Dayfolio-backup”, atau folder yang memuatnya. Untuk satu berkas cadangan, gunakan Pulihkan dari JSON.',
+      listTitle: 'Pilih cadangan',
       ownBackups: 'Ponsel ini',
       otherBackups: 'Pemasangan sebelumnya atau ponsel lain',
       newest: 'Terbaru',

@@ -210,7 +210,7 @@ test.each(['staging', 'saving'])(
     const controller = new AbortController();
     // A tap arrives as a task of the event loop.
     const onProgress = ({ stage }) =>
-      stage === cancelledStage && setTimeout(() => controller.abort());
+      stage === cancelledStage && setImmediate(() => controller.abort());
 
     await expect(
       environment.services.restoreService.replaceAllData(backup, {

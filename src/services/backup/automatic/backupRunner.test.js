@@ -16,6 +16,9 @@ import { allowWarnings } from '../../../../testing/warnings';
 
 const createEnvironment = manageEnvironments();
 
+// Each time slice ends with a query, so a running clock would shift the operations' indexes.
+jest.spyOn(Date, 'now').mockReturnValue(0);
+
 /** Prepares a run that adds a subdirectory, a file and a snapshot, and prunes a snapshot and a file. */
 async function prepareRun(phone) {
   const { reportService, automaticBackupService } = phone.services;
