@@ -82,7 +82,13 @@ export function createBackupDirectory(fileSystem, picker) {
       return encodeContentUri(fileUri);
     },
 
-    copyFileOut: async (uri, localUri) => fileSystem.writeBytes(localUri, await readBytes(uri)),
+    async copyFileOut(uri, localUri) {
+      const bytes = await readBytes(uri);
+      if ((await fileSystem.getFileSize(localUri)) !== null) {
+        throw new AppError(ErrorCode.UNEXPECTED, `localUri exists: ${localUri}`);
+      }
+      await fileSystem.writeBytes(localUri, bytes);
+    },
 
     async deleteFile(uri) {
       if (picker.hasPermission()) {
