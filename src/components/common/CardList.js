@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from './layoutStyles';
 import { QueryView } from './QueryView';
@@ -6,12 +6,17 @@ import { FAB_SIZE, SPACE } from '../../constants/tokens';
 
 const getItemId = (item) => item.id;
 
+// A `gap` lies between the measured cells. FlatList mounts every row if its window ends in one.
+const RowSeparator = () => <View style={styles.spacing} />;
+
 /** A virtualized list of the records in `query.data`, with loading, error and empty states. */
 export function CardList({ query, emptyState, hasFab, ...listProps }) {
   return (
     <FlatList
       data={query.data}
       keyExtractor={getItemId}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponentStyle={styles.spacing}
       initialNumToRender={8}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
@@ -23,6 +28,7 @@ export function CardList({ query, emptyState, hasFab, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sm },
+  content: { gap: 0 },
+  spacing: { paddingBottom: SPACE.sm },
   fabClearance: { paddingBottom: FAB_SIZE + SPACE.xl },
 });
