@@ -4,6 +4,7 @@ import { PeriodSummary } from './PeriodSummary';
 import { StatusCalendar } from './StatusCalendar';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { isDateInPeriod, PERIOD_TYPES } from '../../domain/periods';
+import { BackupFailureNotice } from '../backup/BackupFailureNotice';
 import { ActionButton } from '../common/ActionButton';
 import { layoutStyles } from '../common/layoutStyles';
 import { PeriodNavigator } from '../common/PeriodNavigator';
@@ -17,6 +18,7 @@ export function HistoryHeader({ history }) {
 
   return (
     <View>
+      <BackupFailureNotice />
       <View style={layoutStyles.wrappingRow}>
         <View style={styles.periodTypes}>
           <SegmentedControl

@@ -1,3 +1,5 @@
+import { useDeferredValue, useRef } from 'react';
+
 import { HistoryHeader } from './HistoryHeader';
 import { MonthHeading } from './MonthHeading';
 import { ReportCard } from './ReportCard';
@@ -13,20 +15,37 @@ const ROW_INDEX_BEFORE_AD = 2;
 // The calendar fills most of the first screen.
 const INITIAL_ROW_COUNTS = { week: 5, month: 3, year: 5 };
 
-// Cards have no state, so a change of period updates the mounted ones instead of replacing them.
-const getRowKey = (_, index) => String(index);
-
 /** The scrolling content of History. `history` is the result of `useHistory`. */
 export function ReportList({ history, onCreate }) {
   const { translateMessage } = useLocalizer();
   const { query, nativeAd, openReport, deleteReport, selectMonth } = history;
   const calendar = query.data;
-  const monthTotals = calendar?.period.type === 'year' ? calculateMonthTotals(calendar) : null;
+  const periodType = (calendar ?? history).period.type;
+  const monthTotals = calendar && periodType === 'year' ? calculateMonthTotals(calendar) : null;
+  const initialRowCount = INITIAL_ROW_COUNTS[periodType];
+  // After a change of type, the rows below the first screen are mounted in a later render.
+  const isNewType = useDeferredValue(periodType) !== periodType;
+  const rows = isNewType
+    ? calendar?.reportSummaries.slice(0, initialRowCount)
+    : calendar?.reportSummaries;
+  const listRef = useRef(null);
+
+  // Cards have no state, so the next period of one type updates them instead of replacing them.
+  const getRowKey = (_, index) => `${periodType}:${index}`;
+
+  function handleMonthPress(date) {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    selectMonth(date);
+  }
 
   const renderRow = ({ item, index }) => (
     <>
       {monthTotals?.has(item.date) && (
-        <MonthHeading date={item.date} totals={monthTotals.get(item.date)} onPress={selectMonth} />
+        <MonthHeading
+          date={item.date}
+          totals={monthTotals.get(item.date)}
+          onPress={handleMonthPress}
+        />
       )}
       <ReportCard {...item} onOpen={openReport} onDelete={deleteReport} />
       {index === 0 && <BackupNotice />}
@@ -54,9 +73,10 @@ export function ReportList({ history, onCreate }) {
   return (
     <CardList
       hasFab
-      query={{ ...query, data: calendar?.reportSummaries }}
+      ref={listRef}
+      query={{ ...query, data: rows }}
       keyExtractor={getRowKey}
-      initialNumToRender={INITIAL_ROW_COUNTS[history.period.type]}
+      initialNumToRender={initialRowCount}
       windowSize={3}
       ListHeaderComponent={<HistoryHeader history={history} />}
       renderItem={renderRow}
