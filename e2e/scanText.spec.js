@@ -3,7 +3,13 @@ import { getButton, getField, getTab } from './support/controls';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { encryptPdf } from '../testing/fixtures/encryptPdf';
-import { createPageJpeg, createTextPdf } from '../testing/fixtures/scanDocuments';
+import { createChatPage } from '../testing/fixtures/samplePages';
+import {
+  createFormPdf,
+  createPageJpeg,
+  createScreenshotPng,
+  createTextPdf,
+} from '../testing/fixtures/scanDocuments';
 import { layOutColumn } from '../testing/fixtures/textLayouts';
 import { allowWarnings } from '../testing/warnings';
 
@@ -15,9 +21,11 @@ const MINUTES_TEXT = MINUTES.join('\n\n');
 const RECOGNITION_URL = /\/dev-api\/.*recogni/i;
 
 const createPage = (texts, fontSize = 12) => ({
+  height: 260,
   blocks: layOutColumn(texts, { y: 80, width: 320, fontSize, gap: 2 * fontSize }),
 });
-const getPageText = (pageNumber) => `Budget review for district ${pageNumber}`;
+const getPageText = (pageNumber) =>
+  `Budget review and training schedule for district ${pageNumber}`;
 const createNumberedPdf = (length) =>
   createTextPdf(Array.from({ length }, (_, index) => createPage([getPageText(index + 1)], 8)));
 
@@ -85,7 +93,9 @@ test('a PDF range is validated and scanned, and a failed page is named', async (
   await expectEmptyCache(page);
 });
 
-test('locked and corrupt PDFs are refused, and a restricted one is scanned', async ({ page }) => {
+test('locked and corrupt PDFs are rejected, and a filled form gives its values', async ({
+  page,
+}) => {
   allowWarnings(/^Displaying/);
   const pdfBytes = await createTextPdf([createPage(MINUTES, 20)]);
   await openScanText(page);
@@ -100,12 +110,19 @@ test('locked and corrupt PDFs are refused, and a restricted one is scanned', asy
     await getButton(page, 'Scan text').click();
   }
 
-  await choosePdf(page, await encryptPdf(pdfBytes));
+  const fields = [
+    ['Name', 'Siti Rahmawati'],
+    ['Unit', 'District education office'],
+    ['Purpose', 'Library survey'],
+  ];
+  await choosePdf(page, await createFormPdf(fields));
   await getButton(page, 'Scan').click();
-  await expectRecognizedText(page, MINUTES_TEXT);
+  await expectRecognizedText(page, fields.map((field) => field.join('\t')).join('\n'));
 });
 
-test('Cancel and leaving the screen stop a scan and release its resources', async ({ page }) => {
+test('Cancel and leaving the screen stop a scan whose recognition call is pending', async ({
+  page,
+}) => {
   const pendingRoutes = [];
   await page.route(RECOGNITION_URL, (route) => pendingRoutes.push(route));
   const getKeepAwakeStates = async () =>
@@ -121,25 +138,28 @@ test('Cancel and leaving the screen stop a scan and release its resources', asyn
       await getButton(page, buttonName).click();
     }
     await expect(page.getByText('Reading page 1')).toBeHidden();
-    await pendingRoutes[scanIndex].fulfill({ json: { result: { text: '', blocks: [] } } });
   }
 
+  await expect(page.getByText('No notes yet')).toBeVisible();
+  for (const route of pendingRoutes) {
+    await route.fulfill({ json: { result: { text: '', blocks: [] } } });
+  }
   await expectEmptyCache(page);
   expect(pendingRoutes).toHaveLength(2);
   expect(await getKeepAwakeStates()).toEqual([true, false, true, false]);
 });
 
-test('a blank image has no text, and an upside-down one is read after Rotate', async ({ page }) => {
+test('a blank image has no text, and the rotation of an upside-down one is detected', async ({
+  page,
+}) => {
   await openScanText(page);
   await chooseImage(page, []);
   await expect(page.getByText('No text detected')).toBeVisible({ timeout: 60000 });
 
   await getButton(page, 'Choose another file').click();
   await chooseImage(page, MINUTES, { skewDegrees: 180 });
-  await getButton(page, 'Rotate').click();
-  await getButton(page, 'Rotate').click();
-  await getButton(page, 'Scan').click();
   await expectRecognizedText(page, MINUTES_TEXT);
+  await expect(page.getByLabel('Image to scan')).toHaveAttribute('style', /rotate\(180deg\)/);
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
@@ -148,9 +168,18 @@ test('a blank image has no text, and an upside-down one is read after Rotate', a
   await expect(getButton(page, 'New report')).toBeVisible();
 });
 
-test('a corrected result survives termination', async ({ page }) => {
+test('a long transparent PNG is scanned in tiles, and its edited text survives termination', async ({
+  page,
+}) => {
+  const chatPage = { ...createChatPage({ messageCount: 14 }), hasBubbles: false };
+  const buffer = await createScreenshotPng(chatPage, { isTransparent: true });
   await openScanText(page);
-  await chooseImage(page, MINUTES);
+  await chooseFiles(page, getButton(page, 'Choose image'), {
+    name: 'chat.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await expectRecognizedText(page, chatPage.expectedText);
   await getField(page, 'Recognized text').fill('Corrected minutes');
 
   await terminateAndRelaunch(page);

@@ -1,13 +1,12 @@
 import { createCacheUri } from './cacheFiles';
-import { AppError, ErrorCode } from '../../src/domain/errors';
+import { convertToAppError, ErrorCode } from '../../src/domain/errors';
 
 export function createPdfRasterizer({ fileSystem, renderPdfPage }) {
   async function renderPage(pdfUri, pageIndex, longEdge) {
     try {
       return await renderPdfPage(await fileSystem.readBytes(pdfUri), { pageIndex, longEdge });
     } catch (cause) {
-      const message = `cannot render pageIndex ${pageIndex} of ${pdfUri}`;
-      throw new AppError(ErrorCode.PDF_UNREADABLE, message, { cause });
+      throw convertToAppError(cause, ErrorCode.PDF_UNREADABLE);
     }
   }
 

@@ -16,7 +16,7 @@ function getPdfPageSizes(bytes) {
 }
 
 /** Resolves to `{ jpegBase64, width, height }` of one page on white, or null past the last page. */
-function renderPdfPage(bytes, { pageIndex, longEdge = 1600 }) {
+function renderPdfPage(bytes, { pageIndex, longEdge }) {
   return runWithPdfDocument(bytes, async (pdfDocument) => {
     if (pageIndex >= pdfDocument.numPages) {
       return null;

@@ -11,8 +11,13 @@ async function startWorker() {
     // Without a handler, a failed job also throws an uncaught exception.
     errorHandler: (error) => console.warn('Tesseract job failed:', error),
   });
-  // The default mode treats the image as one block, which merges columns.
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });
+  await worker.setParameters({
+    // The default mode treats the image as one block, which merges columns.
+    tessedit_pageseg_mode: PSM.AUTO,
+    // At the default of 70, the rules of a table are too thick to be removed, and its text is lost.
+    user_defined_dpi: '214',
+    debug_file: '/dev/null',
+  });
   return worker;
 }
 
@@ -28,9 +33,12 @@ function convertToFrame({ x0, y0, x1, y1 }) {
   return { left: x0, top: y0, width: x1 - x0, height: y1 - y0 };
 }
 
+const convertToElement = ({ text, bbox }) => ({ text: text.trim(), frame: convertToFrame(bbox) });
+
+// Tesseract's confidence is omitted, because the phones' library reports none.
 function convertToBlock(paragraph) {
   const lines = paragraph.lines
-    .map((line) => ({ text: line.text.trim(), frame: convertToFrame(line.bbox) }))
+    .map((line) => ({ ...convertToElement(line), elements: line.words.map(convertToElement) }))
     .filter(hasText);
   return { text: joinText(lines), frame: convertToFrame(paragraph.bbox), lines };
 }

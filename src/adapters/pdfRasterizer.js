@@ -1,6 +1,6 @@
 import PdfThumbnail from 'react-native-pdf-thumbnail';
 
-import { assertJpegWritten, runWriteOperation } from './fileErrors';
+import { assertJpegWritten, getExistingFile, runWriteOperation } from './fileErrors';
 import { ErrorCode } from '../domain/errors';
 
 // Above the library's default of 80, because the image is the input of text recognition.
@@ -15,6 +15,7 @@ function handleLibraryError(error) {
 
 export const pdfRasterizer = {
   async rasterizePage(pdfUri, pageIndex, { longEdge }) {
+    getExistingFile(pdfUri);
     const image = await runWriteOperation(
       // `longEdge` is a parameter of the patched library.
       () =>

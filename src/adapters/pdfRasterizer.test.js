@@ -10,9 +10,11 @@ jest.mock('react-native-pdf-thumbnail', () => {
   return jest.requireActual('react-native-pdf-thumbnail/src/index.tsx');
 });
 
-const PDF_URI = 'file:///cache/page.pdf';
+const pdfFile = new File(Paths.cache, 'page.pdf');
 const { generate } = NativeModules.PdfThumbnail;
-const rasterizePage = () => pdfRasterizer.rasterizePage(PDF_URI, 3, { longEdge: 2500 });
+const rasterizePage = () => pdfRasterizer.rasterizePage(pdfFile.uri, 3, { longEdge: 2500 });
+
+beforeAll(() => pdfFile.write('%PDF-'));
 
 test('the patched library passes longEdge to its native module', async () => {
   const jpegFile = new File(Paths.cache, 'page.jpg');
@@ -20,7 +22,7 @@ test('the patched library passes longEdge to its native module', async () => {
   generate.mockResolvedValue({ uri: jpegFile.uri, width: 1766, height: 2500 });
 
   expect(await rasterizePage()).toHaveProperty('uri', jpegFile.uri);
-  expect(generate).toHaveBeenCalledWith(PDF_URI, 3, 95, 2500);
+  expect(generate).toHaveBeenCalledWith(pdfFile.uri, 3, 95, 2500);
 });
 
 test('resolves to null for a pageIndex past the last page', async () => {

@@ -1,7 +1,6 @@
-import { useCallback, useState } from 'react';
-
+import { FittedPhoto } from '../components/attachments/FittedPhoto';
 import { FullPageSwitch } from '../components/attachments/FullPageSwitch';
-import { ZoomableImage } from '../components/attachments/ZoomableImage';
+import { TiledPhoto } from '../components/attachments/TiledPhoto';
 import { EmptyState } from '../components/common/EmptyState';
 import { layoutStyles } from '../components/common/layoutStyles';
 import { QueryView } from '../components/common/QueryView';
@@ -9,45 +8,23 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { SecondaryText } from '../components/common/SecondaryText';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useQuery } from '../hooks/common/useQuery';
+import { useAttachmentViewer } from '../hooks/attachments/useAttachmentViewer';
 
 export function AttachmentViewerScreen({ route }) {
   const { attachment } = route.params;
-  const {
-    attachmentService,
-    adapters: { PdfViewer },
-  } = useServices();
-  const { translateMessage, formatFileSize } = useLocalizer();
-  const [isUnreadable, setIsUnreadable] = useState(false);
-  const { kind, localPath } = attachment;
-  const query = useQuery(
-    useCallback(
-      () => attachmentService.getViewerUri({ kind, localPath }),
-      [attachmentService, kind, localPath],
-    ),
-    { isLive: false },
-  );
-  const handleError = useCallback(() => setIsUnreadable(true), []);
-  const isPhoto = kind === 'photo';
+  const { PdfViewer } = useServices().adapters;
+  const { translateMessage, getErrorMessage, formatFileSize } = useLocalizer();
+  const { query, isUnreadable, handleError } = useAttachmentViewer(attachment);
+  const isPhoto = attachment.kind === 'photo';
 
-  function renderFile(uri) {
-    if (isUnreadable) {
-      const title = translateMessage(
-        isPhoto ? 'errors.IMAGE_UNDECODABLE' : 'errors.PDF_UNREADABLE',
-      );
-      return (
-        <EmptyState
-          icon="file-alert-outline"
-          tone="error"
-          title={title}
-          message={translateMessage('attachments.unreadable')}
-        />
-      );
+  function renderFile({ uri, size, crops }) {
+    if (!isPhoto) {
+      return <PdfViewer uri={uri} onError={handleError} style={layoutStyles.fill} />;
     }
-    return isPhoto ? (
-      <ZoomableImage uri={uri} label={attachment.fileName} onError={handleError} />
+    return crops ? (
+      <TiledPhoto attachment={attachment} size={size} crops={crops} onError={handleError} />
     ) : (
-      <PdfViewer uri={uri} onError={handleError} style={layoutStyles.fill} />
+      <FittedPhoto uri={uri} size={size} label={attachment.fileName} onError={handleError} />
     );
   }
 
@@ -63,7 +40,16 @@ export function AttachmentViewerScreen({ route }) {
         </>
       }
     >
-      <QueryView query={query}>{renderFile}</QueryView>
+      {isUnreadable ? (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="error"
+          title={getErrorMessage(query.error)}
+          message={translateMessage('attachments.unreadable')}
+        />
+      ) : (
+        <QueryView query={query}>{renderFile}</QueryView>
+      )}
     </ScreenLayout>
   );
 }

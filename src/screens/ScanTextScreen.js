@@ -3,9 +3,9 @@ import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ResultActions } from '../components/scan/ResultActions';
 import { ResultEditor } from '../components/scan/ResultEditor';
 import { ScanControls } from '../components/scan/ScanControls';
+import { ScanFileChooser } from '../components/scan/ScanFileChooser';
+import { ScanFilePreview } from '../components/scan/ScanFilePreview';
 import { ScanProgress } from '../components/scan/ScanProgress';
-import { SourceChooser } from '../components/scan/SourceChooser';
-import { SourcePreview } from '../components/scan/SourcePreview';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useTextScan } from '../hooks/scan/useTextScan';
 
@@ -15,13 +15,13 @@ export function ScanTextScreen({ route }) {
   const title = useLocalizer().translateMessage('notes.scanText');
   const scan = useTextScan({ canInsertIntoBlock });
 
-  if (!scan.source) {
+  if (!scan.scanFile) {
     return (
       <ScreenLayout title={title}>
-        <SourceChooser
+        <ScanFileChooser
           isPicking={scan.isPicking}
           isPdfUnreadable={scan.isPdfUnreadable}
-          onPick={scan.pickSource}
+          onPick={scan.pickScanFile}
         />
       </ScreenLayout>
     );
@@ -44,17 +44,13 @@ export function ScanTextScreen({ route }) {
   }
 
   const footer = scan.isScanning ? (
-    <ScanProgress
-      sourceKind={scan.source.kind}
-      progress={scan.progress}
-      onCancel={scan.cancelScan}
-    />
+    <ScanProgress progress={scan.progress} onCancel={scan.cancelScan} />
   ) : (
     <ScanControls scan={scan} />
   );
   return (
     <ScreenLayout title={title} footer={footer}>
-      <SourcePreview scan={scan} />
+      <ScanFilePreview scan={scan} />
     </ScreenLayout>
   );
 }

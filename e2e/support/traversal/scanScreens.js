@@ -14,7 +14,7 @@ export async function visitScanScreens({
   await getTab(page, translateMessage('tabs.notes')).click();
   await pressButton('notes.scanText');
   const pdfButton = getButton(page, translateMessage('scan.choosePdf'));
-  await inspectScreen('scan-source', pdfButton);
+  await inspectScreen('scan-file', pdfButton);
   const buffer = await createTextPdf([createProsePage({ paragraphCount: 1 })]);
   await chooseFiles(page, pdfButton, { name: LONG_FILE_NAME, mimeType: 'application/pdf', buffer });
   await inspectScreen('scan-range', getField(page, translateMessage('scan.lastPage')));

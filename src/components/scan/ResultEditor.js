@@ -1,25 +1,25 @@
+import { ScanFileSummary } from './ScanFileSummary';
 import { ScanNotices } from './ScanNotices';
-import { SourceSummary } from './SourceSummary';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { ActionButton } from '../common/ActionButton';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 
-/** The recognized text below its source. `scan` is the result of `useTextScan`. */
+/** The recognized text below its file. `scan` is the result of `useTextScan`. */
 export function ResultEditor({ scan }) {
-  const { source, result } = scan;
+  const { scanFile, result } = scan;
   const { translateMessage } = useLocalizer();
-  const isImage = source.kind === 'image';
+  const isImage = scanFile.kind === 'image';
 
   return (
     <ScrollContent>
       <SectionCard>
-        <SourceSummary
-          source={source}
+        <ScanFileSummary
+          scanFile={scanFile}
           pageNumbers={result.pageNumbers}
           hasThumbnail={isImage}
-          onClose={scan.closeSource}
+          onClose={scan.closeScanFile}
         />
         <ActionButton
           mode="outlined"
@@ -28,7 +28,7 @@ export function ResultEditor({ scan }) {
           onPress={isImage ? scan.rotateImage : scan.changePages}
         />
       </SectionCard>
-      <ScanNotices result={result} sourceKind={source.kind} />
+      <ScanNotices result={result} fileKind={scanFile.kind} />
       <SectionCard>
         <TextField
           multiline

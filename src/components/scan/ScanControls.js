@@ -7,7 +7,7 @@ import { ProgressPanel } from '../common/ProgressPanel';
 const MIN_FIELD_WIDTH = 90;
 
 /** Scan, with Rotate for an image or the page range for a PDF. `scan` is from `useTextScan`. */
-export function ScanControls({ scan: { source, pageRange, rotateImage, startScan } }) {
+export function ScanControls({ scan: { scanFile, pageRange, rotateImage, startScan } }) {
   const { translateMessage } = useLocalizer();
   const scanButton = (
     <ActionButton
@@ -31,7 +31,7 @@ export function ScanControls({ scan: { source, pageRange, rotateImage, startScan
     );
   }
 
-  if (source.kind === 'image') {
+  if (scanFile.kind === 'image') {
     return (
       <FlexibleRow>
         <ActionButton
@@ -44,7 +44,7 @@ export function ScanControls({ scan: { source, pageRange, rotateImage, startScan
       </FlexibleRow>
     );
   }
-  if (source.pageCount === null) {
+  if (scanFile.pageCount === null) {
     return <ProgressPanel label={translateMessage('scan.opening')} />;
   }
   return (

@@ -3,7 +3,7 @@ import { ErrorCode, hasErrorCode } from '../../domain/errors';
 import { Notice } from '../common/Notice';
 
 /** Says what is missing from `result`, or may be wrong in it. */
-export function ScanNotices({ result: { text, failedPages }, sourceKind }) {
+export function ScanNotices({ result: { text, failedPages }, fileKind }) {
   const { translateMessage } = useLocalizer();
   const hasText = text !== '';
   const isStorageFull = failedPages.some(({ error }) =>
@@ -27,7 +27,7 @@ export function ScanNotices({ result: { text, failedPages }, sourceKind }) {
         <Notice
           tone="warning"
           title={translateMessage('scan.noTextTitle')}
-          message={translateMessage(`scan.noTextHints.${sourceKind}`)}
+          message={translateMessage(`scan.noTextHints.${fileKind}`)}
         />
       )}
     </>

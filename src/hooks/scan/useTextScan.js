@@ -5,63 +5,64 @@ import { usePageRange } from './usePageRange';
 import { useScanResult } from './useScanResult';
 import { useServices } from '../../contexts/ServicesContext';
 import { logWarning } from '../../utils/logging';
-import { useKeepAwake } from '../common/useKeepAwake';
 import { useOperation } from '../common/useOperation';
 
-/** The state of Scan text: a source, then a running scan, then its result. */
+/** The state of Scan text: a file, then a running scan, then its result. */
 export function useTextScan({ canInsertIntoBlock }) {
   const { scanService } = useServices();
   const pickOperation = useOperation();
-  const scanOperation = useOperation();
+  const scanOperation = useOperation({ keepsAwake: true });
   const isScanning = scanOperation.isRunning;
-  const [source, setSource] = useState(null);
+  const [scanFile, setScanFile] = useState(null);
   const [isPdfUnreadable, setIsPdfUnreadable] = useState(false);
-  const pageRange = usePageRange(source?.pageCount ?? 1);
+  const pageRange = usePageRange(scanFile?.pageCount ?? 1);
   const { confirmDiscard, showResult, clearResult, ...resultEditor } = useScanResult({
     isScanning,
     canInsertIntoBlock,
   });
-  const updateSource = (getChanges) =>
-    setSource((current) => current && { ...current, ...getChanges(current) });
+  const updateScanFile = (getChanges) =>
+    setScanFile((current) => current && { ...current, ...getChanges(current) });
 
-  useKeepAwake(isScanning);
-
-  const directoryUri = source?.directoryUri;
+  const directoryUri = scanFile?.directoryUri;
   useEffect(
-    () => directoryUri && (() => scanService.deleteSource({ directoryUri })),
+    () => directoryUri && (() => scanService.deleteScanFile({ directoryUri })),
     [scanService, directoryUri],
   );
 
-  const runScan = (scannedSource, pageNumbers) =>
+  const runScan = (scannedFile, pageNumbers) =>
     scanOperation.runOperation(async (operationOptions) => {
       Keyboard.dismiss();
       clearResult();
-      const result = await scanService.scanSource(scannedSource, {
+      const result = await scanService.recognizeScanFile(scannedFile, {
         pageNumbers,
         ...operationOptions,
       });
+      // The preview turns upright, and Rotate continues from there. Without text nothing was detected.
+      if (result.text) {
+        updateScanFile(() => ({ rotationDegrees: result.rotationDegrees }));
+      }
       showResult({ ...result, pageNumbers });
     });
 
-  const pickSource = (pickerName) =>
+  const pickScanFile = (pickerName) =>
     pickOperation.runOperation(async ({ signal }) => {
-      const pickedSource = await scanService.pickSource(pickerName);
-      if (pickedSource && signal.aborted) {
-        await scanService.deleteSource(pickedSource);
-      } else if (pickedSource) {
+      const pickedFile = await scanService.pickScanFile(pickerName);
+      if (pickedFile && signal.aborted) {
+        await scanService.deleteScanFile(pickedFile);
+      } else if (pickedFile) {
         setIsPdfUnreadable(false);
-        setSource(pickedSource);
+        setScanFile(pickedFile);
         pageRange.resetRange();
-        if (pickedSource.kind === 'image') {
-          runScan(pickedSource);
+        if (pickedFile.kind === 'image') {
+          runScan(pickedFile);
         }
       }
     });
 
   function startScan() {
-    const pageNumbers = source.kind === 'pdf' ? pageRange.submitRange() : undefined;
-    if (source.kind === 'image' || pageNumbers) {
-      runScan(source, pageNumbers);
+    const pageNumbers = scanFile.kind === 'pdf' ? pageRange.submitRange() : undefined;
+    if (scanFile.kind === 'image' || pageNumbers) {
+      runScan(scanFile, pageNumbers);
     }
   }
 
@@ -76,7 +77,9 @@ export function useTextScan({ canInsertIntoBlock }) {
 
   function rotateImage() {
     const applyRotation = () =>
-      updateSource(({ rotationDegrees }) => ({ rotationDegrees: (rotationDegrees + 90) % 360 }));
+      updateScanFile(({ rotationDegrees = 0 }) => ({
+        rotationDegrees: (rotationDegrees + 90) % 360,
+      }));
     // Unedited text is reproduced by scanning again, so only edits need a confirmation.
     if (resultEditor.result?.editedText === resultEditor.result?.text) {
       clearResult();
@@ -87,17 +90,17 @@ export function useTextScan({ canInsertIntoBlock }) {
   }
 
   function handlePdfError(error) {
-    logWarning(`Displaying ${source.uri} failed`, error);
+    logWarning(`Displaying ${scanFile.uri} failed`, error);
     // After a successful load, the error concerns one page and the others can still be scanned.
-    if (source.pageCount === null) {
-      setSource(null);
+    if (scanFile.pageCount === null) {
+      setScanFile(null);
       setIsPdfUnreadable(true);
     }
   }
 
   function handlePdfLoad(pageCount) {
     if (pageCount > 0) {
-      updateSource(() => ({ pageCount }));
+      updateScanFile(() => ({ pageCount }));
     } else {
       handlePdfError(new RangeError(`pageCount must be positive, received ${pageCount}`));
     }
@@ -105,18 +108,18 @@ export function useTextScan({ canInsertIntoBlock }) {
 
   return {
     ...resultEditor,
-    source,
+    scanFile,
     pageRange,
     isPdfUnreadable,
     isPicking: pickOperation.isRunning,
     isScanning,
     progress: scanOperation.progress,
-    pickSource,
+    pickScanFile,
     startScan,
     cancelScan: scanOperation.cancelOperation,
     rotateImage,
     changePages: () => discardResult(),
-    closeSource: () => discardResult(() => setSource(null)),
+    closeScanFile: () => discardResult(() => setScanFile(null)),
     handlePdfLoad,
     handlePdfError,
   };

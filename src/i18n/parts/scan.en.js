@@ -1,4 +1,5 @@
 export default {
+  attachments: { photoPart: '{fileName}, part {position} of {totalCount}' },
   scan: {
     introTitle: 'Turn a page into text',
     introMessage:
@@ -22,7 +23,6 @@ export default {
     opening: 'Opening the file…',
     readingImage: 'Reading the text…',
     readingPage: 'Reading page {pageNumber} ({position} of {totalCount})…',
-    cancelling: 'Cancelling…',
     recognizedText: 'Recognized text',
     copy: 'Copy',
     copied: 'Text copied',
@@ -31,7 +31,7 @@ export default {
     insertIntoBlock: 'Insert into block',
     noTextTitle: 'No text detected',
     noTextHints: {
-      image: 'Rotate the image if it is not upright, or take a closer photo in good light.',
+      image: 'Take a closer photo in good light, or choose a sharper image.',
       pdf: 'Try other pages or another file.',
     },
     unreadableHint:

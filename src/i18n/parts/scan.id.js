@@ -1,4 +1,5 @@
 export default {
+  attachments: { photoPart: '{fileName}, bagian {position} dari {totalCount}' },
   scan: {
     introTitle: 'Ubah halaman menjadi teks',
     introMessage:
@@ -22,7 +23,6 @@ export default {
     opening: 'Membuka berkas…',
     readingImage: 'Membaca teks…',
     readingPage: 'Membaca halaman {pageNumber} ({position} dari {totalCount})…',
-    cancelling: 'Membatalkan…',
     recognizedText: 'Teks hasil pindai',
     copy: 'Salin',
     copied: 'Teks disalin',
@@ -31,7 +31,7 @@ export default {
     insertIntoBlock: 'Sisipkan ke kegiatan',
     noTextTitle: 'Tidak ada teks yang terdeteksi',
     noTextHints: {
-      image: 'Putar gambar jika belum tegak, atau ambil foto lebih dekat di tempat terang.',
+      image: 'Ambil foto lebih dekat di tempat terang, atau pilih gambar yang lebih tajam.',
       pdf: 'Coba halaman lain atau berkas lain.',
     },
     unreadableHint:

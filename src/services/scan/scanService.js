@@ -1,11 +1,13 @@
-import { assemblePageText } from './layout/pageText';
-import { throwIfCancelled } from '../../domain/errors';
+import { createImageReader, RECOGNITION_ENCODING } from './imageReader';
+import { AppError, ErrorCode, throwIfCancelled } from '../../domain/errors';
+import { getAspectRatio, hasLongAspectRatio, isLongImage } from '../../domain/longImages';
 import { logWarning } from '../../utils/logging';
-import { createSerialQueue } from '../../utils/serialQueue';
+import { raceWithSignal } from '../cancellation';
 import { openPicker } from '../filePickers';
 
-// 2,500 px on an A4 page is 214 dpi.
-const RECOGNITION_ENCODING = { longEdge: 2500, quality: 0.92, allowsEnlargement: true };
+// A long PDF page, such as a receipt or a printed web page, is rendered at this width.
+const LONG_PAGE_SHORT_EDGE_PX = 1200;
+const MAX_PAGE_LONG_EDGE_PX = 16000;
 
 export function createScanService({
   fileSystem,
@@ -16,33 +18,44 @@ export function createScanService({
   temporaryFileService,
 }) {
   const { populateTemporaryDirectory, consumeFile, deleteTemporaryEntry } = temporaryFileService;
-  // A native call cannot be aborted, so deleting a source waits for the scan that reads it.
-  const enqueueOperation = createSerialQueue();
-
-  async function consumeNormalizedImage(options, callback) {
-    const jpeg = await imageProcessor.createJpeg({ ...options, ...RECOGNITION_ENCODING });
-    return consumeFile(jpeg.uri, callback);
-  }
+  const readImage = createImageReader({ imageProcessor, textRecognizer, consumeFile });
+  // A native call outlives a cancelled scan, and iOS crashes if its input file is deleted first.
+  const scanSettlementsByDirectory = new Map();
 
   async function importImage(sourceUri, directoryUri) {
-    const uri = `${directoryUri}source.jpg`;
-    await consumeNormalizedImage({ sourceUri }, (jpegUri) => fileSystem.moveFile(jpegUri, uri));
-    const displayUri = await fileSystem.getDisplayUri(uri);
-    return { kind: 'image', uri, displayUri, rotationDegrees: 0 };
+    const originalSize = await imageProcessor.getImageSize(sourceUri);
+    const jpegUri = `${directoryUri}image.jpg`;
+    const { uri, ...size } = await imageProcessor.createJpeg({
+      sourceUri,
+      ...RECOGNITION_ENCODING,
+    });
+    await consumeFile(uri, () => fileSystem.moveFile(uri, jpegUri));
+    const image = {
+      kind: 'image',
+      uri: jpegUri,
+      size,
+      displayUri: await fileSystem.getDisplayUri(jpegUri),
+    };
+    if (!isLongImage(originalSize)) {
+      return image;
+    }
+    const originalUri = `${directoryUri}original.jpg`;
+    await fileSystem.moveFile(sourceUri, originalUri);
+    return { ...image, uri: originalUri, size: originalSize };
   }
 
   async function importPdf(sourceUri, directoryUri) {
-    const uri = `${directoryUri}source.pdf`;
+    const uri = `${directoryUri}document.pdf`;
     await fileSystem.moveFile(sourceUri, uri);
     return { kind: 'pdf', uri, pageCount: null };
   }
 
   /**
-   * Opens the picker `library`, `camera` or `documents`. Returns a source for `scanSource` and
-   * `deleteSource`, or null after a cancellation. Its file is in a temporary directory, so the next
-   * launch deletes it if the process is terminated.
+   * Opens the picker `library`, `camera` or `documents`. Returns a scan file, or null after a
+   * cancellation. It is in a temporary directory, so the next launch deletes it if the process is
+   * terminated.
    */
-  async function pickSource(pickerName) {
+  async function pickScanFile(pickerName) {
     const [pickedFile] = await openPicker(filePicker, pickerName, 1);
     if (!pickedFile) {
       return null;
@@ -50,50 +63,57 @@ export function createScanService({
     const importFile = pickerName === 'documents' ? importPdf : importImage;
     return consumeFile(pickedFile.uri, (pickedUri) =>
       populateTemporaryDirectory(async (directoryUri) => {
-        const source = await importFile(pickedUri, directoryUri);
-        return { ...source, directoryUri, fileName: pickedFile.fileName };
+        const scanFile = await importFile(pickedUri, directoryUri);
+        return { ...scanFile, directoryUri, fileName: pickedFile.fileName };
       }),
     );
   }
 
-  async function recognizeJpeg(uri, signal) {
-    throwIfCancelled(signal);
-    const recognition = await textRecognizer.recognizeText(uri);
-    throwIfCancelled(signal);
-    return assemblePageText(recognition);
+  async function rasterizePage(uri, pageIndex) {
+    const image = await pdfRasterizer.rasterizePage(uri, pageIndex, RECOGNITION_ENCODING);
+    if (!image) {
+      throw new AppError(ErrorCode.PDF_UNREADABLE, `${uri} has no pageIndex ${pageIndex}`);
+    }
+    if (!hasLongAspectRatio(image)) {
+      return image;
+    }
+    await deleteTemporaryEntry(image.uri);
+    const longEdge = Math.min(
+      Math.round(LONG_PAGE_SHORT_EDGE_PX * getAspectRatio(image)),
+      MAX_PAGE_LONG_EDGE_PX,
+    );
+    return pdfRasterizer.rasterizePage(uri, pageIndex, { longEdge });
   }
 
-  function recognizeImage(options, signal) {
-    throwIfCancelled(signal);
-    return consumeNormalizedImage(options, (uri) => recognizeJpeg(uri, signal));
+  async function scanImage(scanFile, { signal, onProgress }) {
+    const result = await readImage(scanFile, {
+      signal,
+      onProgress: (fraction) => onProgress?.({ fraction }),
+    });
+    return { ...result, failedPages: [] };
   }
 
-  async function scanImage({ uri, rotationDegrees }, { signal }) {
-    const text = await (rotationDegrees === 0
-      ? recognizeJpeg(uri, signal)
-      : recognizeImage({ sourceUri: uri, rotationDegrees }, signal));
-    return { text, failedPages: [] };
-  }
-
-  async function scanPdf(source, { pageNumbers, signal, onProgress }) {
+  async function scanPdf(scanFile, { pageNumbers, signal, onProgress }) {
+    const totalCount = pageNumbers.length;
     const pageTexts = [];
     const failedPages = [];
 
-    for (const [completedCount, pageNumber] of pageNumbers.entries()) {
-      throwIfCancelled(signal);
-      onProgress?.({ pageNumber, completedCount, totalCount: pageNumbers.length });
+    for (const [index, pageNumber] of pageNumbers.entries()) {
+      function reportProgress(pageFraction) {
+        throwIfCancelled(signal);
+        const fraction = (index + pageFraction) / totalCount;
+        onProgress?.({ pageNumber, position: index + 1, totalCount, fraction });
+      }
+      reportProgress(0);
       try {
-        const image = await pdfRasterizer.rasterizePage(
-          source.uri,
-          pageNumber - 1,
-          RECOGNITION_ENCODING,
+        const { uri, ...size } = await rasterizePage(scanFile.uri, pageNumber - 1);
+        const { text } = await consumeFile(uri, () =>
+          readImage({ uri, size }, { signal, onProgress: reportProgress }),
         );
-        pageTexts.push(
-          await consumeFile(image.uri, (sourceUri) => recognizeImage({ sourceUri }, signal)),
-        );
+        pageTexts.push(text);
       } catch (error) {
         throwIfCancelled(signal);
-        logWarning(`Scanning pageNumber ${pageNumber} of ${source.uri} failed`, error);
+        logWarning(`Scanning pageNumber ${pageNumber} of ${scanFile.uri} failed`, error);
         failedPages.push({ pageNumber, error });
       }
     }
@@ -105,18 +125,24 @@ export function createScanService({
   }
 
   /**
-   * Returns `{ text, failedPages: [{ pageNumber, error }] }`, and rejects if every
-   * page fails. `options` is `{ pageNumbers, signal, onProgress }`. A PDF requires `pageNumbers`
-   * from `parsePageRange`, and `source.pageCount` from PdfViewer.
+   * Returns `{ text, failedPages: [{ pageNumber, error }] }`, and rejects if every page fails.
+   * `options` is `{ pageNumbers, signal, onProgress }`; a PDF requires `pageNumbers`. The result for
+   * an image also has the `rotationDegrees` that were detected, or that `scanFile` prescribes.
    */
-  function scanSource(source, options = {}) {
-    return enqueueOperation(() => (source.kind === 'pdf' ? scanPdf : scanImage)(source, options));
+  function recognizeScanFile(scanFile, options = {}) {
+    const { kind, directoryUri } = scanFile;
+    const scan = (kind === 'pdf' ? scanPdf : scanImage)(scanFile, options);
+    const earlierScans = scanSettlementsByDirectory.get(directoryUri);
+    scanSettlementsByDirectory.set(directoryUri, Promise.allSettled([earlierScans, scan]));
+    return raceWithSignal(scan, options.signal);
   }
 
-  /** Never rejects. */
-  function deleteSource({ directoryUri }) {
-    return enqueueOperation(() => deleteTemporaryEntry(directoryUri));
+  /** Waits for the native calls that read the file. Never rejects. */
+  async function deleteScanFile({ directoryUri }) {
+    await scanSettlementsByDirectory.get(directoryUri);
+    scanSettlementsByDirectory.delete(directoryUri);
+    await deleteTemporaryEntry(directoryUri);
   }
 
-  return { pickSource, scanSource, deleteSource };
+  return { pickScanFile, recognizeScanFile, deleteScanFile };
 }

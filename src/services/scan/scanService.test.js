@@ -7,40 +7,23 @@ import { createPhotoJpeg, findMarkerCorner } from '../../../testing/fixtures/pho
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
 import { allowWarnings } from '../../../testing/warnings';
 import { AppError, ErrorCode } from '../../domain/errors';
-import { loadPdfLib } from '../../utils/pdfLib';
 
-const { PDFDocument, PDFName, PDFNumber } = loadPdfLib();
-const PAGE_NUMBER_KEY = PDFName.of('TestPageNumber');
+const PAGE_TEXT = 'The committee approved the annual budget on page';
 
 const createError = (code) => new AppError(code, 'injected failure');
 const createTextResult = (text) => ({ text, blocks: [{ text, lines: [{ text }] }] });
+const getExpectedText = (pageNumbers) =>
+  pageNumbers.map((pageNumber) => `${PAGE_TEXT} ${pageNumber}`).join('\n\n');
 
-async function createNumberedPdf(pageCount) {
-  const pdfDocument = await PDFDocument.create();
-  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
-    pdfDocument.addPage([50, 500]).node.set(PAGE_NUMBER_KEY, PDFNumber.of(pageNumber));
-  }
-  return pdfDocument.save();
-}
-
-/** The recognizer returns the number of the last rasterized page, or describes a picked image. */
+/** A rasterized page is a file of its text, which the recognizer returns. */
 function createScanAdapters({ fileSystem, createId }) {
-  let pageText = null;
   async function rasterizePage(pdfUri, pageIndex, { longEdge }) {
-    const bytes = await fileSystem.readBytes(pdfUri);
-    const pdfBytes = bytes.subarray(0, Buffer.from(bytes).indexOf('%%EOF'));
-    const page = (await PDFDocument.load(pdfBytes, { ignoreEncryption: true })).getPage(pageIndex);
-    pageText = `Page ${page.node.get(PAGE_NUMBER_KEY)} at ${longEdge}`;
     const uri = `${fileSystem.cacheDirectory}${createId()}.jpg`;
-    await fileSystem.writeBytes(uri, await createPhotoJpeg(page.getSize()));
-    return { uri, ...page.getSize() };
+    await fileSystem.writeBytes(uri, Buffer.from(getExpectedText([pageIndex + 1])));
+    return { uri, width: longEdge / 2, height: longEdge };
   }
-  async function recognizeText(uri) {
-    const bytes = await fileSystem.readBytes(uri);
-    const { format, width, height } = await sharp(bytes).metadata();
-    expect([format, Math.max(width, height)]).toEqual(['jpeg', 2500]);
-    return createTextResult(pageText ?? `${width}×${height} ${await findMarkerCorner(bytes)}`);
-  }
+  const recognizeText = async (uri) =>
+    createTextResult(Buffer.from(await fileSystem.readBytes(uri)).toString());
   const pickFiles = jest.fn(async () => []);
   return {
     filePicker: { pickPhotos: pickFiles, takePhoto: pickFiles, pickDocuments: pickFiles },
@@ -59,109 +42,155 @@ beforeEach(() => {
 
 const listCacheFiles = () => listFiles(getEnvironment(), 'cache').map((path) => basename(path));
 
-async function pickSource(pickerName, bytes) {
+async function pickScanFile(pickerName, bytes = Buffer.from('%PDF-')) {
   const pickedFile = await getEnvironment().createPickedFile('input', bytes);
   adapters.filePicker.pickPhotos.mockResolvedValueOnce([pickedFile]);
-  return scanService.pickSource(pickerName);
+  return scanService.pickScanFile(pickerName);
 }
 
-/** Also verifies, whatever the outcome, that only the source is left in the cache. */
-async function scanPdf({ pageCount = 3, pageNumbers = [1, 2, 3], bytes, ...options } = {}) {
-  const source = await pickSource('documents', bytes ?? (await createNumberedPdf(pageCount)));
+/** Also verifies, whatever the outcome, that only the PDF is left in the cache. */
+async function scanPdf(options) {
   return scanService
-    .scanSource({ ...source, pageCount }, { pageNumbers, ...options })
-    .finally(() => expect(listCacheFiles()).toEqual(['source.pdf']));
+    .recognizeScanFile(await pickScanFile('documents'), { pageNumbers: [1, 2, 3], ...options })
+    .finally(() => expect(listCacheFiles()).toEqual(['document.pdf']));
 }
 
 describe('an image', () => {
-  test.each([
-    ['library', 1, 0, '2500×1250 top-left'],
-    ['camera', 6, 0, '2500×1250 top-left'],
-    ['library', 6, 90, '1250×2500 top-right'],
-  ])('from the %s with EXIF orientation %d, rotated %d°', async (...parameters) => {
-    const [pickerName, orientation, rotationDegrees, expectedText] = parameters;
-    const bytes = await createPhotoJpeg({ width: 400, height: 200, orientation });
-    const source = await pickSource(pickerName, bytes);
-    expect((await scanService.scanSource({ ...source, rotationDegrees })).text).toBe(expectedText);
-    await scanService.deleteSource(source);
+  test('with EXIF orientation 6 reaches the recognizer as an upright JPEG of 2,500 px', async () => {
+    const scanFile = await pickScanFile(
+      'camera',
+      await createPhotoJpeg({ width: 400, height: 200, orientation: 6 }),
+    );
+    adapters.textRecognizer.recognizeText.mockResolvedValue(createTextResult(PAGE_TEXT));
+
+    await scanService.recognizeScanFile(scanFile);
+
+    const [[uri]] = adapters.textRecognizer.recognizeText.mock.calls;
+    const bytes = await adapters.fileSystem.readBytes(uri);
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 2500,
+      height: 1250,
+    });
+    expect(await findMarkerCorner(bytes)).toBe('top-left');
+    await scanService.deleteScanFile(scanFile);
     expect(listCacheFiles()).toEqual([]);
   });
 
-  test('that cannot be decoded is refused and deleted', async () => {
-    await expect(pickSource('library', Buffer.from('not an image'))).rejects.toMatchObject({
-      code: ErrorCode.IMAGE_UNDECODABLE,
-    });
+  test('that cannot be decoded is rejected and deleted', async () => {
+    await expect(pickScanFile('library')).rejects.toHaveProperty(
+      'code',
+      ErrorCode.IMAGE_UNDECODABLE,
+    );
     expect(listCacheFiles()).toEqual([]);
   });
 
   test('is null when the picker is cancelled', async () => {
-    expect(await scanService.pickSource('camera')).toBeNull();
+    expect(await scanService.pickScanFile('camera')).toBeNull();
   });
 });
 
 describe('a PDF', () => {
-  test('of 300 pages has only pages 11 to 20 rasterized, in order and with progress', async () => {
+  test('has only pages 11 to 20 rasterized, in order and with increasing progress', async () => {
     const pageNumbers = Array.from({ length: 10 }, (_, index) => 11 + index);
     const onProgress = jest.fn();
-    expect(await scanPdf({ pageCount: 300, pageNumbers, onProgress })).toEqual({
-      text: pageNumbers.map((pageNumber) => `Page ${pageNumber} at 2500`).join('\n\n'),
+    expect(await scanPdf({ pageNumbers, onProgress })).toEqual({
+      text: getExpectedText(pageNumbers),
       failedPages: [],
     });
     expect(adapters.pdfRasterizer.rasterizePage).toHaveBeenCalledTimes(10);
     expect(onProgress.mock.calls.flat()).toEqual(
-      pageNumbers.map((pageNumber, index) => ({
-        pageNumber,
-        completedCount: index,
-        totalCount: 10,
-      })),
+      pageNumbers.flatMap((pageNumber, index) =>
+        [index, index + 0.5].map((count) => ({
+          pageNumber,
+          position: index + 1,
+          totalCount: 10,
+          fraction: count / 10,
+        })),
+      ),
     );
   });
 
   test.each([
     ['textRecognizer', 'recognizeText', ErrorCode.RECOGNITION_FAILED],
     ['pdfRasterizer', 'rasterizePage', ErrorCode.STORAGE_FULL],
-  ])('names the page on which %s fails and keeps the others', async (adapter, method, code) => {
+  ])('reports the page on which %s fails and keeps the others', async (adapter, method, code) => {
     allowWarnings(/^Scanning pageNumber 1/);
     const error = createError(code);
     adapters[adapter][method].mockRejectedValueOnce(error);
-    expect(await scanPdf()).toMatchObject({
-      text: 'Page 2 at 2500\n\nPage 3 at 2500',
+    expect(await scanPdf()).toEqual({
+      text: getExpectedText([2, 3]),
       failedPages: [{ pageNumber: 1, error }],
     });
   });
 
-  test('that no page can be rendered from rejects with PDF_UNREADABLE', async () => {
-    allowWarnings(/^(Loading|Scanning)/);
-    const error = createError(ErrorCode.PDF_UNREADABLE);
-    adapters.pdfRasterizer.rasterizePage.mockRejectedValue(error);
-    await expect(scanPdf({ bytes: Buffer.from('%PDF-1.7 truncated') })).rejects.toBe(error);
+  test('rejects with PDF_UNREADABLE if the rasterizer finds none of the pages', async () => {
+    allowWarnings(/^Scanning/);
+    adapters.pdfRasterizer.rasterizePage.mockResolvedValue(null);
+    await expect(scanPdf()).rejects.toHaveProperty('code', ErrorCode.PDF_UNREADABLE);
   });
 
   test('of blank pages has empty text', async () => {
+    const bytes = await createPhotoJpeg({ width: 20, height: 50 });
+    adapters.pdfRasterizer.rasterizePage.mockImplementation(async () => ({
+      uri: (await getEnvironment().createPickedFile('page', bytes)).uri,
+      width: 20,
+      height: 50,
+    }));
     adapters.textRecognizer.recognizeText.mockResolvedValue({ text: '', blocks: [] });
-    expect(await scanPdf()).toMatchObject({ text: '', failedPages: [] });
+    expect(await scanPdf()).toEqual({ text: '', failedPages: [] });
   });
 
-  test('stops at the page on which it is cancelled', async () => {
-    const controller = new AbortController();
-    const onProgress = ({ pageNumber }) => pageNumber === 2 && controller.abort();
-    await expect(scanPdf({ signal: controller.signal, onProgress })).rejects.toMatchObject({
-      code: ErrorCode.CANCELLED,
-    });
-    expect(adapters.textRecognizer.recognizeText).toHaveBeenCalledTimes(1);
-  });
-
-  test('is deleted only after its running scan', async () => {
-    const source = await pickSource('documents', await createNumberedPdf(1));
-    const scan = scanService.scanSource({ ...source, pageCount: 1 }, { pageNumbers: [1] });
-    await scanService.deleteSource(source);
-    expect((await scan).text).toBe('Page 1 at 2500');
-    expect(listCacheFiles()).toEqual([]);
-  });
-
-  test('is deleted at the next launch if the process ends', async () => {
-    await pickSource('documents', await createNumberedPdf(1));
+  test('is deleted at the next launch after process termination', async () => {
+    await pickScanFile('documents');
     await getEnvironment().relaunchApp();
     expect(listCacheFiles()).toEqual([]);
+  });
+});
+
+describe('a recognition call that never settles', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function startHangingScan(signal) {
+    const scanFile = await pickScanFile('documents');
+    const callStart = new Promise((resolve) => {
+      adapters.textRecognizer.recognizeText.mockImplementationOnce((uri) => {
+        resolve(uri);
+        return new Promise(() => {});
+      });
+    });
+    const scan = scanService.recognizeScanFile(scanFile, { pageNumbers: [1, 2], signal });
+    return { scanFile, scan, inputUri: await callStart };
+  }
+
+  test('blocks neither the cancellation nor the next scan, and keeps its input until the timeout', async () => {
+    const controller = new AbortController();
+    const { scanFile, scan, inputUri } = await startHangingScan(controller.signal);
+
+    controller.abort();
+    await expect(scan).rejects.toHaveProperty('code', ErrorCode.CANCELLED);
+    const { text } = await scanService.recognizeScanFile(scanFile, { pageNumbers: [3] });
+    expect(text).toBe(getExpectedText([3]));
+
+    const deletion = scanService.deleteScanFile(scanFile);
+    await jest.advanceTimersByTimeAsync(59_000);
+    expect(listCacheFiles().sort()).toEqual([basename(inputUri), 'document.pdf'].sort());
+    await jest.advanceTimersByTimeAsync(1000);
+    await deletion;
+    expect(listCacheFiles()).toEqual([]);
+    expect(adapters.textRecognizer.recognizeText).toHaveBeenCalledTimes(2);
+  });
+
+  test('fails only its own page after the timeout', async () => {
+    allowWarnings(/^Scanning pageNumber 1/);
+    const { scan } = await startHangingScan();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await scan).toMatchObject({
+      text: getExpectedText([2]),
+      failedPages: [{ pageNumber: 1, error: { code: ErrorCode.RECOGNITION_FAILED } }],
+    });
   });
 });

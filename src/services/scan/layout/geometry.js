@@ -11,6 +11,11 @@ export function calculateQuantile(values, fraction) {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length * fraction)];
 }
 
+/** Returns the first of `items` with the largest `getValue(item)`. */
+export function findMaximum(items, getValue) {
+  return items.reduce((maximum, item) => (getValue(item) > getValue(maximum) ? item : maximum));
+}
+
 /** Groups the `items` whose `getInterval(item)`, a `[start, end]` pair, overlap transitively. */
 export function groupByOverlap(items, getInterval) {
   const entries = items

@@ -1,9 +1,9 @@
 import { calculateQuantile } from './geometry';
 import { formatParagraphs } from './paragraphs';
-import { extractLines } from './recognizedLines';
+import { extractLines, hasHorizontalFrame } from './recognizedLines';
 import { splitIntoSections } from './sections';
 import { deskewLines } from './skew';
-import { formatTable, isTable } from './tables';
+import { formatTable, isTable, joinTableSections } from './tables';
 import {
   hasLowercaseStart,
   hasSentenceEnd,
@@ -12,13 +12,6 @@ import {
   joinWrappedTexts,
   resolveHyphens,
 } from './textPatterns';
-
-// A horizontal line of up to this many characters can be taller than it is wide.
-const MAX_NARROW_TEXT_LENGTH = 4;
-
-function hasHorizontalFrame({ text, frame }) {
-  return frame?.width > 0 && (frame.width > frame.height || text.length <= MAX_NARROW_TEXT_LENGTH);
-}
 
 /** Continues a sentence that runs from the bottom of one column to the top of the next. */
 function joinColumnTexts(leftText, rightText) {
@@ -39,7 +32,7 @@ function formatSection(columns, lineHeight) {
 }
 
 function formatRegion(lines, lineHeight) {
-  return splitIntoSections(lines, lineHeight)
+  return joinTableSections(splitIntoSections(lines, lineHeight), lineHeight)
     .map((columns) => formatSection(columns, lineHeight))
     .join('\n\n');
 }

@@ -162,6 +162,24 @@ describe('tables', () => {
     },
   );
 
+  test.each([0, 5, 35])('keep the position of any empty cell with a row gap of %d', (gap) => {
+    const fullRows = [
+      ['No', 'Name', 'Morning', 'Afternoon'],
+      ['1.', 'Budi Santoso', 'present', 'sick'],
+      ['2.', 'Siti Rahmawati', 'leave', 'present'],
+      ['3.', 'Dewi Lestari', 'present', 'present'],
+    ];
+    // Without its heading, the first column is list numbering, which joins the second in every row.
+    for (let cellIndex = 1; cellIndex < 16; cellIndex += 1) {
+      const rows = fullRows.map((row, rowIndex) =>
+        row.map((text, index) => (rowIndex * 4 + index === cellIndex ? '' : text)),
+      );
+      expect(assembleTable(rows, { columnWidths: [45, 130, 80, 80], gap })).toBe(
+        formatRows(rows).replace(/\t$/m, ''),
+      );
+    }
+  });
+
   test('join a label to its value across a column of colons', () => {
     const rows = [
       ['Nama', ':', 'Budi Santoso'],

@@ -69,7 +69,8 @@ function canBeWrapped(previousLine, line, { rightEdge, minWrappedLength }) {
     previousLine.right + wordWidth > rightEdge &&
     previousLine.text.length + wordLength >= minWrappedLength &&
     !isListItem(line.text) &&
-    !`${previousLine.text}${line.text}`.includes('\t')
+    !previousLine.text.includes('\t') &&
+    (!line.text.includes('\t') || hasLowercaseStart(line.text))
   );
 }
 
@@ -87,17 +88,17 @@ function hasParagraphLayout(paragraph, line, { lineHeight, hasWrappedLines }) {
     return indent > MIN_INDENT && previousLine.block === line.block;
   }
   const isAligned = indent < MIN_INDENT && (paragraph.length === 1 || indent > -MIN_INDENT);
-  const evidenceCount = [
+  const indicatorCount = [
     hasWrappedLines,
     previousLine.block === line.block,
     isLongText(previousLine.text) && !hasSentenceEnd(previousLine.text),
   ].filter(Boolean).length;
-  return isAligned && !hasLargerFont(previousLine, line) && evidenceCount >= 2;
+  return isAligned && !hasLargerFont(previousLine, line) && indicatorCount >= 2;
 }
 
 function splitIntoParagraphs(lines, options) {
   const margins = { rightEdge: getRightEdge(lines), minWrappedLength: options.minWrappedLength };
-  // The longest line of a list also reaches the right edge, so the edge alone is no evidence.
+  // The longest line of a list also reaches the right edge, so the edge alone indicates no wrap.
   const hasWrappedLines = lines
     .slice(1)
     .some(

@@ -57,6 +57,15 @@ test('joins item numbers that are recognized apart from their text', () => {
   );
 });
 
+test('keeps the last line of a chat message with the message when its time is beside it', () => {
+  const blocks = [
+    layOutText('Please send the monthly report before', { y: 60 }),
+    layOutText('the meeting', { y: 73 }),
+    layOutText('09.11', { x: 200, y: 75, fontSize: 8 }),
+  ];
+  expect(assembleText(blocks)).toBe('Please send the monthly report before the meeting\t09.11');
+});
+
 test('joins a line that the recognizer split at a wide space', () => {
   const blocks = [
     layOutText('The committee discussed the annual budget and', { y: 60 }),

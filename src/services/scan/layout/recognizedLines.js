@@ -2,6 +2,17 @@ import { splitAtBoundaries } from './geometry';
 
 // In word heights.
 const MAX_WORD_GAP = 1.5;
+// A horizontal line of up to this many characters can be taller than it is wide.
+const MAX_NARROW_TEXT_LENGTH = 4;
+
+export function hasHorizontalFrame({ text, frame }) {
+  return frame?.width > 0 && (frame.width > frame.height || text.length <= MAX_NARROW_TEXT_LENGTH);
+}
+
+/** The `elements` of a recognized line are its words. */
+export function hasWordFrames({ elements = [] }) {
+  return elements.length > 1 && elements.every(({ frame }) => frame);
+}
 
 function getBoundingFrame(frames) {
   const left = Math.min(...frames.map((frame) => frame.left));
@@ -11,10 +22,16 @@ function getBoundingFrame(frames) {
   return { left, top, width: right - left, height: bottom - top };
 }
 
-/** The recognizer can return adjacent table cells as one line. Its `elements` are the words. */
+/** Returns `line` with only the words `elements`. */
+export function replaceWords(line, elements) {
+  const text = elements.map((element) => element.text).join(' ');
+  return { ...line, text, elements, frame: getBoundingFrame(elements.map(({ frame }) => frame)) };
+}
+
+/** The recognizer can return adjacent table cells as one line. */
 function splitAtWideGaps(line) {
-  const { elements = [] } = line;
-  if (elements.length < 2 || !elements.every(({ frame }) => frame)) {
+  const { elements } = line;
+  if (!hasWordFrames(line)) {
     return [line];
   }
   const maxGap = MAX_WORD_GAP * Math.max(...elements.map(({ frame }) => frame.height));
@@ -22,14 +39,7 @@ function splitAtWideGaps(line) {
     const { left, width } = words.at(-1).frame;
     return frame.left - (left + width) > maxGap;
   });
-  if (segments.length === 1) {
-    return [line];
-  }
-  return segments.map((words) => ({
-    ...line,
-    text: words.map(({ text }) => text).join(' '),
-    frame: getBoundingFrame(words.map(({ frame }) => frame)),
-  }));
+  return segments.length === 1 ? [line] : segments.map((words) => replaceWords(line, words));
 }
 
 /**

@@ -1,4 +1,5 @@
 import {
+  findMaximum,
   getLeftEdge,
   getRightEdge,
   splitAtBoundaries,
@@ -6,19 +7,35 @@ import {
   splitIntoRows,
 } from './geometry';
 import { MIN_CELL_GAP } from './paragraphs';
-import { isMarkerOnly } from './textPatterns';
+import { hasLowercaseStart, hasSentenceEnd, isMarkerOnly } from './textPatterns';
 
 // In line heights. A larger distance between rows separates a header or a footer from the columns.
 const MAX_ROW_PITCH = 3.8;
+const MAX_WRAPPED_LINE_PITCH = 1.8;
+
+const MIN_FULL_LINE_FRACTION = 0.75;
 
 const getRowPitch = (upperRow, lowerRow) => lowerRow[0].centerY - upperRow.at(-1).centerY;
 
 /** A column of bullets, item numbers or colons belongs to the column on its right. */
-function findColumns(lines, lineHeight) {
+export function findColumns(lines, lineHeight) {
   return splitAtBoundaries(
     splitIntoColumns(lines, lineHeight),
     (_, group) => !group.at(-1).every(({ text }) => isMarkerOnly(text)),
   ).map((group) => group.flat());
+}
+
+/** Whether `row` ends the sentence of `upperRow`, as the last line of a chat message beside its time. */
+function isSentenceContinuation(upperRow, row, lineHeight) {
+  const line = findMaximum(row, ({ left }) => -left);
+  return (
+    upperRow?.length === 1 &&
+    row.length === 2 &&
+    hasLowercaseStart(line.text) &&
+    !hasSentenceEnd(upperRow[0].text) &&
+    upperRow[0].right - line.left > MIN_FULL_LINE_FRACTION * (getRightEdge(row) - line.left) &&
+    getRowPitch(upperRow, row) < MAX_WRAPPED_LINE_PITCH * lineHeight
+  );
 }
 
 /** Returns the number of consecutive rows from `startIndex` that share a gutter. */
@@ -74,7 +91,9 @@ export function splitIntoSections(lines, lineHeight) {
   const sections = [];
   let rowIndex = 0;
   while (rowIndex < rows.length) {
-    const rowCount = countRowsWithGutter(rows, rowIndex, lineHeight);
+    const rowCount = isSentenceContinuation(rows[rowIndex - 1], rows[rowIndex], lineHeight)
+      ? 0
+      : countRowsWithGutter(rows, rowIndex, lineHeight);
     const sectionRows = trimSpanningRows(rows.slice(rowIndex, rowIndex + rowCount), lineHeight);
     const columns = findColumns(sectionRows.flat(), lineHeight);
     if (hasDistinctColumns(columns, lineHeight)) {

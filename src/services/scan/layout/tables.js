@@ -7,11 +7,12 @@ import {
   splitIntoRows,
 } from './geometry';
 import { estimateLinePitch, mergeRows, splitIntoPassages } from './paragraphs';
+import { findColumns } from './sections';
 import {
   hasLowercaseStart,
+  isLabelAndValue,
   isListItem,
   isLongText,
-  joinCellTexts,
   joinWrappedLines,
 } from './textPatterns';
 import { groupItems, sumValues } from '../../../utils/collections';
@@ -21,15 +22,22 @@ const MIN_ALIGNED_CELL_FRACTION = 0.8;
 const MIN_RUNNING_TEXT_FRACTION = 0.5;
 const MIN_EQUAL_WIDTH_RATIO = 0.85;
 const MIN_LINES_PER_PARAGRAPH = 3;
+// This many cells of one row rarely all wrap.
+const MIN_UNLABELED_CELL_COUNT = 3;
+// In line heights. A row of an attendance list has room for a signature.
+const MAX_TALL_ROW_PITCH = 8;
+const MIN_SHARED_COLUMN_COUNT = 2;
 
 /**
  * Returns the lines that start a table row. In a narrow column every line reaches the right edge
  * and can appear wrapped, so the other cells of its row decide.
  */
-function findRowStarts(paragraphs, lineHeight) {
+function findRowStarts(paragraphs, columnCount, lineHeight) {
   const cellStarts = new Set(paragraphs.map(([firstLine]) => firstLine));
   const rows = splitIntoRows(paragraphs.flat(), lineHeight).filter((row) => {
-    const labelLine = row.find(({ columnIndex }) => columnIndex === 0);
+    const findLine = (index) => row.find(({ columnIndex }) => columnIndex === index);
+    const hasAllOtherCells = row.length >= Math.max(columnCount - 1, MIN_UNLABELED_CELL_COUNT);
+    const labelLine = findLine(0) ?? (hasAllOtherCells && findLine(1));
     const startCount = row.filter((line) => cellStarts.has(line) && !isListItem(line.text)).length;
     return labelLine && (cellStarts.has(labelLine) || startCount >= row.length / 2);
   });
@@ -51,7 +59,7 @@ function splitIntoTableRows(columns, lineHeight) {
   const paragraphs = mergedColumns.flatMap((lines) =>
     splitIntoPassages(lines, { lineHeight, linePitch, minWrappedLength: 0 }).flat(),
   );
-  const rowStarts = findRowStarts(paragraphs, lineHeight);
+  const rowStarts = findRowStarts(paragraphs, columns.length, lineHeight);
   // A vertically centered label is beside a middle line, so one row start does not split a cell.
   const isNextCell = (line, cell) =>
     rowStarts.has(line) &&
@@ -96,11 +104,41 @@ export function isTable(columns, lineHeight) {
   return !isPageLayout && hasAlignedCells(columns, lineHeight);
 }
 
+/** Returns the columns of two adjacent sections if they are rows of one table, and otherwise null. */
+function joinTables(upperColumns, lowerColumns, lineHeight) {
+  const sections = [upperColumns, lowerColumns];
+  const [upperCenters, lowerCenters] = sections.map((section) =>
+    section.flat().map(({ centerY }) => centerY),
+  );
+  const columns = findColumns(sections.flat(2), lineHeight);
+  const isSameTable =
+    Math.min(...lowerCenters) - Math.max(...upperCenters) <= MAX_TALL_ROW_PITCH * lineHeight &&
+    upperColumns.length + lowerColumns.length - columns.length >= MIN_SHARED_COLUMN_COUNT &&
+    sections.every((section) => section.length > 1 && section.length <= columns.length) &&
+    [...sections, columns].every((section) => isTable(section, lineHeight));
+  return isSameTable ? columns : null;
+}
+
+/** Tall rows are separate `sections`, in which nothing shows that a cell is empty. */
+export function joinTableSections(sections, lineHeight) {
+  const joinedSections = [];
+  for (const columns of sections) {
+    const tableColumns =
+      joinedSections.length > 0 && joinTables(joinedSections.at(-1), columns, lineHeight);
+    if (tableColumns) {
+      joinedSections.pop();
+    }
+    joinedSections.push(tableColumns || columns);
+  }
+  return joinedSections;
+}
+
+/** Each empty cell before the last filled one keeps its tab. */
 function formatTableRow(row) {
-  return [...groupItems(row, ([{ columnIndex }]) => columnIndex)]
-    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-    .map(([, cells]) => cells.map(joinWrappedLines).join('\n'))
-    .reduce(joinCellTexts);
+  const cellsByColumn = groupItems(row, ([{ columnIndex }]) => columnIndex);
+  return Array.from({ length: Math.max(...cellsByColumn.keys()) + 1 }, (_, columnIndex) =>
+    (cellsByColumn.get(columnIndex) ?? []).map(joinWrappedLines).join('\n'),
+  ).reduce((rowText, text) => `${rowText}${isLabelAndValue(rowText, text) ? ' ' : '\t'}${text}`);
 }
 
 export function formatTable(columns, lineHeight) {

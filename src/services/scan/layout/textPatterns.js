@@ -17,9 +17,13 @@ export const hasLabelPrefix = (text) => /^[^:.,]{0,30}:(?:\s|$)/.test(text);
 export const hasTrailingHyphen = (text) => /\S-/.test(text.slice(-2));
 export const hasLowercaseStart = (text) => /^[("“]?\p{Ll}/u.test(text);
 
+export function isLabelAndValue(leftText, rightText) {
+  return (leftText.endsWith(':') && rightText !== '') || rightText.startsWith(':');
+}
+
 /** Joins texts that are side by side: with a tab, or with a space at a colon or after a marker. */
 export function joinCellTexts(leftText, rightText) {
-  const isPhrase = isMarkerOnly(leftText) || leftText.endsWith(':') || rightText.startsWith(':');
+  const isPhrase = isMarkerOnly(leftText) || isLabelAndValue(leftText, rightText);
   return `${leftText}${isPhrase ? ' ' : '\t'}${rightText}`;
 }
 

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { ScanFileImage } from './ScanFileImage';
+import { ScanFileSummary } from './ScanFileSummary';
 import { ScanNotices } from './ScanNotices';
-import { SourceImage } from './SourceImage';
-import { SourceSummary } from './SourceSummary';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { layoutStyles } from '../common/layoutStyles';
 
 /** The chosen image or PDF, until it yields text. `scan` is the result of `useTextScan`. */
-export function SourcePreview({ scan }) {
-  const { source, result } = scan;
+export function ScanFilePreview({ scan }) {
+  const { scanFile, result } = scan;
   const { PdfViewer } = useServices().adapters;
   const { colors } = useTheme();
   const frameColors = {
@@ -20,18 +20,22 @@ export function SourcePreview({ scan }) {
 
   return (
     <View style={[layoutStyles.centeredColumn, styles.container]}>
-      <SourceSummary source={source} disabled={scan.isScanning} onClose={scan.closeSource} />
-      {result && <ScanNotices result={result} sourceKind={source.kind} />}
+      <ScanFileSummary
+        scanFile={scanFile}
+        disabled={scan.isScanning}
+        onClose={scan.closeScanFile}
+      />
+      {result && <ScanNotices result={result} fileKind={scanFile.kind} />}
       <View style={[styles.frame, frameColors]}>
-        {source.kind === 'pdf' ? (
+        {scanFile.kind === 'pdf' ? (
           <PdfViewer
-            uri={source.uri}
+            uri={scanFile.uri}
             onLoad={scan.handlePdfLoad}
             onError={scan.handlePdfError}
             style={layoutStyles.fill}
           />
         ) : (
-          <SourceImage source={source} style={styles.image} />
+          <ScanFileImage scanFile={scanFile} style={styles.image} />
         )}
       </View>
     </View>

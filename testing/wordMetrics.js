@@ -1,4 +1,4 @@
-import { groupItems, sumValues } from '../../src/utils/collections';
+import { groupItems, sumValues } from '../src/utils/collections';
 
 const splitIntoWords = (text) => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 

@@ -14,7 +14,7 @@ const PICKERS = [
   { name: 'documents', icon: 'file-pdf-box', labelKey: 'scan.choosePdf', mode: 'tonal' },
 ];
 
-export function SourceChooser({ isPicking, isPdfUnreadable, onPick }) {
+export function ScanFileChooser({ isPicking, isPdfUnreadable, onPick }) {
   const { translateMessage } = useLocalizer();
   const [lastPickerName, setLastPickerName] = useState(null);
 

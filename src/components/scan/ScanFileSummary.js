@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { SourceImage } from './SourceImage';
+import { ScanFileImage } from './ScanFileImage';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { MAX_PAGES_PER_SCAN } from '../../domain/pageRange';
@@ -11,11 +11,11 @@ import { SecondaryText } from '../common/SecondaryText';
 
 const ICONS = { image: 'image-outline', pdf: 'file-pdf-box' };
 
-/** The file name of `source` with its page count or, after a scan, its scanned `pageNumbers`. */
-export function SourceSummary({ source, pageNumbers, hasThumbnail, disabled, onClose }) {
+/** The file name of `scanFile` with its page count or, after a scan, its scanned `pageNumbers`. */
+export function ScanFileSummary({ scanFile, pageNumbers, hasThumbnail, disabled, onClose }) {
   const { colors } = useTheme();
   const { translateMessage } = useLocalizer();
-  const { kind, fileName, pageCount } = source;
+  const { kind, fileName, pageCount } = scanFile;
 
   function describePages() {
     if (pageNumbers) {
@@ -33,9 +33,9 @@ export function SourceSummary({ source, pageNumbers, hasThumbnail, disabled, onC
   return (
     <View style={layoutStyles.row}>
       {hasThumbnail ? (
-        <SourceImage source={source} style={styles.thumbnail} />
+        <ScanFileImage scanFile={scanFile} style={styles.thumbnail} />
       ) : (
-        <Icon source={ICONS[kind]} size={32} color={colors.primary} />
+        <Icon scanFile={ICONS[kind]} size={32} color={colors.primary} />
       )}
       <View style={layoutStyles.fill}>
         <Text variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">

@@ -4,10 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+// Without a limit, two quick swipes are a double tap.
+const MAX_TAP_DISTANCE = 40;
 
 const clampValue = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum);
 
-function createZoomController() {
+function createZoomController(childGestures) {
   const animatedScale = new Animated.Value(1);
   const animatedOffset = new Animated.ValueXY();
   let viewport = { width: 0, height: 0 };
@@ -30,36 +32,40 @@ function createZoomController() {
 
   const toggleZoom = () => updateView({ scaleChange: view.scale > 1 ? 0 : DOUBLE_TAP_SCALE });
 
+  const gestures = [
+    Gesture.Pinch().onChange(updateView),
+    Gesture.Pan().onChange(updateView),
+    Gesture.Tap().numberOfTaps(2).maxDistance(MAX_TAP_DISTANCE).onStart(toggleZoom),
+  ].map((gesture) => gesture.runOnJS(true).simultaneousWithExternalGesture(...childGestures));
+
   return {
-    gesture: Gesture.Simultaneous(
-      Gesture.Pinch().runOnJS(true).onChange(updateView),
-      Gesture.Pan().runOnJS(true).onChange(updateView),
-      Gesture.Tap().runOnJS(true).numberOfTaps(2).onStart(toggleZoom),
-    ),
+    gesture: Gesture.Simultaneous(...gestures),
     transform: [...animatedOffset.getTranslateTransform(), { scale: animatedScale }],
-    handleLayout(event) {
-      viewport = event.nativeEvent.layout;
+    setViewport(layout) {
+      viewport = layout;
     },
   };
 }
 
-/** Fits the image to the available space. Pinch or double-tap zooms it, and dragging pans it. */
-export function ZoomableImage({ uri, label, onError }) {
-  const [{ gesture, transform, handleLayout }] = useState(createZoomController);
+/**
+ * Centers `children(viewportSize)`. Pinch or double-tap zooms it, and dragging pans it.
+ * `childGestures` stay active meanwhile.
+ */
+export function ZoomableView({ childGestures = [], children }) {
+  const [controller] = useState(() => createZoomController(childGestures));
+  const [viewport, setViewport] = useState(null);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    controller.setViewport(layout);
+    setViewport(layout);
+  }
+
   return (
-    <GestureDetector gesture={gesture}>
-      <View onLayout={handleLayout} style={styles.viewport}>
-        <Animated.Image
-          accessible
-          accessibilityLabel={label}
-          source={{ uri }}
-          resizeMode="contain"
-          // Android otherwise decodes at the view's size, which blurs when zoomed.
-          resizeMethod="resize"
-          resizeMultiplier={2}
-          onError={onError}
-          style={[styles.image, { transform }]}
-        />
+    <GestureDetector gesture={controller.gesture}>
+      <View testID="zoomable-view" onLayout={handleLayout} style={styles.viewport}>
+        <Animated.View style={[styles.content, { transform: controller.transform }]}>
+          {viewport && children(viewport)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -67,5 +73,5 @@ export function ZoomableImage({ uri, label, onError }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1 },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

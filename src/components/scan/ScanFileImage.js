@@ -3,8 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-/** Fits the image of `source`, turned by its `rotationDegrees`, in a view with `style`. */
-export function SourceImage({ source: { displayUri, rotationDegrees }, style }) {
+/** Fits the image of `scanFile`, turned by its `rotationDegrees`, in a view with `style`. */
+export function ScanFileImage({ scanFile: { displayUri, rotationDegrees = 0 }, style }) {
   const { translateMessage } = useLocalizer();
   const [layout, setLayout] = useState(null);
   const hasSwappedDimensions = rotationDegrees % 180 !== 0;
