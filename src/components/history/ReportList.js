@@ -13,7 +13,10 @@ import { EmptyState } from '../common/EmptyState';
 
 const ROW_INDEX_BEFORE_AD = 2;
 // The calendar fills most of the first screen.
-const INITIAL_ROW_COUNTS = { week: 5, month: 3, year: 5 };
+const INITIAL_ROW_COUNTS = { week: 5, month: 3, year: 4 };
+
+// Cards have no state, so a change of period updates the mounted ones instead of replacing them.
+const getRowKey = (_, index) => String(index);
 
 /** The scrolling content of History. `history` is the result of `useHistory`. */
 export function ReportList({ history, onCreate }) {
@@ -29,9 +32,6 @@ export function ReportList({ history, onCreate }) {
     ? calendar?.reportSummaries.slice(0, initialRowCount)
     : calendar?.reportSummaries;
   const listRef = useRef(null);
-
-  // Cards have no state, so the next period of one type updates them instead of replacing them.
-  const getRowKey = (_, index) => `${periodType}:${index}`;
 
   function handleMonthPress(date) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
