@@ -10,7 +10,7 @@ export const BACKUP_STATE_DEFINITIONS = {
   installationName: defineNullable(isString),
   /** Whether the directory can differ from the `backupEntries` table. */
   needsScan: defineFlag(true),
-  /** The `{ id, sequenceNumber, exportedAt, contentDigest }` of the latest verified snapshot. */
+  /** The `{ id, sequenceNumber, exportedAt, segmentDigests }` of the latest verified snapshot. */
   latestSnapshot: defineNullable(isObject),
   /** The cause of the latest run's failure: a key of `automaticBackup.failures`. */
   failureReason: defineNullable(isString),

@@ -1,4 +1,4 @@
-import { readAttachmentData } from './attachmentData';
+import { isVerifiableBySize, readAttachmentText, validateAttachmentText } from './attachmentData';
 import { runWithReader } from './backupFile';
 import { createInvalidBackupError } from './backupFormat';
 import { createBackupReader } from './backupReader';
@@ -14,16 +14,31 @@ import { AppError, ErrorCode } from '../../domain/errors';
  * Either can throw BACKUP_INVALID for a damaged attachment.
  */
 export function createAttachmentReaders({ fileSystem, backupDirectory, calculateSha256 }) {
+  async function writeFile(uri, { base64, sizeBytes }) {
+    await fileSystem.writeBase64(uri, base64);
+    await verifyFileSize(fileSystem, uri, sizeBytes);
+    return sizeBytes;
+  }
+
+  // Validation decodes the text once more, so it runs only where a cheaper check is not conclusive.
   const createEmbeddedReader = (backupReader) => ({
     async writeAttachment(attachment, uri, onChunk) {
-      const { base64, sizeBytes } = await readAttachmentData(backupReader, attachment, onChunk);
-      await fileSystem.writeBase64(uri, base64);
-      await verifyFileSize(fileSystem, uri, sizeBytes);
-      return sizeBytes;
+      const text = await readAttachmentText(backupReader, attachment, onChunk);
+      if (!isVerifiableBySize(text, attachment)) {
+        return writeFile(uri, validateAttachmentText(text, attachment));
+      }
+      return writeFile(uri, { base64: text, sizeBytes: attachment.sizeBytes }).catch((error) => {
+        validateAttachmentText(text, attachment);
+        throw error;
+      });
     },
-    hasSameContent: async (attachment, uri, onChunk) =>
-      (await readAttachmentData(backupReader, attachment, onChunk)).base64 ===
-      (await fileSystem.readBase64(uri)),
+    async hasSameContent(attachment, uri, onChunk) {
+      const text = await readAttachmentText(backupReader, attachment, onChunk);
+      const localBase64 = await fileSystem.readBase64(uri);
+      return (
+        text === localBase64 || validateAttachmentText(text, attachment).base64 === localBase64
+      );
+    },
   });
 
   async function readDirectoryEntry(entry, { sha256, sizeBytes, location }) {

@@ -1,4 +1,4 @@
-import { getMaxDecodedBytes, readAttachmentData } from './attachmentData';
+import { getMaxDecodedBytes, readAttachmentText, validateAttachmentText } from './attachmentData';
 import { createBackupReader } from './backupReader';
 import { validateBackup } from './backupValidation';
 import { countRecords } from './recordTypes';
@@ -19,7 +19,7 @@ export async function runWithReader(fileSystem, uri, callback) {
 /** Only decoding tells whether the content or its encoding exceeds the limit. */
 async function assertAttachmentSize(backupReader, attachment, onChunk) {
   try {
-    await readAttachmentData(backupReader, attachment, onChunk);
+    validateAttachmentText(await readAttachmentText(backupReader, attachment, onChunk), attachment);
   } catch (error) {
     // The second pass reports damage, and offers to restore the rest.
     if (error.details?.reason !== 'attachmentCorrupt') {

@@ -3,7 +3,7 @@ import { createJsonScanner, decodeUnicodeEscapes, LOOKBEHIND_BYTES } from './jso
 import { isString } from '../../domain/valueDefinitions';
 import { removeNulCharacters } from '../../utils/text';
 
-const CHUNK_BYTES = 512 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
 const HEAD_BYTES = 64 * 1024;
 const TOP_LEVEL_KEY_PATTERN =
   /"(?:format|schemaVersion|exportedAt|profile|settings|reports|notes)"/;

@@ -8,58 +8,81 @@ const SEGMENT_LENGTH = 64 * 1024;
 /** Returns the JSON of the non-empty `fields` without its closing brace. */
 const serializeObjectPrefix = (fields) => JSON.stringify(fields).slice(0, -1);
 
-function* serializeArray(items, serializeItem) {
-  yield '[';
-  for (let index = 0; index < items.length; index += 1) {
-    yield index === 0 ? '\n' : ',\n';
-    yield* serializeItem(items[index]);
+const getSeparator = (index) => (index === 0 ? '\n' : ',\n');
+
+/** Yields text, and each attachment whose content belongs at that position. */
+function* serializeRecord(typeName, record, recordsByParentId) {
+  const { hasFile, unexportedFields } = RECORD_TYPES[typeName];
+  yield serializeObjectPrefix(unexportedFields ? omitFields(record, unexportedFields) : record);
+  // An attachment with a `sha256` is stored as a separate file.
+  if (hasFile && !record.sha256) {
+    yield* [`,"${ATTACHMENT_DATA_KEY}":"`, record, '"'];
   }
-  yield ']';
+  for (const childName of listChildTypeNames(typeName)) {
+    yield `,"${childName}":[`;
+    for (const [index, child] of (recordsByParentId[childName].get(record.id) ?? []).entries()) {
+      yield getSeparator(index);
+      yield* serializeRecord(childName, child, recordsByParentId);
+    }
+    yield ']';
+  }
+  yield '}';
 }
 
-function* serializeDocument({ records, ...header }) {
-  const recordsByParentId = mapValues(RECORD_TYPES, ({ parent }, typeName) =>
-    groupItems(records[typeName], (record) => record[parent?.key]),
-  );
-
-  function* serializeChildren(parentName, parentId) {
-    for (const typeName of listChildTypeNames(parentName)) {
-      yield `,"${typeName}":`;
-      yield* serializeArray(recordsByParentId[typeName].get(parentId) ?? [], (record) =>
-        serializeRecord(typeName, record),
-      );
-    }
-  }
-
-  function* serializeRecord(typeName, record) {
-    const { hasFile, unexportedFields = [] } = RECORD_TYPES[typeName];
-    yield serializeObjectPrefix(omitFields(record, unexportedFields));
-    if (hasFile && !record.sha256) {
-      yield* [`,"${ATTACHMENT_DATA_KEY}":"`, record, '"'];
-    }
-    yield* serializeChildren(typeName, record.id);
-    yield '}';
-  }
-
-  yield serializeObjectPrefix({ format: FORMAT_MARKER, schemaVersion: SCHEMA_VERSION, ...header });
-  yield* serializeChildren(undefined, undefined);
-  yield '}\n';
-}
-
-/**
- * Yields the backup of `snapshot` as `{ text, attachment }` segments. If a segment has an
- * `attachment`, the Base64 content of its file follows `text`. An attachment with a `sha256` is
- * stored as a separate file, and has no such segment.
- */
-export function* serializeBackup(snapshot) {
+function* serializeRecords(typeName, records, recordsByParentId) {
   let text = '';
-  for (const token of serializeDocument(snapshot)) {
-    const attachment = typeof token === 'string' ? null : token;
-    text += attachment ? '' : token;
-    if (attachment || text.length >= SEGMENT_LENGTH) {
-      yield { text, attachment };
+  for (const [index, record] of records.entries()) {
+    text += getSeparator(index);
+    for (const token of serializeRecord(typeName, record, recordsByParentId)) {
+      if (typeof token === 'string') {
+        text += token;
+      } else {
+        yield { text, attachment: token };
+        text = '';
+      }
+    }
+    if (text.length >= SEGMENT_LENGTH || index === records.length - 1) {
+      yield { text, typeName };
       text = '';
     }
   }
-  yield { text, attachment: null };
+}
+
+/**
+ * Yields the backup of `snapshot` as `{ text, attachment, typeName }` segments. If a segment has an
+ * `attachment`, the Base64 content of its file follows `text`. Only the first has `exportedAt`.
+ */
+export function* serializeBackup({ records, ...header }) {
+  const recordsByParentId = mapValues(
+    RECORD_TYPES,
+    ({ parent }, typeName) =>
+      parent && groupItems(records[typeName], (record) => record[parent.key]),
+  );
+  yield {
+    text: serializeObjectPrefix({
+      format: FORMAT_MARKER,
+      schemaVersion: SCHEMA_VERSION,
+      ...header,
+    }),
+  };
+  for (const typeName of listChildTypeNames(undefined)) {
+    yield { text: `,"${typeName}":[` };
+    yield* serializeRecords(typeName, records[typeName], recordsByParentId);
+    yield { text: ']' };
+  }
+  yield { text: '}\n' };
+}
+
+/**
+ * Takes the segments of a backup without embedded attachments. Returns `parseSegment(segment)`, which
+ * gives the backup's content with only that segment's records.
+ */
+export function createSegmentParser(segments) {
+  const emptyContent = JSON.parse(
+    segments.map(({ text, typeName }) => (typeName ? '' : text)).join(''),
+  );
+  return ({ text, typeName }) =>
+    typeName
+      ? { ...emptyContent, [typeName]: JSON.parse(`[${text.slice(text.indexOf('{'))}]`) }
+      : emptyContent;
 }

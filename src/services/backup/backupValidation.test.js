@@ -7,6 +7,7 @@ import {
 import {
   createAttachmentRecord,
   createBackupDocument,
+  createBlockRecord,
   createBlockRecords,
 } from '../../../testing/fixtures/backups';
 import { createPhotoJpeg } from '../../../testing/fixtures/photos';
@@ -14,6 +15,7 @@ import { manageEnvironments } from '../../../testing/manageEnvironments';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
 import { describeRestoreError } from '../../i18n/backupErrors';
 import { createLocalizer } from '../../i18n/localizer';
+import { splitIntoChunks } from '../../utils/collections';
 
 const createEnvironment = manageEnvironments();
 
@@ -194,4 +196,31 @@ test('a photo is refused without advice on text encoding', async () => {
   expect(describeRestoreError(error, createLocalizer('en'))).toBe(
     'This is another kind of file. Choose the file that Backup to JSON created.',
   );
+});
+
+test('any one character outside Base64 is detected in an attachment that states its size', async () => {
+  const environment = await createEnvironment();
+  const attachments = [4, 5, 6].flatMap((sizeBytes) => {
+    const record = createAttachmentRecord(Buffer.alloc(sizeBytes, 0xfb), { sizeBytes });
+    const dataLength = record.dataBase64.replaceAll('=', '').length;
+    return [0, dataLength - 1].flatMap((index) =>
+      Array.from('*-_ =é', (character) => ({
+        ...record,
+        dataBase64: [...record.dataBase64].with(index, character).join(''),
+      })),
+    );
+  });
+  const blocks = splitIntoChunks(attachments, 10).map((chunk, index) =>
+    createBlockRecord(`block-${index}`, { attachments: chunk }),
+  );
+
+  const { added, omissions } = await restoreContent(
+    environment,
+    changeRecord('report', { blocks }),
+    'replaceAllData',
+    { confirmOmissions: async () => true },
+  );
+
+  expect([added.attachments, omissions.length]).toEqual([1, attachments.length]);
+  expect(listFiles(environment, 'documents')).toHaveLength(1);
 });

@@ -43,7 +43,7 @@ export function createRestoreExecutor(dependencies) {
         if (!hasErrorCode(error, ErrorCode.BACKUP_INVALID)) {
           throw error;
         }
-        stagedRows.pop();
+        await attachmentStore.deleteFiles([stagedRows.pop()]);
         const record = { date: attachment.location[0].name, ...attachment };
         omissions.push({ typeName: 'attachments', record, reason: error.details.reason, error });
       }

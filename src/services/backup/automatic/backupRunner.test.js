@@ -73,7 +73,9 @@ test.each(['storageFull', 'termination'])(
         expect(notice).toEqual({ kind: 'failure', failureReason: 'storageFull' });
       }
 
-      await phone.relaunchApp();
+      if (type === 'termination') {
+        await phone.relaunchApp();
+      }
       await runBackup(phone);
       expect(await readSnapshotData(0)).toEqual(currentData);
       expect(listBackupPaths(phone, /pdf$/)).toEqual(expectedPaths);

@@ -1,9 +1,10 @@
 import { createSnapshotName, listDigests, selectSnapshots } from './directoryLayout';
 import { AppError, ErrorCode } from '../../../domain/errors';
 import { sumValues } from '../../../utils/collections';
+import { isDeepEqual } from '../../../utils/structuralSharing';
 import { runWithReader } from '../backupFile';
 import { assertTextSize } from '../backupFormat';
-import { serializeBackup } from '../backupSerializer';
+import { createSegmentParser, serializeBackup } from '../backupSerializer';
 import { validateBackup } from '../backupValidation';
 import { requireFreeSpace } from '../storageChecks';
 import { writeTextFile } from '../textFileWriter';
@@ -23,23 +24,35 @@ export function createSnapshotWriter({
   async function encodeSegments(snapshot, onStep) {
     const segments = [];
     let offset = 0;
-    for (const { text } of serializeBackup(snapshot)) {
+    for (const segment of serializeBackup(snapshot)) {
       await onStep();
-      const bytes = encoder.encode(text);
-      segments.push({ text, offset, length: bytes.length, sha256: await calculateSha256(bytes) });
+      const bytes = encoder.encode(segment.text);
+      segments.push({
+        ...segment,
+        offset,
+        length: bytes.length,
+        sha256: await calculateSha256(bytes),
+      });
       offset += bytes.length;
       assertTextSize(offset);
     }
     return segments;
   }
 
-  /** The digest leaves out `exportedAt`, whose first occurrence is its own field. */
-  function calculateContentDigest([firstSegment, ...otherSegments], exportedAt) {
-    const parts = [
-      firstSegment.text.replace(exportedAt, ''),
+  /** Equal data gives equal digests, whatever its `exportedAt`. */
+  async function listSegmentDigests([firstSegment, ...otherSegments], exportedAt) {
+    return [
+      await calculateSha256(encoder.encode(firstSegment.text.replace(exportedAt, ''))),
       ...otherSegments.map(({ sha256 }) => sha256),
     ];
-    return calculateSha256(encoder.encode(parts.join('')));
+  }
+
+  /** A snapshot that a restore would refuse must not displace the older ones. */
+  async function validateSegments(segments, validatedDigests, onStep) {
+    const parseSegment = createSegmentParser(segments);
+    for (const segment of segments.filter(({ sha256 }) => !validatedDigests.has(sha256))) {
+      await validateBackup({ content: parseSegment(segment), dataRanges: [] }, onStep);
+    }
   }
 
   function hasContent(uri, segments, onStep) {
@@ -78,16 +91,12 @@ export function createSnapshotWriter({
   return async function writeSnapshot(installation, snapshot, latestSnapshot, onStep) {
     const { exportedAt, records } = snapshot;
     const segments = await encodeSegments(snapshot, onStep);
-    const contentDigest = await calculateContentDigest(segments, exportedAt);
-    if (
-      contentDigest === latestSnapshot?.contentDigest &&
-      installation.findEntry(latestSnapshot.id)
-    ) {
+    const segmentDigests = await listSegmentDigests(segments, exportedAt);
+    const previousDigests = latestSnapshot?.segmentDigests;
+    if (isDeepEqual(previousDigests, segmentDigests) && installation.findEntry(latestSnapshot.id)) {
       return latestSnapshot;
     }
-    // A snapshot that a restore would refuse must not displace the older ones.
-    const content = JSON.parse(segments.map(({ text }) => text).join(''));
-    await validateBackup({ content, dataRanges: [] }, onStep);
+    await validateSegments(segments, new Set(previousDigests), onStep);
 
     const [newestEntry] = selectSnapshots(installation.listEntries());
     const sequenceNumber =
@@ -97,6 +106,6 @@ export function createSnapshotWriter({
       await addSnapshotFile(installation, id, segments, onStep),
       listDigests(records),
     );
-    return { id, sequenceNumber, exportedAt, contentDigest };
+    return { id, sequenceNumber, exportedAt, segmentDigests };
   };
 }
