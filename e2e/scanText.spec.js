@@ -160,6 +160,15 @@ test('a blank image has no text, and the rotation of an upside-down one is detec
   await chooseImage(page, MINUTES, { skewDegrees: 180 });
   await expectRecognizedText(page, MINUTES_TEXT);
   await expect(page.getByLabel('Image to scan')).toHaveAttribute('style', /rotate\(180deg\)/);
+  for (const degrees of [270, 0, 90, 180]) {
+    await getButton(page, 'Rotate').click();
+    await expect(page.getByLabel('Image to scan')).toHaveAttribute(
+      'style',
+      RegExp(`\\(${degrees}deg`),
+    );
+  }
+  await getButton(page, 'Scan').click();
+  await expectRecognizedText(page, MINUTES_TEXT);
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();

@@ -10,6 +10,10 @@ export const textRecognizer = {
       getExistingFile(uri);
       return await TextRecognition.recognize(uri);
     } catch (error) {
+      // iOS also rejects a nil result that has no NSError, which then gets React Native's domain.
+      if (error.domain === 'RCTErrorDomain') {
+        return { text: '', blocks: [] };
+      }
       throw new AppError(ErrorCode.RECOGNITION_FAILED, error.message, { cause: error });
     }
   },

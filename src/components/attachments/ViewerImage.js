@@ -8,6 +8,7 @@ export function ViewerImage({ uri, label, style, onError, ...imageProps }) {
       accessible
       accessibilityLabel={label}
       source={{ uri }}
+      draggable={false}
       // iOS otherwise decodes the whole image before it reduces it.
       enforceEarlyResizing
       // A cached copy would outlive a deleted attachment.
