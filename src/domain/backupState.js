@@ -18,5 +18,7 @@ export const BACKUP_STATE_DEFINITIONS = {
   coveredUntil: defineNullable(isString),
   /** The `{ period, exportedAt }` of each manual backup since the last complete one, oldest first. */
   periodBackups: defineValue([], Array.isArray),
+  /** The `{ period, includesAttachments }` of the backup that the setting `lastBackupAt` dates. */
+  lastBackupScope: defineNullable(isObject),
   noticeDismissedAt: defineNullable(isString),
 };

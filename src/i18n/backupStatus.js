@@ -1,4 +1,7 @@
-export function describeLastBackup({ lastBackupAt, period }, localizer) {
+export function describeLastBackup(
+  { lastBackupAt, period, includesAttachments = true },
+  localizer,
+) {
   const { translateMessage, formatDate, formatPeriod } = localizer;
   if (!lastBackupAt) {
     return translateMessage('settings.noBackup');
@@ -6,9 +9,11 @@ export function describeLastBackup({ lastBackupAt, period }, localizer) {
   const text = translateMessage('settings.lastBackup', {
     dateTime: formatDate(lastBackupAt, 'dateTime'),
   });
-  return period
-    ? translateMessage('backup.lastPeriodBackup', { text, period: formatPeriod(period) })
-    : text;
+  const limits = [
+    period && translateMessage('backup.onlyPeriod', { period: formatPeriod(period) }),
+    !includesAttachments && translateMessage('backup.noAttachments'),
+  ].filter(Boolean);
+  return limits.length > 0 ? `${text} (${limits.join(', ')})` : text;
 }
 
 /** `status` is the result of `automaticBackupService.getStatus`. */

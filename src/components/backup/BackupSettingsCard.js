@@ -17,7 +17,7 @@ export function BackupSettingsCard() {
   const { automaticBackupService, backupStatusService } = useServices();
   const { lastBackupAt } = useSettings().settings;
   const { data: status } = useBackupStatusQuery(automaticBackupService.getStatus);
-  const { data: period } = useQuery(backupStatusService.getLastBackupPeriod);
+  const { data: scope } = useQuery(backupStatusService.getLastBackupScope);
 
   return (
     <SectionCard title={translateMessage('settings.dataSection')} isPadded={false}>
@@ -32,7 +32,7 @@ export function BackupSettingsCard() {
       <ListRow
         icon="database-export-outline"
         title={translateMessage('settings.backup')}
-        description={describeLastBackup({ lastBackupAt, period }, localizer)}
+        description={describeLastBackup({ lastBackupAt, ...scope }, localizer)}
         onPress={() => navigation.navigate('Backup')}
       />
       <RestoreRows />

@@ -50,7 +50,8 @@ export default {
   backup: {
     allPeriods: 'Everything',
     attachmentSize: '{size} of attachments',
-    lastPeriodBackup: '{text} (only {period})',
+    onlyPeriod: 'only {period}',
+    noAttachments: 'no attachments',
     locationWarning: 'Original photos can hold the location where they were taken.',
     noSpaceMessage:
       'Storage is full: this backup needs {size}. Without attachments it needs only {reducedSize}, but your photos and PDFs cannot be restored from it.',
@@ -68,7 +69,7 @@ export default {
     cancelledMessage: 'A backup is one file with your profile, reports, attachments and notes.',
     largeTitle: 'This backup is larger than 200 MB',
     largeMessage:
-      'It takes {size} with attachments, which may be too large to send. Without them it takes {reducedSize}, but your photos and PDFs cannot be restored from it.',
+      'It takes {size} with attachments, which may be too large to send. Without them it takes {reducedSize}, but your photos and PDFs cannot be restored from it. You can also choose one month or year.',
     withAttachments: 'Include attachments',
     withoutAttachments: 'Leave attachments out',
     readyTitle: 'Your backup is ready',

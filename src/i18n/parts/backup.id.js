@@ -52,7 +52,8 @@ export default {
   backup: {
     allPeriods: 'Semua',
     attachmentSize: 'Lampiran {size}',
-    lastPeriodBackup: '{text} (hanya {period})',
+    onlyPeriod: 'hanya {period}',
+    noAttachments: 'tanpa lampiran',
     locationWarning: 'Foto asli dapat memuat lokasi pengambilannya.',
     noSpaceMessage:
       'Penyimpanan penuh: cadangan ini memerlukan {size}. Tanpa lampiran hanya perlu {reducedSize}, tetapi foto dan PDF Anda tidak dapat dipulihkan darinya.',
@@ -71,7 +72,7 @@ export default {
       'Cadangan adalah satu berkas berisi profil, laporan, lampiran, dan catatan Anda.',
     largeTitle: 'Cadangan ini lebih besar dari 200 MB',
     largeMessage:
-      'Ukurannya {size} dengan lampiran, dan mungkin terlalu besar untuk dikirim. Tanpa lampiran ukurannya {reducedSize}, tetapi foto dan PDF Anda tidak dapat dipulihkan darinya.',
+      'Ukurannya {size} dengan lampiran, dan mungkin terlalu besar untuk dikirim. Tanpa lampiran ukurannya {reducedSize}, tetapi foto dan PDF Anda tidak dapat dipulihkan darinya. Anda juga dapat memilih satu bulan atau tahun saja.',
     withAttachments: 'Sertakan lampiran',
     withoutAttachments: 'Tanpa lampiran',
     readyTitle: 'Cadangan Anda sudah siap',

@@ -4,16 +4,23 @@ import { createInvalidBackupError } from './backupFormat';
 import { createBackupReader } from './backupReader';
 import { verifyFileSize } from './storageChecks';
 import { AppError, ErrorCode } from '../../domain/errors';
+import { indexItems } from '../../utils/collections';
 
 /**
  * Returns `runWithAttachmentReader(backup, callback)`, which calls `callback(attachmentReader)`:
  *
  * - `writeAttachment(attachment, uri, onChunk)` creates the local file `uri` and returns its size;
- * - `hasSameContent(attachment, uri, onChunk)` compares the attachment with a local file.
+ * - `hasSameContent(attachment, localAttachment, onChunk)` compares their files.
  *
  * Either can throw BACKUP_INVALID for a damaged attachment.
  */
-export function createAttachmentReaders({ fileSystem, backupDirectory, calculateSha256 }) {
+export function createAttachmentReaders({
+  fileSystem,
+  backupDirectory,
+  backupEntryRepository,
+  attachmentStore,
+  calculateSha256,
+}) {
   async function writeFile(uri, { base64, sizeBytes }) {
     await fileSystem.writeBase64(uri, base64);
     await verifyFileSize(fileSystem, uri, sizeBytes);
@@ -32,9 +39,9 @@ export function createAttachmentReaders({ fileSystem, backupDirectory, calculate
         throw error;
       });
     },
-    async hasSameContent(attachment, uri, onChunk) {
+    async hasSameContent(attachment, localAttachment, onChunk) {
       const text = await readAttachmentText(backupReader, attachment, onChunk);
-      const localBase64 = await fileSystem.readBase64(uri);
+      const localBase64 = await fileSystem.readBase64(attachmentStore.getFileUri(localAttachment));
       return (
         text === localBase64 || validateAttachmentText(text, attachment).base64 === localBase64
       );
@@ -49,30 +56,42 @@ export function createAttachmentReaders({ fileSystem, backupDirectory, calculate
     if (entryBytes === null) {
       throw new AppError(ErrorCode.DIRECTORY_UNAVAILABLE, `${entry.uri} is no longer accessible`);
     }
-    const bytes = entryBytes === sizeBytes && (await backupDirectory.readBytes(entry.uri));
+    const throwDamage = (cause) => {
+      throw createInvalidBackupError('attachmentCorrupt', { location }, cause);
+    };
+    const bytes =
+      entryBytes === sizeBytes && (await backupDirectory.readBytes(entry.uri).catch(throwDamage));
     if (!bytes || (await calculateSha256(bytes)) !== sha256) {
-      throw createInvalidBackupError('attachmentCorrupt', { location });
+      throwDamage();
     }
     return bytes;
   }
 
-  const createDirectoryReader = (entriesById) => ({
+  const createDirectoryReader = (entriesById, localDigestsById) => ({
     async writeAttachment(attachment, uri, onChunk) {
       await onChunk(0);
       const bytes = await readDirectoryEntry(entriesById.get(attachment.sha256), attachment);
       await fileSystem.writeBytes(uri, bytes);
       return bytes.length;
     },
-    async hasSameContent({ sha256 }, uri, onChunk) {
+    async hasSameContent({ sha256 }, localAttachment, onChunk) {
       await onChunk(0);
-      return sha256 === (await calculateSha256(await fileSystem.readBytes(uri)));
+      const localDigest =
+        localDigestsById.get(localAttachment.id)?.sha256 ??
+        (await calculateSha256(
+          await fileSystem.readBytes(attachmentStore.getFileUri(localAttachment)),
+        ));
+      return sha256 === localDigest;
     },
   });
 
-  return (backup, callback) =>
-    backup.entriesById
-      ? callback(createDirectoryReader(backup.entriesById))
-      : runWithReader(fileSystem, backup.uri, (file) =>
-          callback(createEmbeddedReader(createBackupReader(file))),
-        );
+  return async function runWithAttachmentReader({ uri, entriesById }, callback) {
+    if (entriesById) {
+      const localDigests = await backupEntryRepository.listDigests();
+      return callback(createDirectoryReader(entriesById, indexItems(localDigests)));
+    }
+    return runWithReader(fileSystem, uri, (file) =>
+      callback(createEmbeddedReader(createBackupReader(file))),
+    );
+  };
 }

@@ -57,12 +57,15 @@ export function createBackupStatusService(dependencies) {
   }
 
   /** Records that the result of `writeBackup` was saved or sent. */
-  async function recordManualBackup({ exportedAt, period }) {
+  async function recordManualBackup({ exportedAt, period, includesAttachments }) {
     const changes = period
       ? await addPeriodBackup({ period, exportedAt })
       : { periodBackups: [], coveredUntil: exportedAt };
     await runInTransaction(async (repositories) => {
-      await repositories.backupStateRepository.updateValues(changes);
+      await repositories.backupStateRepository.updateValues({
+        ...changes,
+        lastBackupScope: { period, includesAttachments },
+      });
       await repositories.settingsRepository.updateValues({ lastBackupAt: exportedAt });
     });
   }
@@ -72,7 +75,6 @@ export function createBackupStatusService(dependencies) {
     dismissNotice: () =>
       backupStateRepository.updateValues({ noticeDismissedAt: getCurrentTime().toISOString() }),
     recordManualBackup,
-    /** Resolves to null if the latest manual backup is complete. */
-    getLastBackupPeriod: async () => (await loadState()).periodBackups.at(-1)?.period ?? null,
+    getLastBackupScope: async () => (await backupStateRepository.getValues()).lastBackupScope,
   };
 }

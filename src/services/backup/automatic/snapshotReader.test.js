@@ -96,11 +96,24 @@ test('Merge of yesterday’s snapshot returns a deleted report with its photos',
 });
 
 test.each([
-  ['attachmentMissing', rmSync],
-  ['attachmentCorrupt', (path) => writeFileSync(path, readFileSync(path).reverse())],
-])('the rest of a snapshot restores after the user accepts %s', async (reason, damageFile) => {
+  ['a missing file', 'attachmentMissing', (path) => rmSync(path)],
+  [
+    'altered bytes',
+    'attachmentCorrupt',
+    (path) => writeFileSync(path, readFileSync(path).reverse()),
+  ],
+  [
+    'a read error',
+    'attachmentCorrupt',
+    (_, { backupDirectory }) =>
+      jest.spyOn(backupDirectory, 'readBytes').mockRejectedValueOnce(new Error('EIO')),
+  ],
+])('the rest of a snapshot restores after the user accepts %s', async (_, reason, damageFile) => {
   const { phone } = await createBackedUpPhone();
-  damageFile(listBackupPaths(phone, /pdf$/).find((path) => readFileSync(path).includes('10-15')));
+  damageFile(
+    listBackupPaths(phone, /pdf$/).find((path) => readFileSync(path).includes('10-14')),
+    phone.adapters,
+  );
 
   const result = await phone.services.restoreService.replaceAllData(await openSnapshot(phone), {
     confirmOmissions: async () => true,
@@ -108,7 +121,7 @@ test.each([
 
   expect(result).toMatchObject({
     added: { reports: 2, attachments: 1 },
-    omissions: [{ reason, record: { date: '2026-10-15', fileName: '2026-10-15.pdf' } }],
+    omissions: [{ reason, record: { date: '2026-10-14', fileName: '2026-10-14.pdf' } }],
   });
   expect((await readStoredData(phone)).orphanedFiles).toEqual([]);
 });

@@ -13,15 +13,14 @@ export function createMergePlanner(dependencies) {
   const outcomesByBackupAttachment = new WeakMap();
 
   async function compareContent(localAttachment, backupAttachment, hasSameContent) {
-    const uri = attachmentStore.getFileUri(localAttachment);
-    const sizeBytes = await fileSystem.getFileSize(uri);
+    const sizeBytes = await fileSystem.getFileSize(attachmentStore.getFileUri(localAttachment));
     if (sizeBytes === null) {
       return 'missing';
     }
     if (sizeBytes !== (backupAttachment.sizeBytes ?? sizeBytes)) {
       return 'different';
     }
-    const isEqual = await hasSameContent(uri).catch((error) => {
+    const isEqual = await hasSameContent().catch((error) => {
       if (!hasErrorCode(error, ErrorCode.BACKUP_INVALID)) {
         throw error;
       }
@@ -50,8 +49,8 @@ export function createMergePlanner(dependencies) {
         outcomes[localAttachment.localPath] ??= await compareContent(
           localAttachment,
           backupAttachment,
-          (uri) =>
-            hasSameContent(backupAttachment, uri, () =>
+          () =>
+            hasSameContent(backupAttachment, localAttachment, () =>
               reportProgress('comparing', fractions.get(backupAttachment)),
             ),
         );
