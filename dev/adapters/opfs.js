@@ -2,10 +2,12 @@
 
 export const DOCUMENT_DIRECTORY = 'file:///documents/';
 export const CACHE_DIRECTORY = 'file:///cache/';
-/** Stands for a directory outside the app, so it survives `deleteAppFiles`. */
-export const BACKUP_DIRECTORY = 'file:///shared/Backups/';
 
 const ROOT_URI = 'file:///';
+const SHARED_NAME = 'shared';
+
+/** Stands for a directory outside the app, so it survives `deleteAppFiles`. */
+export const BACKUP_DIRECTORY = `${ROOT_URI}${SHARED_NAME}/Backups/`;
 
 const topLevelHandles = {};
 
@@ -18,9 +20,12 @@ function parsePathSegments(uri) {
 
 /** As on a phone, the top-level directories always exist. */
 function getTopLevelHandle(name) {
-  topLevelHandles[name] ??= navigator.storage
-    .getDirectory()
-    .then((root) => root.getDirectoryHandle(name, { create: true }));
+  // Unlike the app's own directories, the shared one can be deleted from outside.
+  if (!topLevelHandles[name] || name === SHARED_NAME) {
+    topLevelHandles[name] = navigator.storage
+      .getDirectory()
+      .then((root) => root.getDirectoryHandle(name, { create: true }));
+  }
   return topLevelHandles[name];
 }
 
@@ -85,9 +90,8 @@ export async function listBackupFiles() {
 /** Deletes what an uninstall deletes. Call it before anything opens a file or the database. */
 export async function deleteAppFiles() {
   const root = await navigator.storage.getDirectory();
-  const [sharedName] = parsePathSegments(BACKUP_DIRECTORY);
   for (const name of await Array.fromAsync(root.keys())) {
-    if (name !== sharedName) {
+    if (name !== SHARED_NAME) {
       await root.removeEntry(name, { recursive: true });
     }
   }

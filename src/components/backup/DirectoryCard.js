@@ -9,7 +9,11 @@ export function DirectoryCard({ status, progress }) {
   const localizer = useLocalizer();
   const { translateMessage } = localizer;
   return (
-    <SectionCard title={translateMessage(`automaticBackup.modes.${status.mode}`)}>
+    <SectionCard
+      title={
+        status.failureReason ? undefined : translateMessage(`automaticBackup.modes.${status.mode}`)
+      }
+    >
       {Boolean(status.directoryName) && (
         <SecondaryText>
           {translateMessage('automaticBackup.directory', { name: status.directoryName })}

@@ -1,5 +1,5 @@
 import { ATTACHMENT_DATA_KEY, FORMAT_MARKER } from './backupFormat';
-import { listChildTypeNames, RECORD_TYPES } from './recordTypes';
+import { listChildTypeNames, RECORD_TYPES, VALUE_TYPES } from './recordTypes';
 import { SCHEMA_VERSION } from '../../domain/settings';
 import { groupItems, mapValues, omitFields } from '../../utils/collections';
 
@@ -75,14 +75,16 @@ export function* serializeBackup({ records, ...header }) {
 
 /**
  * Takes the segments of a backup without embedded attachments. Returns `parseSegment(segment)`, which
- * gives the backup's content with only that segment's records.
+ * gives a backup that holds the data of that segment.
  */
 export function createSegmentParser(segments) {
   const emptyContent = JSON.parse(
     segments.map(({ text, typeName }) => (typeName ? '' : text)).join(''),
   );
+  // The report format can hold large images.
+  const minimalContent = omitFields(emptyContent, Object.keys(VALUE_TYPES));
   return ({ text, typeName }) =>
     typeName
-      ? { ...emptyContent, [typeName]: JSON.parse(`[${text.slice(text.indexOf('{'))}]`) }
+      ? { ...minimalContent, [typeName]: JSON.parse(`[${text.slice(text.indexOf('{'))}]`) }
       : emptyContent;
 }
