@@ -1,7 +1,7 @@
-import { AbsenceDateRow } from '../components/absences/AbsenceDateRow';
 import { AbsenceKindPicker } from '../components/absences/AbsenceKindPicker';
 import { AbsencePreview } from '../components/absences/AbsencePreview';
 import { ActionButton } from '../components/common/ActionButton';
+import { DateTimeRow } from '../components/common/DateTimeRow';
 import { Notice } from '../components/common/Notice';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -46,13 +46,17 @@ function AbsenceForm({ initialState }) {
       <ScrollContent>
         <AbsenceKindPicker value={kind} onChange={(value) => updateInput({ kind: value })} />
         <SectionCard isPadded={false}>
-          <AbsenceDateRow
+          <DateTimeRow
+            allowsFuture
+            mode="date"
             icon="calendar-start"
             title={translateMessage('absence.startDate')}
             value={startDate}
             onChange={(date) => updateInput(changeStartDate(input, date))}
           />
-          <AbsenceDateRow
+          <DateTimeRow
+            allowsFuture
+            mode="date"
             icon="calendar-end"
             title={translateMessage('absence.endDate')}
             value={endDate}

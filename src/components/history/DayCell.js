@@ -35,7 +35,7 @@ export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
       style={[
         styles.cell,
         { backgroundColor: colors[containerRole] },
-        isToday && [styles.today, { outlineColor: colors.primary }],
+        isToday && [styles.today, { borderColor: colors.primary }],
       ]}
     >
       <Text
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     borderRadius: RADIUS.control,
   },
-  today: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
+  today: { borderWidth: 2, paddingTop: SPACE.xs - 2 },
   number: { fontSize: 14, lineHeight: 18 },
 });

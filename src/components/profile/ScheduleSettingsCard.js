@@ -1,8 +1,8 @@
-import { ReminderTimeRow } from './ReminderTimeRow';
 import { WorkingDaysRow } from './WorkingDaysRow';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useReminderSetting } from '../../hooks/profile/useReminderSetting';
 import { useSettingsEditor } from '../../hooks/profile/useSettingsEditor';
+import { DateTimeRow } from '../common/DateTimeRow';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
 import { SwitchRow } from '../common/SwitchRow';
@@ -30,7 +30,14 @@ export function ScheduleSettingsCard() {
           onPress={() => setEnabled(true)}
         />
       )}
-      {isEnabled && <ReminderTimeRow {...bindSetting('reminderTime')} />}
+      {isEnabled && (
+        <DateTimeRow
+          mode="time"
+          icon="clock-outline"
+          title={translateMessage('reminder.time')}
+          {...bindSetting('reminderTime')}
+        />
+      )}
     </SectionCard>
   );
 }
