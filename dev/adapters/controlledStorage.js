@@ -42,6 +42,16 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
     };
   }
 
+  /** As on a phone, the file is created or truncated before the write fails. */
+  function controlFileWrite(writeFile) {
+    return async (uri, data) => {
+      if (isFull()) {
+        await fileSystem.writeBytes(uri, new Uint8Array(0));
+      }
+      await requireFreeSpace(writeFile)(uri, data);
+    };
+  }
+
   async function deleteFile(uri) {
     hasFreedSpace ||= uri.includes('/reserve/') && (await fileSystem.getFileSize(uri)) > 0;
     await fileSystem.deleteFile(uri);
@@ -77,8 +87,8 @@ export function createControlledStorage({ fileSystem, openDatabase, devState }) 
     fileSystem: trackMethods({
       ...fileSystem,
       getAvailableBytes: () => (isFull() ? 0 : fileSystem.getAvailableBytes()),
-      writeBytes: requireFreeSpace(fileSystem.writeBytes),
-      writeBase64: requireFreeSpace(fileSystem.writeBase64),
+      writeBytes: controlFileWrite(fileSystem.writeBytes),
+      writeBase64: controlFileWrite(fileSystem.writeBase64),
       openWriter,
       deleteFile,
     }),

@@ -26,5 +26,12 @@ export function ServerFailureNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: 8, padding: 16, backgroundColor: DEV_COLORS.background },
+  notice: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    gap: 8,
+    padding: 16,
+    backgroundColor: DEV_COLORS.background,
+  },
 });

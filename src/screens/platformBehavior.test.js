@@ -1,11 +1,24 @@
 import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
 import { App } from '../../App';
-import { expectLabel, pressControl, setUpScreenTests } from '../../testing/screenDriver';
+import { TEST_PROFILE } from '../../testing/fixtures/records';
+import {
+  expectLabel,
+  expectText,
+  pressControl,
+  selectTab,
+  setUpScreenTests,
+} from '../../testing/screenDriver';
 import * as SettingsContext from '../contexts/SettingsContext';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
+// These tests end before the background operations would.
+jest.mock('../services/maintenanceService', () => ({
+  createMaintenanceService: () => ({ runStartupOperations() {} }),
+}));
 
 const getEnvironment = setUpScreenTests();
 
@@ -46,4 +59,20 @@ test('an error in the first render is not covered by the splash screen', async (
   logError.mockRestore();
   await pressControl('Retry');
   await expectLabel('Full name');
+});
+
+test('About discloses the metrics of ML Kit on iOS, which cannot block them', async () => {
+  const { adapters, services } = getEnvironment();
+  await services.profileService.saveProfile(TEST_PROFILE);
+  render(<App adapters={adapters} />);
+
+  await selectTab('Profile');
+  await pressControl('About');
+
+  await expectText(
+    Platform.select({
+      ios: /ML Kit.*usage statistics/,
+      android: /no permission to use the internet/,
+    }),
+  );
 });
