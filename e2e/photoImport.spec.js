@@ -43,6 +43,7 @@ test('a forgotten week of 15 blocks takes at most 30 taps, and picking it again 
       startTime,
       endTime,
       description: `Teach class ${day}${'ABC'[index]}`,
+      categoryId: index === 0 ? 'archived' : 'current',
     })),
   }));
   const photos = await Promise.all(
@@ -52,13 +53,22 @@ test('a forgotten week of 15 blocks takes at most 30 taps, and picking it again 
       ),
     ),
   );
-  await openApp(page, { now: CURRENT_TIME, dataset: { reports } });
+  const categories = [
+    { id: 'current', name: 'Teaching' },
+    { id: 'archived', name: 'Last term', isArchived: true },
+  ];
+  await openApp(page, { now: CURRENT_TIME, dataset: { reports, categories } });
   await page.evaluate(() => {
     window.tapCount = 0;
     window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
   });
 
   await addPhotos(page, photos);
+  await expect(getButton(page, 'Details')).toHaveText(
+    Array(5)
+      .fill([/^Details/, /^Teaching/, /^Teaching/])
+      .flat(),
+  );
   await getButton(page, 'Save').click();
   await expect(getText(page, '15 blocks and 15 photos added')).toBeVisible();
 
@@ -121,6 +131,7 @@ test('a review dates its photos, survives termination, reopens a Final report an
   await answerDialog(page, 'Leave out');
   await getButton(page, 'Choose date').click();
   await pickDate(page, '2026-10-13');
+  await expect(getHeading(page, 'Tuesday, 13 October 2026')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Enter a start time')).toBeInViewport();
   await getButton(getProposals(page).first(), 'Staff meeting').click();

@@ -59,7 +59,7 @@ function PhotoReview({ title, restoredContent }) {
   );
   return (
     <ScreenLayout title={title} actions={isEmpty ? [] : [addAction]} footer={!isEmpty && footer}>
-      <ReviewList photoImport={photoImport} />
+      <ReviewList photoImport={photoImport} isEmpty={isEmpty} />
     </ScreenLayout>
   );
 }

@@ -17,7 +17,14 @@ import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 
 /** A new block of `listReviewBlocks`. `actions` is the result of `useReviewActions`. */
-export function ProposalCard({ block, otherBlocks, actions, hasAttemptedSave, onSelectPhoto }) {
+export function ProposalCard({
+  block,
+  otherBlocks,
+  categoryName,
+  actions,
+  hasAttemptedSave,
+  onSelectPhoto,
+}) {
   const { id, date, photos, input, content } = block;
   const { translateMessage, getValidationMessage } = useLocalizer();
   // `likely` after a focus and `matching` after a keystroke. A blur would unmount a row before `onPress`.
@@ -74,7 +81,12 @@ export function ProposalCard({ block, otherBlocks, actions, hasAttemptedSave, on
           onSelect={selectTask}
         />
       )}
-      <ProposalDetails input={input} validationErrors={detailErrors} updateInput={updateInput} />
+      <ProposalDetails
+        categoryName={categoryName}
+        input={input}
+        validationErrors={detailErrors}
+        updateInput={updateInput}
+      />
     </SectionCard>
   );
 }

@@ -4,6 +4,7 @@ import { Icon, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { CategoryField } from '../categories/CategoryField';
 import { FlexibleRow } from '../common/FlexibleRow';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
@@ -11,7 +12,7 @@ import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 
 /** The optional fields of a proposed block. Collapsed, it previews them, so none is saved unseen. */
-export function ProposalDetails(fieldProps) {
+export function ProposalDetails({ categoryName, ...fieldProps }) {
   const { input, validationErrors } = fieldProps;
   const { colors } = useTheme();
   const { translateMessage } = useLocalizer();
@@ -25,6 +26,7 @@ export function ProposalDetails(fieldProps) {
         [`${input.outputQty} ${input.outputUnit}`.trim(), input.output.trim()]
           .filter(Boolean)
           .join(' · '),
+        categoryName,
       ].filter(Boolean);
 
   return (
@@ -71,6 +73,10 @@ function DetailFields({ input, validationErrors, updateInput, onFocus }) {
         <TextField inputMode="decimal" {...bindField('outputQty')} />
         <TextField autoCapitalize="none" {...bindField('outputUnit')} />
       </FlexibleRow>
+      <CategoryField
+        value={input.categoryId}
+        onChange={(categoryId) => updateInput(() => ({ categoryId }))}
+      />
     </>
   );
 }

@@ -26,7 +26,8 @@ export function useRestoredReview() {
 /** Queries the reports of the days in `review`. `data` is undefined until one of them has loaded. */
 function useReviewReports(review) {
   const { reportService } = useServices();
-  const dates = listDates([...review.attachments, ...review.proposals]);
+  // An import adds its dates one by one.
+  const dates = review.pendingImport ? [] : listDates([...review.attachments, ...review.proposals]);
   const datesJson = JSON.stringify(dates);
   const query = useQuery(
     useCallback(

@@ -79,7 +79,9 @@ export function createAttachmentImporter({
       addedAt: getCurrentTime().toISOString(),
     };
     try {
-      await attachmentStore.createDirectories();
+      if (newAttachments.length === 0) {
+        await attachmentStore.createDirectories();
+      }
       // Decoding is slow, so it comes first: an import that is terminated then can be repeated.
       if (kind === 'photo' && !policy.defersThumbnails) {
         await attachmentStore.ensureThumbnail(attachment, { sourceUri: uri });

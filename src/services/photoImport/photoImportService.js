@@ -1,3 +1,4 @@
+import { clearArchivedCategories } from '../../domain/categories';
 import { addDaysToDate } from '../../domain/dates';
 import { AppError, ErrorCode, throwIfCancelled } from '../../domain/errors';
 import { MAX_PHOTOS_PER_IMPORT } from '../../domain/limits';
@@ -22,11 +23,15 @@ function assertPhotoCount(photoCount) {
 export function createPhotoImportService({
   attachmentRepository,
   blockRepository,
+  categoryRepository,
   attachmentStore,
   attachmentImporter,
   reportService,
   filePicker,
 }) {
+  // Spares Save one file check per photo once the background pass has finished.
+  const decodedIds = new Set();
+
   async function pickFiles(pickerName, photoCount) {
     const maxCount = MAX_PHOTOS_PER_IMPORT - photoCount;
     return { kind: 'photo', pickedFiles: await openPicker(filePicker, pickerName, maxCount) };
@@ -55,7 +60,10 @@ export function createPhotoImportService({
     const blocks = await blockRepository.listRecentBlocks(
       addDaysToDate(date, FOLLOWING_DAY_COUNT + 1),
     );
-    return blocks.filter((block) => block.date !== date);
+    return clearArchivedCategories(
+      blocks.filter((block) => block.date !== date),
+      await categoryRepository.listRecords(),
+    );
   }
 
   /** Resolves to a function that returns a review with its unassigned photos of `dates` assigned. */
@@ -72,10 +80,11 @@ export function createPhotoImportService({
   /** Decodes one photo at a time. Returns the unusable ones, each with its `error`. */
   async function generateThumbnails(photos, { signal, onProgress } = {}) {
     const unusablePhotos = [];
-    for (const [index, photo] of photos.entries()) {
-      onProgress?.({ fraction: index / photos.length });
+    for (const photo of photos.filter(({ id }) => !decodedIds.has(id))) {
+      onProgress?.({ fraction: photos.indexOf(photo) / photos.length });
       try {
         await attachmentStore.ensureThumbnail(photo, { signal });
+        decodedIds.add(photo.id);
       } catch (error) {
         if (!UNUSABLE_PHOTO_CODES.includes(error.code)) {
           throw error;
