@@ -99,7 +99,13 @@ test('a review dates its photos, survives termination, reopens a Final report an
     status: 'final',
     blocks: [{ description: 'Staff meeting' }],
   };
-  await openApp(page, { now: CURRENT_TIME, dataset: { reports: [finalReport] } });
+  await openApp(page, {
+    now: CURRENT_TIME,
+    dataset: {
+      reports: [finalReport],
+      absences: [{ startDate: '2026-10-14', endDate: '2026-10-15' }],
+    },
+  });
   const photos = await Promise.all(
     [
       ['meeting.jpg', '2026-10-14 08:20'],
@@ -122,6 +128,7 @@ test('a review dates its photos, survives termination, reopens a Final report an
     /16 October/,
   ]);
   await expect(getButton(page, /^(plain|offset)\.jpg/)).toHaveText(['06:30', '06:30']);
+  await expect(getText(page, /^This day is recorded as Sick/)).toHaveCount(1);
   await expectFieldValues(page, 'Start time', ['06:30', '14:00', '']);
   await expect(page.getByTestId('review-total')).toHaveText('5 photos3 new blocks');
 

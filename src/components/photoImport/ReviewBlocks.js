@@ -26,7 +26,13 @@ export function ReviewBlocks({ days, actions, saveAttempt, scrollViewRef, onSele
       .map((block, index) => (
         <ReviewRow
           key={block.id}
-          heading={index === 0 && { date: report.date, isFinal: report.status === 'final' }}
+          heading={
+            index === 0 && {
+              date: report.date,
+              isFinal: report.status === 'final',
+              isEmpty: report.blocks.length === 0,
+            }
+          }
           block={block}
           otherBlocks={blocks.filter((other) => other !== block).map(({ content }) => content)}
           categoryName={categories.find(({ id }) => id === block.content.categoryId)?.name}

@@ -12,6 +12,7 @@ import { hasTime, isTimeRange, proposeTimeRange } from '../timeRanges';
 const listOccupiedRanges = (blocks) => blocks.map(({ content }) => content).filter(isTimeRange);
 
 const comparePhotos = (first, second) =>
+  compareText(first.date ?? '', second.date ?? '') ||
   compareText(first.captureTime ?? END_OF_DAY, second.captureTime ?? END_OF_DAY);
 
 /** Assigns `photos` to the block `{ id, date, content }`, which is new if it has no `id`. */

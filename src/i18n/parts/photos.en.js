@@ -45,6 +45,7 @@ export default {
       'A block holds 10 attachments and a day 20 blocks. Tap a photo to move it or leave it out.',
     excludedTitle: 'Left out',
     excludedMessage: 'Tap a photo to bring it back.',
+    absence: 'This day is recorded as {kind}. With a block, it counts as worked.',
     storedBlock: 'Existing block',
     details: 'Details',
     excludeBlock: 'Leave out block',

@@ -48,6 +48,7 @@ export default {
       'Maksimal 10 lampiran per kegiatan dan 20 kegiatan per hari. Ketuk foto untuk memindahkan atau melewatinya.',
     excludedTitle: 'Dilewati',
     excludedMessage: 'Ketuk foto untuk menyertakannya kembali.',
+    absence: 'Tanggal ini tercatat {kind}. Jika ada kegiatan, dihitung sebagai hari kerja.',
     storedBlock: 'Sudah ada di laporan',
     details: 'Rincian',
     excludeBlock: 'Lewati kegiatan',
