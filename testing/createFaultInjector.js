@@ -27,7 +27,8 @@ export function createFaultInjector() {
         await operation();
       } else if (isFaulty && name.startsWith('write')) {
         const data = parameters.pop();
-        await operation(...parameters, data.slice(0, data.length / 2));
+        // A multiple of 4 keeps Base64 valid.
+        await operation(...parameters, data.slice(0, Math.floor(data.length / 8) * 4));
       }
       throw createError();
     };
