@@ -4,6 +4,7 @@ import { visitBackupScreens } from './traversal/backupScreens';
 import { TRAVERSAL_DATASET } from './traversal/dataset';
 import { visitNoteScreens } from './traversal/noteScreens';
 import { visitPdfScreens } from './traversal/pdfScreens';
+import { visitPhotoImportScreens } from './traversal/photoImportScreens';
 import { visitProfileScreens } from './traversal/profileScreens';
 import { visitReportScreens } from './traversal/reportScreens';
 import { visitScanScreens } from './traversal/scanScreens';
@@ -35,6 +36,7 @@ export async function visitEveryScreen(page, language, onScreen) {
     getText(page, translateMessage('history.emptyTitle')),
   );
   await callDevControl(page, 'loadDataset', TRAVERSAL_DATASET);
+  await visitPhotoImportScreens(traversalContext);
   await visitReportScreens(traversalContext);
   await visitPdfScreens(traversalContext);
   await visitScanScreens(traversalContext);

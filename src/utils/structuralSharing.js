@@ -5,7 +5,11 @@ const isContainer = (value) => Array.isArray(value) || value?.constructor === Ob
  * memoized components skip the parts that did not change.
  */
 export function shareStructure(previousValue, nextValue) {
-  if (!isContainer(nextValue) || previousValue?.constructor !== nextValue.constructor) {
+  if (
+    previousValue === nextValue ||
+    !isContainer(nextValue) ||
+    previousValue?.constructor !== nextValue.constructor
+  ) {
     return nextValue;
   }
   const keys = Object.keys(nextValue);
