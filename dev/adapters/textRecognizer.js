@@ -1,3 +1,4 @@
+import { ServerFailure } from './serverFailures';
 import { AppError, ErrorCode } from '../../src/domain/errors';
 
 export function createTextRecognizer({ fileSystem, recognizeImageText }) {
@@ -5,7 +6,9 @@ export function createTextRecognizer({ fileSystem, recognizeImageText }) {
     try {
       return await recognizeImageText(await fileSystem.readBytes(uri));
     } catch (cause) {
-      throw new AppError(ErrorCode.RECOGNITION_FAILED, `cannot recognize ${uri}`, { cause });
+      throw cause instanceof ServerFailure
+        ? cause
+        : new AppError(ErrorCode.RECOGNITION_FAILED, `cannot recognize ${uri}`, { cause });
     }
   }
 
