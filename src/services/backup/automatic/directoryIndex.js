@@ -5,7 +5,7 @@ import { indexItems } from '../../../utils/collections';
 export const ROOT_ID = '.';
 
 // On Android each check is a synchronous call to another process.
-const MAX_CHECKED_ATTACHMENT_COUNT = 250;
+const ATTACHMENTS_PER_GROUP = 250;
 
 /**
  * Returns `loadEntries(state, onStep, onScan)`, which resolves to the `{ id, uri, sizeBytes,
@@ -13,14 +13,14 @@ const MAX_CHECKED_ATTACHMENT_COUNT = 250;
  * verified entries. Listing is slow on Android, so a scan happens only when that index can be wrong.
  */
 export function createDirectoryIndex({ backupDirectory, backupEntryRepository }) {
-  /** Checks every snapshot, and a share of the attachments that changes with each snapshot. */
+  /** Checks every snapshot, and a group of the attachments that changes with each snapshot. */
   async function hasExpectedSizes(entries, { latestSnapshot }, onStep) {
-    const groupCount = Math.ceil(entries.length / MAX_CHECKED_ATTACHMENT_COUNT);
+    const groupCount = Math.ceil(entries.length / ATTACHMENTS_PER_GROUP);
     const groupIndex = (latestSnapshot?.sequenceNumber ?? 0) % groupCount;
-    const files = entries.filter(
-      (entry, index) =>
-        entry.sizeBytes !== null &&
-        (index % groupCount === groupIndex || !isAttachmentEntry(entry)),
+    const files = entries.filter((entry) =>
+      isAttachmentEntry(entry)
+        ? parseInt(entry.id.slice(0, 4), 16) % groupCount === groupIndex
+        : entry.sizeBytes !== null,
     );
     for (const { uri, sizeBytes } of files) {
       await onStep();
