@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { EvidenceCard } from '../components/attachments/EvidenceCard';
 import { TaskCard } from '../components/block/TaskCard';
@@ -93,6 +93,7 @@ function BlockForm({ title, subtitle, initialState }) {
       )}
       <ActionButton
         label={translateMessage('common.save')}
+        style={styles.saveButton}
         disabled={attachmentEditor.isImporting}
         onPress={() => editor.saveBlock({ onInvalid: showFirstError })}
       />
@@ -126,3 +127,8 @@ function BlockForm({ title, subtitle, initialState }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of the other button when its label wraps.
+  saveButton: { flexGrow: 1 },
+});

@@ -40,7 +40,7 @@ export const TimeRangeCard = memo(function TimeRangeCard({ otherBlocks, ...field
             onPress={() => setDuration(minutes)}
           />
         ))}
-        {durationMinutes > 0 && (
+        {durationMinutes > 0 && !COMMON_DURATION_MINUTES.includes(durationMinutes) && (
           <SecondaryText style={styles.duration}>{formatDuration(durationMinutes)}</SecondaryText>
         )}
       </View>

@@ -5,10 +5,8 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { listMoveTargets } from '../../domain/photoImport/photoAssignment';
 import { isTimeRange } from '../../domain/timeRanges';
 import { ThumbnailImage } from '../attachments/ThumbnailImage';
-import { layoutStyles } from '../common/layoutStyles';
 import { ListRow } from '../common/ListRow';
 import { ModalDialog } from '../common/ModalDialog';
-import { SecondaryText } from '../common/SecondaryText';
 import { SelectionRow } from '../common/SelectionRow';
 
 /** Shows `photo` with the blocks that it can move to. `report` is undefined if it has no date. */
@@ -16,10 +14,7 @@ export function PhotoDialog({ review, photo, report, actions, onChooseDate, onCl
   const { translateMessage, formatDate } = useLocalizer();
   const { blocks = [], newBlock } = report ? listMoveTargets(review, photo, report) : {};
   const title = translateMessage('photoImport.photoTitle');
-  const dateTime = [
-    photo.captureDate && formatDate(photo.captureDate, 'weekdayMedium'),
-    photo.captureTime,
-  ]
+  const dateTime = [photo.date && formatDate(photo.date, 'weekdayDayMonth'), photo.captureTime]
     .filter(Boolean)
     .join(' · ');
 
@@ -27,14 +22,6 @@ export function PhotoDialog({ review, photo, report, actions, onChooseDate, onCl
     onClose();
     action();
   };
-  const renderAction = (icon, labelKey, action) => (
-    <ListRow
-      icon={icon}
-      title={translateMessage(`photoImport.${labelKey}`)}
-      trailing={null}
-      onPress={createHandler(action)}
-    />
-  );
 
   return (
     <ModalDialog
@@ -48,12 +35,13 @@ export function PhotoDialog({ review, photo, report, actions, onChooseDate, onCl
         { label: translateMessage('common.cancel'), onPress: onClose },
       ].filter(Boolean)}
     >
-      <View style={styles.preview}>
-        <ThumbnailImage attachment={photo} resizeMode="contain" style={styles.image} />
-        <SecondaryText numberOfLines={2} style={layoutStyles.centeredText}>
-          {dateTime || photo.fileName}
-        </SecondaryText>
-      </View>
+      <ThumbnailImage attachment={photo} resizeMode="contain" style={styles.image} />
+      <ListRow
+        icon="calendar-outline"
+        title={translateMessage(photo.date ? 'report.changeDate' : 'photoImport.chooseDate')}
+        description={dateTime}
+        onPress={createHandler(onChooseDate)}
+      />
       {blocks.length > 0 && (
         <View role="radiogroup" aria-label={title}>
           {blocks.map((block) => (
@@ -66,8 +54,14 @@ export function PhotoDialog({ review, photo, report, actions, onChooseDate, onCl
           ))}
         </View>
       )}
-      {newBlock && renderAction('plus', 'newBlock', () => actions.movePhoto(photo, newBlock))}
-      {renderAction('calendar-outline', photo.date ? 'otherDate' : 'chooseDate', onChooseDate)}
+      {newBlock && (
+        <ListRow
+          icon="plus"
+          title={translateMessage('block.newTitle')}
+          trailing={null}
+          onPress={createHandler(() => actions.movePhoto(photo, newBlock))}
+        />
+      )}
     </ModalDialog>
   );
 }
@@ -92,6 +86,10 @@ function BlockOption({ block: { content, isFull }, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.xs },
-  image: { width: '100%', height: 180, backgroundColor: 'transparent' },
+  image: {
+    height: 168,
+    marginHorizontal: SPACE.md,
+    marginBottom: SPACE.sm,
+    backgroundColor: 'transparent',
+  },
 });

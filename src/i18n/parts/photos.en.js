@@ -52,8 +52,6 @@ export default {
     photoTitle: 'Move photo',
     noTime: 'No time yet',
     blockFull: 'Full',
-    newBlock: 'New block',
-    otherDate: 'Another date',
     excludePhoto: 'Leave out',
     omissionTitle: { one: 'Save without {count} photo?', other: 'Save without {count} photos?' },
     omissionMessage: 'A photo without a date or a block is not added to any report.',

@@ -21,7 +21,7 @@ export default {
       one: '{count} foto diambil pada tanggal lain: {dates}.',
       other: '{count} foto diambil pada tanggal lain: {dates}.',
     },
-    timesFromPhoto: 'Jam diisi dari foto: {timeRange}',
+    timesFromPhoto: 'Jam dari foto: {timeRange}',
   },
   photoImport: {
     title: 'Tambah dari foto',
@@ -55,8 +55,6 @@ export default {
     photoTitle: 'Pindahkan foto',
     noTime: 'Jam belum diisi',
     blockFull: 'Penuh',
-    newBlock: 'Kegiatan baru',
-    otherDate: 'Tanggal lain',
     excludePhoto: 'Lewati foto',
     omissionTitle: { one: 'Simpan tanpa {count} foto?', other: 'Simpan tanpa {count} foto?' },
     omissionMessage: 'Foto tanpa tanggal atau kegiatan tidak dimasukkan ke laporan.',
