@@ -5,7 +5,7 @@ import { ListRow } from './ListRow';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
 /** Shows a date or time, and opens it in a DateTimeDialog with `dialogProps`. */
-export function DateTimeRow({ icon, ...dialogProps }) {
+export function DateTimeRow({ icon, onChange, ...dialogProps }) {
   const { mode, title, value } = dialogProps;
   const { formatDate } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +17,9 @@ export function DateTimeRow({ icon, ...dialogProps }) {
         description={mode === 'date' ? formatDate(value, 'full') : value}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <DateTimeDialog {...dialogProps} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <DateTimeDialog {...dialogProps} onConfirm={onChange} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }
