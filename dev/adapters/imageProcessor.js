@@ -8,33 +8,34 @@ import {
   rotateSize,
 } from '../../src/utils/imageGeometry';
 
-/** The browser applies the EXIF orientation, and decodes the pixels when they are first drawn. */
-function loadImageElement(bytes) {
+/** The element has the upright size without decoding any pixel. */
+function loadImageElement(blob) {
   const image = new window.Image();
   return new Promise((resolve, reject) => {
     image.onload = () => resolve(image);
     image.onerror = () => reject(new Error('the image element failed to load'));
-    image.src = URL.createObjectURL(new Blob([bytes]));
+    image.src = URL.createObjectURL(blob);
   }).finally(() => URL.revokeObjectURL(image.src));
 }
 
 export function createImageProcessor(fileSystem) {
-  async function loadImage(uri) {
+  async function loadImage(uri, loadBlob) {
     try {
-      return await loadImageElement(await fileSystem.readBytes(uri));
+      return await loadBlob(new Blob([await fileSystem.readBytes(uri)]));
     } catch (cause) {
       throw new AppError(ErrorCode.IMAGE_UNDECODABLE, `cannot decode image: ${uri}`, { cause });
     }
   }
 
   async function getImageSize(uri) {
-    const { width, height } = await loadImage(uri);
+    const { width, height } = await loadImage(uri, loadImageElement);
     return { width, height };
   }
 
   async function createJpeg(options) {
     const { sourceUri, quality, crop, rotationDegrees = 0 } = options;
-    const image = await loadImage(sourceUri);
+    // A bitmap is decoded off the main thread, as on a phone.
+    const image = await loadImage(sourceUri, createImageBitmap);
     const { left, top, width, height } = getCropRectangle(image, crop);
     const outputSize = getOutputSize(getBoundedSize(image, options) ?? image, options);
     const canvasSize = rotateSize(outputSize, rotationDegrees);
@@ -46,6 +47,7 @@ export function createImageProcessor(fileSystem) {
       context.translate(-outputSize.width / 2, -outputSize.height / 2);
       context.drawImage(image, left, top, width, height, 0, 0, outputSize.width, outputSize.height);
     });
+    image.close();
 
     const uri = createCacheUri(fileSystem, '.jpg');
     await fileSystem.writeBytes(uri, jpegBytes);
