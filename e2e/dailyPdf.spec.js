@@ -36,15 +36,15 @@ test('acceptance check 5: the daily PDF has the header, table, photo and signatu
   const { fullName, employeeId, position, unit, supervisorName, supervisorEmployeeId } =
     SAMPLE_PROFILE;
   const [header, table, evidence, signatures] = pdf.text.split(
-    /Task description|Evidence|Acknowledged by,/,
+    /Task description|Daily total|Approved by:/,
   );
   for (const value of [fullName, employeeId, position, unit, 'Tuesday, 3 March 2026']) {
     expect(header).toContain(value);
   }
   expect(table).toContain(
-    '08:00–10:30 2 h 30 m Sort letters Stamp each one Sorted mail (12 letters) Daily total 2 h 30 m',
+    '08:00–10:30 2 h 30 m Sort letters Stamp each one Sorted mail (12 letters) 1, 2',
   );
-  expect(evidence).toMatch(/Register\.pdf Photo 1 .* Sort letters/);
+  expect(evidence).toMatch(/^ 2 h 30 m .*Evidence 2 .*Register\.pdf Evidence 1 .* Sort letters/);
   for (const value of [fullName, employeeId, supervisorName, supervisorEmployeeId]) {
     expect(signatures).toContain(value);
   }
@@ -58,12 +58,18 @@ test('acceptance check 5: the daily PDF has the header, table, photo and signatu
   await expect
     .poll(() => callDevControl(page, 'getPrintRequests'))
     .toMatchObject([{ fileName: pdf.fileName }]);
+
+  await page.getByRole('switch', { name: 'Append attached PDFs' }).click();
+  await expect(page.getByText(/^2 pages/)).toBeVisible();
+  expect((await downloadPreviewedPdf(page)).pages[1].text).toMatch(
+    /^Minutes of.*Evidence 2, page 1 of 1/,
+  );
 });
 
 test('the preview offers Retry when storage is full, and names a missing photo', async ({
   page,
 }) => {
-  allowWarnings(/storage=full|^Loading the thumbnail/);
+  allowWarnings(/storage=full|^Loading (the thumbnail|attachment)/);
   await openReport(page);
   await callDevControl(page, 'setControl', 'storage', 'full');
   await getButton(page, 'Export PDF').click();
@@ -79,8 +85,8 @@ test('the preview offers Retry when storage is full, and names a missing photo',
   });
   await getButton(page, 'Retry').click();
 
-  await expect(page.getByText('Missing or damaged: IMG_0001.jpg (3 Mar).')).toBeVisible();
+  await expect(page.getByText('Missing, damaged or locked: IMG_0001.jpg (3 Mar).')).toBeVisible();
   expect((await downloadPreviewedPdf(page)).text).toContain(
-    'Photo unavailable (08:00–10:30): IMG_0001.jpg',
+    '08:00–10:30 · IMG_0001.jpg (file could not be opened)',
   );
 });

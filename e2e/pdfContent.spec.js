@@ -34,13 +34,17 @@ for (const templateId of TEMPLATE_IDS) {
       profile: fillFields(PROFILE_FIELDS, text),
       reports: [{ blocks: [{ ...fillFields(BLOCK_TEXT_FIELDS, text), pdfFileNames: [text] }] }],
     });
-    const pdf = await exporter.exportMonthly({ templateId });
+    const pdf = await exporter.exportPeriod({ templateId });
 
-    // A header and a signature block print six fields each, and the block prints five.
-    const expectedCount = (templateId === 'classic' ? 24 : 12) + 5;
-    // A character that no installed font has is extracted as a placeholder.
-    const pattern = /Nguy.{1,3}n.95%.{9,12}Score<75&"retake"<\/table>/gu;
-    expect(removeSpaces(pdf.text).match(pattern)).toHaveLength(expectedCount);
+    // The header and the signatures each print 7 profile fields and the ID label twice. The
+    // block prints 5 fields, and the recap its description.
+    const expectedCount = 9 + 9 + 5 + 1;
+    const actualText = removeSpaces(pdf.text);
+    // Extraction does not keep the order of right-to-left letters, so each is counted alone.
+    for (const part of ['Nguyễn≥95%✓', ...'القرآن', '会', '议', 'Score<75&"retake"</table>']) {
+      expect(countOccurrences(actualText, part), part).toBe(expectedCount);
+    }
+    expect(pdf.pages.map((page) => page.missingGlyphCount)).toEqual([0, 0]);
     expect(pdf.title).toContain(text);
   });
 
@@ -51,13 +55,21 @@ for (const templateId of TEMPLATE_IDS) {
     await exporter.seedReports({
       reports: createMarchReports(3, (dayIndex) => (dayIndex === 1 ? { profileSnapshot } : {})),
     });
-    const { text } = await exporter.exportMonthly({ templateId });
+    const { text } = await exporter.exportPeriod({ templateId });
 
     expect(countOccurrences(text, 'Trainee')).toBe(1);
     expect(text.split('Routine task')[1]).toMatch(/Position ?: Trainee/);
-    expect(countOccurrences(text, SAMPLE_PROFILE.position)).toBe(templateId === 'classic' ? 3 : 1);
+    expect(countOccurrences(text, SAMPLE_PROFILE.position)).toBe(1);
   });
 }
+
+test('a character that no font has is detected as a missing glyph', async ({ exporter }) => {
+  await exporter.seedReports({
+    reports: [{ blocks: [{ description: 'Private use \u{10FF00}' }] }],
+  });
+
+  expect((await exporter.exportDaily()).pages).toMatchObject([{ missingGlyphCount: 1 }]);
+});
 
 test('a right-to-left line is aligned right and does not affect the next line', async ({
   exporter,
@@ -86,7 +98,7 @@ test('a name with punctuation gives a readable file name with the period', async
   const profile = { fullName: 'Dr. Siti A/P Rahman, S.Pd.', employeeId: '001987031420100120' };
   await exporter.seedReports({ profile, reports: [{}] });
   const dailyPdf = await exporter.exportDaily();
-  const monthlyPdf = await exporter.exportMonthly({ templateId: 'table' });
+  const monthlyPdf = await exporter.exportPeriod({ templateId: 'table' });
 
   expect(dailyPdf.file.fileName).toBe(
     'Daily Work Performance Report - 2026-03-03 - Dr Siti A P Rahman S Pd.pdf',
@@ -117,8 +129,11 @@ test('unavailable photos are named, and a corrupt thumbnail is regenerated', asy
   const { text, images, file } = await exporter.exportDaily();
 
   expect(images).toMatchObject([{ pixelWidth: 800 }]);
-  expect(text).toContain('Photos unavailable (08:00–09:00): IMG_0001.jpg; IMG_0002.jpg');
-  expect(file.unavailablePhotos.map(({ fileName }) => fileName)).toEqual([
+  expect(text.match(/\S+(?= \(file could not be opened\))/g)).toEqual([
+    'IMG_0001.jpg',
+    'IMG_0002.jpg',
+  ]);
+  expect(file.unavailableFiles.map(({ fileName }) => fileName)).toEqual([
     'IMG_0001.jpg',
     'IMG_0002.jpg',
   ]);
@@ -126,12 +141,12 @@ test('unavailable photos are named, and a corrupt thumbnail is regenerated', asy
 
 test('Indonesian documents use office terms, dates and numbers', async ({ exporter }) => {
   const blocks = [
-    { outputQty: 1250.5, outputUnit: 'lembar', photoCount: 1 },
+    { output: 'Salinan', outputQty: 1250.5, outputUnit: 'lembar', photoCount: 1 },
     { outputQty: 0, outputUnit: 'surat' },
   ];
   await exporter.seedReports({ reports: [{ templateId: 'table', blocks }] });
   const { text } = await exporter.exportDaily({ language: 'id' });
-  const monthlyPdf = await exporter.exportMonthly({ language: 'id', templateId: 'compact' });
+  const monthlyPdf = await exporter.exportPeriod({ language: 'id', templateId: 'compact' });
 
   const expectedTexts = [
     'Laporan Kinerja Harian',
@@ -154,7 +169,5 @@ test('Indonesian documents use office terms, dates and numbers', async ({ export
     'Pegawai yang bersangkutan,',
   ];
   expect(expectedTexts.filter((expectedText) => !text.includes(expectedText))).toEqual([]);
-  expect(monthlyPdf.text).toMatch(
-    /Laporan Kinerja Bulanan.*0 surat.*Rekapitulasi Bulan Maret 2026/,
-  );
+  expect(monthlyPdf.text).toMatch(/Laporan Kinerja Bulanan.*0 surat.*Rekapitulasi Maret 2026/);
 });

@@ -23,9 +23,15 @@ function getImageBounds([a, b, c, d, e, f]) {
   };
 }
 
-async function readImages(page, viewport) {
+/** Glyph 0 of an embedded font is the box that stands for a character which no font has. */
+async function countMissingGlyphs({ fnArray, argsArray }) {
+  const { OPS } = await loadPdfjs();
+  const glyphs = argsArray.filter((_, index) => fnArray[index] === OPS.showText).flat(2);
+  return glyphs.filter((glyph) => glyph.originalCharCode === 0).length;
+}
+
+async function readImages({ fnArray, argsArray }, viewport) {
   const { OPS, Util } = await loadPdfjs();
-  const { fnArray, argsArray } = await page.getOperatorList();
   const images = [];
   const savedMatrices = [];
   let matrix = viewport.transform;
@@ -59,12 +65,28 @@ async function readImages(page, viewport) {
   return images;
 }
 
+async function listStrokeColors({ fnArray, argsArray }) {
+  const { OPS } = await loadPdfjs();
+  return argsArray.filter((_, index) => fnArray[index] === OPS.setStrokeRGBColor).flat();
+}
+
 async function readPage(page) {
   const viewport = page.getViewport({ scale: 1 });
   const { text, items } = await readText(page, viewport);
-  const images = await readImages(page, viewport);
+  const operatorList = await page.getOperatorList();
+  const images = await readImages(operatorList, viewport);
+  const missingGlyphCount = await countMissingGlyphs(operatorList);
+  const strokeColors = await listStrokeColors(operatorList);
   page.cleanup();
-  return { width: viewport.width, height: viewport.height, text, items, images };
+  return {
+    width: viewport.width,
+    height: viewport.height,
+    text,
+    items,
+    images,
+    missingGlyphCount,
+    strokeColors,
+  };
 }
 
 /**

@@ -2,10 +2,14 @@ import { test as baseTest } from '@playwright/test';
 
 import { readPdfContent } from './pdfContent';
 import { seedDataset } from '../../dev/sampleData/seedDataset';
-import { createLocalizer } from '../../src/i18n/localizer';
+import { getPeriod } from '../../src/domain/periods';
+import { createNodePdfRasterizer } from '../../testing/adapters/nodePdfRasterizer';
 import { closeChromium, createNodePrinter } from '../../testing/adapters/nodePrinter';
+import { closeTesseract } from '../../testing/adapters/nodeTextRecognizer';
 import { createTestEnvironment } from '../../testing/createTestEnvironment';
+import { attachFile, exportFile } from '../../testing/exportOperations';
 import { createPhotoJpeg } from '../../testing/fixtures/photos';
+import { readWorkbook } from '../../testing/readWorkbook';
 
 /** Returns one report for each of the first `dayCount` days of March 2026. */
 export function createMarchReports(dayCount, createFields) {
@@ -16,14 +20,19 @@ export function createMarchReports(dayCount, createFields) {
 }
 
 async function provideExporter({ printingBrowser: _ }, runTest) {
-  const htmlLengths = [];
+  // A test can replace `transformHtml` to imitate another PDF writer or other fonts.
+  const printLog = { htmlTexts: [], transformHtml: (html) => html };
   const environment = await createTestEnvironment({
     profile: null,
     overrideAdapters: ({ fileSystem }) => ({
+      pdfRasterizer: createNodePdfRasterizer(fileSystem),
       printer: {
         printToFile(job) {
-          htmlLengths.push(job.html.length);
-          return createNodePrinter(fileSystem).printToFile(job);
+          printLog.htmlTexts.push(job.html);
+          return createNodePrinter(fileSystem).printToFile({
+            ...job,
+            html: printLog.transformHtml(job.html),
+          });
         },
       },
     }),
@@ -42,20 +51,20 @@ async function provideExporter({ printingBrowser: _ }, runTest) {
     return services.reportService.getReports(reportIds);
   }
 
-  async function exportPdf(methodName, { language = 'en', ...options }) {
-    const file = await services.exportService[methodName]({
-      ...options,
-      localizer: createLocalizer(language),
-    });
-    return { file, ...(await readPdfContent(await adapters.fileSystem.readBytes(file.uri))) };
+  async function exportPdf(request) {
+    const { file, bytes } = await exportFile(environment, request);
+    return { file, ...(await readPdfContent(bytes)) };
   }
 
   await runTest({
     services,
-    htmlLengths,
+    printLog,
     seedReports,
-    exportDaily: (options) => exportPdf('exportDailyPdf', { reportId: reportIds[0], ...options }),
-    exportMonthly: (options) => exportPdf('exportMonthlyPdf', { reportIds, ...options }),
+    attachFile: (attachment) => attachFile(environment, attachment),
+    exportDaily: (options) => exportPdf({ reportIds: reportIds.slice(0, 1), ...options }),
+    exportPeriod: (options) => exportPdf({ period: getPeriod('month', '2026-03-01'), ...options }),
+    exportWorkbook: async (options) =>
+      readWorkbook((await exportFile(environment, { ...options, fileType: 'excel' })).bytes),
   });
   await environment.dispose();
 }
@@ -63,6 +72,7 @@ async function provideExporter({ printingBrowser: _ }, runTest) {
 async function managePrintingBrowser({ browserName: _ }, runTests) {
   await runTests();
   await closeChromium();
+  await closeTesseract();
 }
 
 /** `exporter` runs the PDF service on the Node adapters, without a page, and reads its files. */

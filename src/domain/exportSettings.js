@@ -33,3 +33,5 @@ export function getDefaultExportPeriod({ type, date, today, monthStartDay, custo
   const period = getPeriod(type, type === 'month' ? midMonthDate : date, monthStartDay);
   return period.startDate > today ? getPeriod(type, date, monthStartDay) : period;
 }
+
+export const getDefaultSigningDate = ({ endDate }, today) => (endDate < today ? endDate : today);

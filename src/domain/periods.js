@@ -3,14 +3,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { addQuarters } from 'date-fns/addQuarters';
 import { addWeeks } from 'date-fns/addWeeks';
 import { addYears } from 'date-fns/addYears';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
 
-import { formatIsoDate, parseIsoDate } from './dates';
+import { countCalendarDays, formatIsoDate, getDayOfMonth, parseIsoDate } from './dates';
 
 const PERIOD_ARITHMETIC = {
   week: { getStart: startOfISOWeek, addPeriods: addWeeks },
@@ -25,8 +24,6 @@ export const EXPORT_PERIOD_TYPES = [...Object.keys(PERIOD_ARITHMETIC), 'custom']
 /** The days that every month has. */
 export const MONTH_START_DAYS = Array.from({ length: 28 }, (_, dayIndex) => dayIndex + 1);
 export const MAX_PERIOD_DAY_COUNT = 366;
-
-const getDayOfMonth = (date) => Number(date.slice(-2));
 
 /**
  * Returns the period of `type` that contains `date`. `startDate` and `endDate` are inclusive.
@@ -60,10 +57,10 @@ export function listPeriodDates({ startDate, endDate }) {
 }
 
 /** Returns a validation error, or undefined if the range can be exported. */
-export function validatePeriod({ startDate, endDate }) {
-  const dayCount = differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate)) + 1;
+export function validatePeriod(period) {
+  const dayCount = countCalendarDays(period);
   if (dayCount > MAX_PERIOD_DAY_COUNT) {
     return { code: 'periodTooLong', details: { limit: MAX_PERIOD_DAY_COUNT, count: dayCount } };
   }
-  return dayCount >= 1 ? undefined : { code: 'periodReversed' };
+  return dayCount >= 1 ? undefined : { code: 'lastDayBeforeFirst' };
 }

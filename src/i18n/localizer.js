@@ -4,7 +4,7 @@ import { id as indonesianDateLocale } from 'date-fns/locale/id';
 
 import { ENGLISH_MESSAGES } from './en';
 import { INDONESIAN_MESSAGES } from './id';
-import { parseIsoDate } from '../domain/dates';
+import { getMonthStart, parseIsoDate } from '../domain/dates';
 import { convertToAppError } from '../domain/errors';
 import { isNamedPeriod } from '../domain/periods';
 
@@ -54,7 +54,9 @@ export function createLocalizer(language) {
     }
     const [style, yearlessStyle] = isLong ? ['long', 'dayLongMonth'] : ['medium', 'dayMonth'];
     const isInOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-    const startText = formatDate(startDate, isInOneYear ? yearlessStyle : style);
+    const isInOneMonth = getMonthStart(startDate) === getMonthStart(endDate);
+    const startStyle = isLong && isInOneMonth ? 'day' : yearlessStyle;
+    const startText = formatDate(startDate, isInOneYear ? startStyle : style);
     return startDate === endDate
       ? formatDate(endDate, style)
       : `${startText} – ${formatDate(endDate, style)}`;

@@ -1,51 +1,41 @@
 import { RewardedAdCard } from '../components/ads/RewardedAdCard';
 import { EmptyState } from '../components/common/EmptyState';
+import { Notice } from '../components/common/Notice';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { EmptyReportsNotice } from '../components/export/EmptyReportsNotice';
+import { DayListCard } from '../components/export/DayListCard';
 import { ExportOptionsCard } from '../components/export/ExportOptionsCard';
-import { ExportProgress } from '../components/export/ExportProgress';
 import { GenerateFooter } from '../components/export/GenerateFooter';
-import { MissingDaysCard } from '../components/export/MissingDaysCard';
-import { MonthSelector } from '../components/export/MonthSelector';
+import { PeriodSelector } from '../components/export/PeriodSelector';
 import { ReportChecklist } from '../components/export/ReportChecklist';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { useMonthlyPdf } from '../hooks/export/useMonthlyPdf';
 
 export function MonthlyPdfScreen({ route }) {
-  const { translateMessage } = useLocalizer();
+  const { translateMessage, getValidationMessage } = useLocalizer();
   const monthlyPdf = useMonthlyPdf(route.params.date);
-  const { query, exportOperation } = monthlyPdf;
-  const hasReports = query.data?.summaries.length > 0;
+  const { query, periodError, selectedReports } = monthlyPdf;
 
-  const renderMonth = ({ summaries, missingDates, hasProfileChanged }) => (
+  const renderOverview = ({ reports, missingDates, overlapDates, categoryId }) => (
     <>
-      {hasReports ? (
-        <ExportOptionsCard
-          templateBinding={monthlyPdf.templateBinding}
-          maxBytesBinding={monthlyPdf.maxBytesBinding}
-          profileBinding={hasProfileChanged && monthlyPdf.profileBinding}
-        />
-      ) : (
+      {reports.length === 0 && (
         <EmptyState
           icon="file-document-multiple-outline"
           title={translateMessage('monthlyPdf.emptyTitle')}
-          message={translateMessage('monthlyPdf.emptyMessage')}
+          message={translateMessage(
+            categoryId ? 'monthlyPdf.noCategoryWork' : 'monthlyPdf.emptyMessage',
+          )}
         />
       )}
-      <EmptyReportsNotice
-        summaries={monthlyPdf.selectedSummaries}
-        onDeselect={(reportIds) => monthlyPdf.setReportsSelected(reportIds, false)}
-      />
-      {missingDates.length > 0 && (
-        <MissingDaysCard dates={missingDates} onSelect={monthlyPdf.openReport} />
-      )}
-      {hasReports && (
+      <DayListCard kind="missing" dates={missingDates} onSelect={monthlyPdf.promptForMissingDay} />
+      <DayListCard kind="overlap" dates={overlapDates} onSelect={monthlyPdf.openReport} />
+      {reports.length > 0 && (
         <ReportChecklist
-          summaries={summaries}
-          selectedIds={monthlyPdf.selectedIds}
+          reports={reports}
+          selectedReports={selectedReports}
           onChange={monthlyPdf.setReportsSelected}
+          onMarkAllFinal={monthlyPdf.markAllFinal}
         />
       )}
       <RewardedAdCard />
@@ -56,26 +46,22 @@ export function MonthlyPdfScreen({ route }) {
     <ScreenLayout
       title={translateMessage('history.monthlyPdf')}
       footer={
-        hasReports && (
+        query.data?.reports.length > 0 && (
           <GenerateFooter
-            summaries={monthlyPdf.selectedSummaries}
+            summaries={selectedReports}
+            fileType={monthlyPdf.bindings.fileType.value}
             disabled={!monthlyPdf.canGenerate}
-            onGenerate={monthlyPdf.generatePdf}
+            onGenerate={monthlyPdf.generateFile}
           />
         )
       }
     >
-      {exportOperation.isRunning ? (
-        <ExportProgress
-          progress={exportOperation.progress}
-          onCancel={exportOperation.cancelOperation}
-        />
-      ) : (
-        <ScrollContent>
-          <MonthSelector period={monthlyPdf.period} onChange={monthlyPdf.setPeriod} />
-          <QueryView query={query}>{renderMonth}</QueryView>
-        </ScrollContent>
-      )}
+      <ScrollContent>
+        <PeriodSelector period={monthlyPdf.period} onChange={monthlyPdf.changePeriod} />
+        {periodError && <Notice tone="error" message={getValidationMessage(periodError)} />}
+        <ExportOptionsCard bindings={monthlyPdf.bindings} overview={query.data} />
+        <QueryView query={query}>{(overview) => overview && renderOverview(overview)}</QueryView>
+      </ScrollContent>
     </ScreenLayout>
   );
 }

@@ -1,46 +1,73 @@
+import { useState } from 'react';
+
+import { EmptyState } from '../components/common/EmptyState';
 import { ErrorState } from '../components/common/ErrorState';
-import { layoutStyles } from '../components/common/layoutStyles';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { AppendPdfsRow } from '../components/export/AppendPdfsRow';
 import { ExportProgress } from '../components/export/ExportProgress';
 import { ExportWarnings } from '../components/export/ExportWarnings';
+import { FILE_TYPE_ICONS } from '../components/export/fileTypeIcons';
+import { PdfPages } from '../components/export/PdfPages';
 import { PreviewFooter } from '../components/export/PreviewFooter';
+import { SignatureDialog } from '../components/export/SignatureDialog';
 import { useLocalizer } from '../contexts/LocalizerContext';
-import { useServices } from '../contexts/ServicesContext';
-import { usePdfPreview } from '../hooks/export/usePdfPreview';
+import { useExport } from '../hooks/export/useExport';
 
-export function PdfPreviewScreen({ navigation, route }) {
-  const { PdfViewer } = useServices().adapters;
+/** The result of every export: its progress, and then the file with its actions. */
+export function PdfPreviewScreen({ route }) {
   const { translateMessage } = useLocalizer();
-  const { file, progress, error, retryPreview, handleViewerError, fileActions } = usePdfPreview(
-    route.params,
-  );
+  const fileExport = useExport(route.params);
+  const { file, fileType, error, appendsPdfsBinding } = fileExport;
+  const [isSigning, setIsSigning] = useState(false);
+  const signAction = {
+    icon: 'draw',
+    showsLabel: true,
+    label: translateMessage('exportResult.sign'),
+    onPress: () => setIsSigning(true),
+  };
 
   function renderContent() {
     if (error) {
-      return <ErrorState error={error} onRetry={retryPreview} />;
+      return <ErrorState error={error} onRetry={fileExport.retryGeneration} />;
     }
     if (!file) {
       return (
-        <ExportProgress
-          progress={progress}
-          onCancel={() => navigation.isFocused() && navigation.goBack()}
-        />
+        <ExportProgress progress={fileExport.progress} onCancel={fileExport.cancelGeneration} />
       );
     }
-    return (
+    return fileType === 'pdf' ? (
       <>
+        {appendsPdfsBinding && <AppendPdfsRow {...appendsPdfsBinding} />}
         <ExportWarnings file={file} />
-        <PdfViewer uri={file.uri} onError={handleViewerError} style={layoutStyles.fill} />
+        <PdfPages key={file.uri} uri={file.uri} />
       </>
+    ) : (
+      <ScrollContent tabIndex={0}>
+        <EmptyState
+          icon={FILE_TYPE_ICONS.excel}
+          tone="success"
+          title={translateMessage('exportResult.spreadsheetTitle')}
+          message={translateMessage('exportResult.spreadsheetMessage')}
+        />
+      </ScrollContent>
     );
   }
 
   return (
     <ScreenLayout
-      title={translateMessage('pdfPreview.title')}
-      footer={file && <PreviewFooter file={file} {...fileActions} />}
+      title={translateMessage(`exportResult.titles.${fileType}`)}
+      actions={fileExport.canSign ? [signAction] : []}
+      footer={file && <PreviewFooter file={file} {...fileExport.fileActions} />}
     >
       {renderContent()}
+      {isSigning && (
+        <SignatureDialog
+          signerRole="supervisor"
+          onConfirm={fileExport.signFile}
+          onClose={() => setIsSigning(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

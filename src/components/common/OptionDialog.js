@@ -4,7 +4,7 @@ import { ModalDialog } from './ModalDialog';
 import { SelectionRow } from './SelectionRow';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-/** Open while mounted. An option is `{ value, label, description }`. */
+/** Open while mounted. An option is `{ value, label, description, illustration }`. */
 export function OptionDialog({ title, options, value, onChange, onClose }) {
   const { translateMessage } = useLocalizer();
 
@@ -28,6 +28,7 @@ export function OptionDialog({ title, options, value, onChange, onClose }) {
             role="radio"
             title={option.label}
             description={option.description}
+            trailing={option.illustration}
             isChecked={option.value === value}
             onPress={() => handleSelect(option)}
           />

@@ -1,4 +1,5 @@
 import { OptionRow } from './OptionRow';
+import { TemplateThumbnail } from './TemplateThumbnail';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { TEMPLATE_IDS } from '../../domain/options';
 
@@ -8,6 +9,7 @@ export function TemplateRow(rowProps) {
     value: templateId,
     label: translateMessage(`templates.${templateId}.name`),
     description: translateMessage(`templates.${templateId}.description`),
+    illustration: <TemplateThumbnail templateId={templateId} />,
   }));
   return (
     <OptionRow

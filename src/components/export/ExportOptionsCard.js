@@ -1,33 +1,79 @@
+import { useState } from 'react';
+import { Divider, Icon, useTheme } from 'react-native-paper';
+
+import { ContentOptionRows, PdfOptionRows } from './ExportOptionRows';
+import { FILE_TYPE_ICONS } from './fileTypeIcons';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { MAX_PDF_BYTES_OPTIONS } from '../../domain/options';
+import { EXPORT_FILE_TYPES } from '../../domain/options';
+import { EXPORT_PERIOD_TYPES } from '../../domain/periods';
+import { ListRow } from '../common/ListRow';
 import { OptionRow } from '../common/OptionRow';
 import { SectionCard } from '../common/SectionCard';
-import { SwitchRow } from '../common/SwitchRow';
 import { TemplateRow } from '../common/TemplateRow';
 
-/** A binding is the `value` and `onChange` props of its row. `profileBinding` is optional. */
-export function ExportOptionsCard({ templateBinding, maxBytesBinding, profileBinding }) {
-  const { translateMessage, formatFileSize } = useLocalizer();
-  const sizeOptions = MAX_PDF_BYTES_OPTIONS.map((value) => ({
-    value,
-    label: value === null ? translateMessage('monthlyPdf.noLimit') : formatFileSize(value),
-  }));
+/** Each of `bindings` is the `value` and `onChange` props of a row. `overview` is absent while it loads. */
+export function ExportOptionsCard({ bindings, overview }) {
+  const { colors } = useTheme();
+  const { translateMessage, createOptions, formatFileSize } = useLocalizer();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { photoPlacement, appendsPdfs, hasPagePerDay, maxBytes, category, note } = bindings;
+  const { categories = [], hasProfileChanged } = overview ?? {};
+  const isPdf = bindings.fileType.value === 'pdf';
+  const activeOptions = [
+    categories.find(({ id }) => id === category.value)?.name,
+    note.value && translateMessage('exportOptions.summaryNote'),
+    isPdf && translateMessage(`exportOptions.photoSummaries.${photoPlacement.value}`),
+    isPdf && appendsPdfs.value && translateMessage('exportOptions.appendPdfs'),
+    isPdf && hasPagePerDay.value && translateMessage('exportOptions.pagePerDay'),
+    isPdf &&
+      maxBytes.value &&
+      translateMessage('exportOptions.sizeSummary', {
+        size: formatFileSize(maxBytes.value),
+      }).replaceAll(' ', '\u00a0'),
+    hasProfileChanged &&
+      bindings.usesCurrentProfile.value &&
+      translateMessage('report.useCurrentProfile'),
+  ];
+
   return (
     <SectionCard isPadded={false}>
-      <TemplateRow {...templateBinding} />
       <OptionRow
-        icon="file-upload-outline"
-        title={translateMessage('monthlyPdf.maxFileSize')}
-        options={sizeOptions}
-        {...maxBytesBinding}
+        icon="calendar-range"
+        title={translateMessage('periods.label')}
+        options={createOptions(EXPORT_PERIOD_TYPES, 'periods')}
+        {...bindings.periodType}
       />
-      {profileBinding && (
-        <SwitchRow
-          icon="account-sync-outline"
-          title={translateMessage('report.useCurrentProfile')}
-          description={translateMessage('monthlyPdf.currentProfileHint')}
-          {...profileBinding}
-        />
+      {isPdf && <TemplateRow {...bindings.template} />}
+      <OptionRow
+        icon={FILE_TYPE_ICONS[bindings.fileType.value]}
+        title={translateMessage('exportOptions.fileType')}
+        options={createOptions(EXPORT_FILE_TYPES, 'exportOptions.fileTypes')}
+        {...bindings.fileType}
+      />
+      <ListRow
+        icon="tune"
+        title={translateMessage('exportOptions.title')}
+        description={isExpanded ? undefined : activeOptions.filter(Boolean).join(' · ')}
+        aria-expanded={isExpanded}
+        trailing={
+          <Icon
+            source={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={24}
+            color={colors.onSurfaceVariant}
+          />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <>
+          <Divider />
+          {isPdf && <PdfOptionRows bindings={bindings} />}
+          <ContentOptionRows
+            bindings={bindings}
+            categories={categories}
+            hasProfileChanged={hasProfileChanged}
+          />
+        </>
       )}
     </SectionCard>
   );

@@ -5,7 +5,7 @@ import { ScrollContent } from '../common/ScrollContent';
 /** `progress` is `{ stage, fraction }`, and is absent until the export first reports it. */
 export function ExportProgress({ progress, onCancel }) {
   const { translateMessage } = useLocalizer();
-  const label = translateMessage(`pdfProgress.${progress?.stage ?? 'preparing'}`);
+  const label = translateMessage(`exportProgress.${progress?.stage ?? 'preparing'}`);
   return (
     <ScrollContent>
       <ProgressCard label={label} fraction={progress?.fraction} onCancel={onCancel} />

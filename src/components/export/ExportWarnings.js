@@ -4,40 +4,46 @@ import { useLocalizer } from '../../contexts/LocalizerContext';
 import { layoutStyles } from '../common/layoutStyles';
 import { Notice } from '../common/Notice';
 
-/** Names the photos that `file` lacks, and says if it exceeds the size limit. */
+function getOverLimitCause({ photoCount, appendedPdfCount }) {
+  if (appendedPdfCount > 0) {
+    return 'pdfs';
+  }
+  return photoCount > 0 ? 'photos' : 'text';
+}
+
+/** Names the files that the PDF `file` lacks, and says if it exceeds the size limit. */
 export function ExportWarnings({ file }) {
   const { translateMessage, formatDate, formatFileSize } = useLocalizer();
-  const { unavailablePhotos, exceededLimitBytes, photoCount } = file;
-  if (unavailablePhotos.length === 0 && exceededLimitBytes === null) {
-    return null;
-  }
-  const photos = unavailablePhotos
+  const { unavailableFiles, exceededLimitBytes, isLetterheadUnavailable } = file;
+  const files = unavailableFiles
     .map(({ fileName, date }) => `${fileName} (${formatDate(date, 'dayMonth')})`)
     .join(', ');
+  const warnings = [
+    exceededLimitBytes !== null && {
+      title: translateMessage('exportResult.overLimitTitle', {
+        limit: formatFileSize(exceededLimitBytes),
+      }),
+      message: translateMessage(`exportResult.overLimitCauses.${getOverLimitCause(file)}`),
+    },
+    unavailableFiles.length > 0 && {
+      title: translateMessage('exportResult.unavailableTitle', { count: unavailableFiles.length }),
+      message: translateMessage('exportResult.unavailableMessage', { files }),
+    },
+    isLetterheadUnavailable && { message: translateMessage('exportResult.letterheadUnavailable') },
+  ].filter(Boolean);
 
   return (
-    <ScrollView tabIndex={0} style={styles.container} contentContainerStyle={layoutStyles.content}>
-      {exceededLimitBytes !== null && (
-        <Notice
-          tone="warning"
-          title={translateMessage('pdfPreview.overLimitTitle', {
-            limit: formatFileSize(exceededLimitBytes),
-          })}
-          message={translateMessage(
-            photoCount > 0 ? 'pdfPreview.photosOverLimit' : 'pdfPreview.textOverLimit',
-          )}
-        />
-      )}
-      {unavailablePhotos.length > 0 && (
-        <Notice
-          tone="warning"
-          title={translateMessage('pdfPreview.unavailableTitle', {
-            count: unavailablePhotos.length,
-          })}
-          message={translateMessage('pdfPreview.unavailableMessage', { photos })}
-        />
-      )}
-    </ScrollView>
+    warnings.length > 0 && (
+      <ScrollView
+        tabIndex={0}
+        style={styles.container}
+        contentContainerStyle={layoutStyles.content}
+      >
+        {warnings.map((warning) => (
+          <Notice key={warning.message} tone="warning" {...warning} />
+        ))}
+      </ScrollView>
+    )
   );
 }
 

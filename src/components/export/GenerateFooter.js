@@ -1,3 +1,4 @@
+import { FILE_TYPE_ICONS } from './fileTypeIcons';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { sumValues } from '../../utils/collections';
 import { ActionButton } from '../common/ActionButton';
@@ -5,7 +6,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
 
 /** The totals of the selected `summaries`, above the Generate button. */
-export function GenerateFooter({ summaries, disabled, onGenerate }) {
+export function GenerateFooter({ summaries, fileType, disabled, onGenerate }) {
   const { translateMessage, formatDuration } = useLocalizer();
   const totals = [
     translateMessage('common.reportCount', { count: summaries.length }),
@@ -17,7 +18,7 @@ export function GenerateFooter({ summaries, disabled, onGenerate }) {
         {summaries.length > 0 ? totals.join(' · ') : translateMessage('monthlyPdf.noSelection')}
       </SecondaryText>
       <ActionButton
-        icon="file-pdf-box"
+        icon={FILE_TYPE_ICONS[fileType]}
         label={translateMessage('monthlyPdf.generate')}
         disabled={disabled}
         onPress={onGenerate}

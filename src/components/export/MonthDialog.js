@@ -1,45 +1,36 @@
 import { monthsInYear } from 'date-fns/constants';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
+import { GridDialog } from './GridDialog';
 import { useLocalizer } from '../../contexts/LocalizerContext';
+import { addDaysToDate, getDayOfMonth } from '../../domain/dates';
 import { getPeriod, shiftPeriod } from '../../domain/periods';
-import { ActionButton } from '../common/ActionButton';
-import { ModalDialog } from '../common/ModalDialog';
 import { PeriodNavigator } from '../common/PeriodNavigator';
 
-/** A year with arrows above its twelve months. `period` is the selected month. */
-export function MonthDialog({ period, onSelect, onDismiss }) {
+/** A year with arrows above the twelve months in which a month like `period` can start. */
+export function MonthDialog({ period, onChange, onClose }) {
   const { translateMessage, formatDate } = useLocalizer();
   const [year, setYear] = useState(() => getPeriod('year', period.startDate));
-
-  function renderMonth(_, monthIndex) {
-    const month = shiftPeriod(getPeriod('month', year.startDate), monthIndex);
-    return (
-      <ActionButton
-        key={monthIndex}
-        mode={month.startDate === period.startDate ? 'contained' : 'text'}
-        label={formatDate(month.startDate, 'shortMonth')}
-        onPress={() => onSelect(month)}
-        style={styles.month}
-      />
-    );
-  }
+  const startDay = getDayOfMonth(period.startDate);
+  const firstMonth = getPeriod('month', addDaysToDate(year.startDate, startDay - 1), startDay);
+  const options = Array.from({ length: monthsInYear }, (_, monthIndex) => {
+    const { startDate } = shiftPeriod(firstMonth, monthIndex);
+    return {
+      value: startDate,
+      label: formatDate(startDate, startDay > 1 ? 'dayMonth' : 'shortMonth'),
+    };
+  });
 
   return (
-    <ModalDialog
+    <GridDialog
       title={translateMessage('monthlyPdf.chooseMonth')}
-      onDismiss={onDismiss}
-      actions={[{ label: translateMessage('common.cancel'), onPress: onDismiss }]}
+      options={options}
+      value={period.startDate}
+      columnCount={3}
+      onChange={(startDate) => onChange(getPeriod('month', startDate, startDay))}
+      onClose={onClose}
     >
       <PeriodNavigator period={year} onChange={setYear} />
-      <View style={styles.months}>{Array.from({ length: monthsInYear }, renderMonth)}</View>
-    </ModalDialog>
+    </GridDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  months: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
-  month: { flexGrow: 1, minWidth: '30%' },
-});

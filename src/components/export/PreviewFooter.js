@@ -7,20 +7,25 @@ import { SecondaryText } from '../common/SecondaryText';
 
 export function PreviewFooter({ file, shareFile, saveFile, printFile, isSaving }) {
   const { translateMessage, formatFileSize } = useLocalizer();
-  const pageCountText = translateMessage('pdfPreview.pageCount', { count: file.pageCount });
+  const isPdf = file.fileType === 'pdf';
+  const details = [
+    isPdf && translateMessage('exportResult.pageCount', { count: file.pageCount }),
+    formatFileSize(file.sizeBytes),
+    file.hasSupervisorSignature && translateMessage('exportResult.signed'),
+  ];
   return (
     <>
       <View>
         <Text variant="titleSmall" numberOfLines={3}>
           {file.fileName}
         </Text>
-        <SecondaryText>{`${pageCountText} · ${formatFileSize(file.sizeBytes)}`}</SecondaryText>
+        <SecondaryText>{details.filter(Boolean).join(' · ')}</SecondaryText>
       </View>
       <ActionTiles
         actions={[
-          {
+          isPdf && {
             icon: 'printer-outline',
-            label: translateMessage('pdfPreview.print'),
+            label: translateMessage('exportResult.print'),
             onPress: printFile,
           },
           {
@@ -35,7 +40,7 @@ export function PreviewFooter({ file, shareFile, saveFile, printFile, isSaving }
             mode: 'contained',
             onPress: shareFile,
           },
-        ]}
+        ].filter(Boolean)}
       />
     </>
   );

@@ -1,11 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { PAPER_SIZE_IDS } from '../../domain/options';
 import { useSettingsEditor } from '../../hooks/profile/useSettingsEditor';
+import { CategoriesRow } from '../categories/CategoriesRow';
+import { ListRow } from '../common/ListRow';
 import { OptionRow } from '../common/OptionRow';
 import { SectionCard } from '../common/SectionCard';
 import { TemplateRow } from '../common/TemplateRow';
 
 export function ReportSettingsCard() {
+  const navigation = useNavigation();
   const { translateMessage, createOptions } = useLocalizer();
   const { bindSetting } = useSettingsEditor();
   return (
@@ -20,6 +25,13 @@ export function ReportSettingsCard() {
         options={createOptions(PAPER_SIZE_IDS, 'settings.paperSizes')}
         {...bindSetting('paperSize')}
       />
+      <ListRow
+        icon="file-sign"
+        title={translateMessage('reportFormat.title')}
+        description={translateMessage('reportFormat.rowHint')}
+        onPress={() => navigation.navigate('ReportFormat')}
+      />
+      <CategoriesRow />
     </SectionCard>
   );
 }

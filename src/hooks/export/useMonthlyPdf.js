@@ -1,82 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useMonthlyExport } from './useMonthlyExport';
-import { useProfile } from '../../contexts/ProfileContext';
+import { useExportOptions } from './useExportOptions';
+import { useExportPeriod } from './useExportPeriod';
+import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { findMissingDates } from '../../domain/dayStatus';
-import { getPeriod } from '../../domain/periods';
-import { findDifferingProfileFields } from '../../domain/profile';
+import { validatePeriod } from '../../domain/periods';
 import { isDeepEqual } from '../../utils/structuralSharing';
+import { useMissingDayPrompt } from '../absences/useMissingDayPrompt';
+import { useFeedback } from '../common/useFeedback';
+import { useOperation } from '../common/useOperation';
 import { useQuery } from '../common/useQuery';
-import { useToday } from '../common/useToday';
-import { useSettingsEditor } from '../profile/useSettingsEditor';
 import { useOpenReport } from '../report/useOpenReport';
 
-// An empty report that was deselected is selected again once it has blocks.
-const getExclusionKey = ({ id, blockCount }) => `${id}:${blockCount === 0}`;
-
 export function useMonthlyPdf(initialDate) {
-  const { reportService } = useServices();
-  const { settings, bindSetting } = useSettingsEditor();
-  const { workingDays, defaultTemplateId, maxPdfBytes } = settings;
-  const { profile } = useProfile();
-  const today = useToday();
-  const [period, setPeriod] = useState(() => getPeriod('month', initialDate));
-  const [templateId, setTemplateId] = useState(defaultTemplateId);
+  const navigation = useNavigation();
+  const { exportService, reportService } = useServices();
+  const { translateMessage } = useLocalizer();
+  const { showMessage } = useFeedback();
+  const { runOperation } = useOperation();
+  const { period, changePeriod, periodError, ...periodBindings } = useExportPeriod(initialDate);
+  const { bindings, request } = useExportOptions(period);
+  const { categoryId } = request;
   // Exclusions are stored, so that a report created later is selected.
-  const [exclusionKeys, setExclusionKeys] = useState([]);
-  const [usesCurrentProfile, setUsesCurrentProfile] = useState(false);
-  const { exportMonth, ...exportOperation } = useMonthlyExport();
+  const [excludedIds, setExcludedIds] = useState([]);
 
   const query = useQuery(
-    useCallback(async () => {
-      const summaries = (await reportService.listSummaries(period)).reverse();
-      const missingDates = findMissingDates({ period, summaries, workingDays, today });
-      const snapshots = await reportService.listProfileSnapshots(period);
-      const hasProfileChanged = snapshots.some(
-        (snapshot) => findDifferingProfileFields(snapshot, profile).length > 0,
-      );
-      return { period, summaries, missingDates, hasProfileChanged };
-    }, [reportService, period, workingDays, today, profile]),
+    useCallback(
+      async () =>
+        validatePeriod(period) ? null : exportService.getPeriodOverview(period, categoryId),
+      [exportService, period, categoryId],
+    ),
   );
-  const selectedSummaries = (query.data?.summaries ?? []).filter(
-    (summary) => !exclusionKeys.includes(getExclusionKey(summary)),
+  const overview = query.data;
+  const selectedReports = (overview?.reports ?? []).filter(
+    ({ id, blockCount }) => blockCount > 0 && !excludedIds.includes(id),
   );
-  const selectedIds = selectedSummaries.map(({ id }) => id);
+  const draftIds = selectedReports.filter(({ status }) => status === 'draft').map(({ id }) => id);
+  // The previous overview remains until the next one has loaded.
+  const isCurrent = isDeepEqual(overview?.period, period) && overview.categoryId === categoryId;
 
-  function setReportsSelected(reportIds, isSelected) {
-    const keys = query.data.summaries
-      .filter(({ id }) => reportIds.includes(id))
-      .map(getExclusionKey);
-    setExclusionKeys((currentKeys) => [
-      ...currentKeys.filter((key) => !keys.includes(key)),
-      ...(isSelected ? [] : keys),
+  const setReportsSelected = (reportIds, isSelected) =>
+    setExcludedIds((currentIds) => [
+      ...currentIds.filter((id) => !reportIds.includes(id)),
+      ...(isSelected ? [] : reportIds),
     ]);
-  }
+
+  const markAllFinal = () =>
+    runOperation(async () => {
+      await reportService.markFinal(...draftIds);
+      showMessage(translateMessage('monthlyPdf.markedFinal', { count: draftIds.length }));
+    });
 
   return {
     period,
-    setPeriod,
+    changePeriod,
+    periodError,
     query,
-    selectedSummaries,
-    selectedIds,
+    bindings: {
+      ...bindings,
+      periodType: periodBindings.typeBinding,
+      monthStartDay: periodBindings.monthStartDayBinding,
+    },
+    selectedReports,
     setReportsSelected,
-    templateBinding: { value: templateId, onChange: setTemplateId },
-    maxBytesBinding: bindSetting('maxPdfBytes'),
-    profileBinding: { value: usesCurrentProfile, onChange: setUsesCurrentProfile },
+    markAllFinal: isCurrent && draftIds.length > 0 ? markAllFinal : undefined,
     openReport: useOpenReport(),
-    exportOperation,
-    // The previous month's summaries remain until those of `period` have loaded.
-    canGenerate:
-      selectedIds.length > 0 &&
-      isDeepEqual(query.data.period, period) &&
-      !exportOperation.isRunning,
-    generatePdf: () =>
-      exportMonth({
-        reportIds: selectedIds,
-        templateId,
-        maxBytes: maxPdfBytes,
-        profile: usesCurrentProfile ? profile : undefined,
+    promptForMissingDay: useMissingDayPrompt(),
+    canGenerate: isCurrent && selectedReports.length > 0,
+    generateFile: () =>
+      navigation.navigate('PdfPreview', {
+        request: { ...request, period, reportIds: selectedReports.map(({ id }) => id) },
       }),
   };
 }

@@ -1,46 +1,46 @@
 import { AppError, ErrorCode, throwIfCancelled } from '../../../domain/errors';
-import { createSerialQueue } from '../../../utils/serialQueue';
 import { raceWithTimeout } from '../../../utils/timeout';
+import { raceWithSignal } from '../../cancellation';
 
-// expo-print never settles if its WebView crashes.
-const PRINT_TIMEOUT_MS = 120_000;
-
-function throwTimeoutError() {
-  throw new AppError(ErrorCode.PRINT_FAILED, `printToFile exceeded ${PRINT_TIMEOUT_MS} ms`);
-}
-
-async function raceWithSignal(promise, signal) {
-  let handleAbort;
-  const abortEvent = new Promise((resolve) => {
-    handleAbort = resolve;
-  });
-  signal?.addEventListener('abort', handleAbort);
-  try {
-    return await Promise.race([promise, abortEvent.then(() => throwIfCancelled(signal))]);
-  } finally {
-    signal?.removeEventListener('abort', handleAbort);
-  }
-}
+// expo-print never settles if Android collects or crashes its WebView.
+const BASE_TIMEOUT_MS = 10_000;
+const HTML_CHARACTERS_PER_MS = 20;
+const RETRY_TIMEOUT_FACTOR = 3;
 
 /**
  * Returns `printHtml(printOptions, signal)`, which resolves with the PDF's bytes. A native job
  * cannot be stopped: after a cancellation or timeout it runs to its end and deletes its own file.
  */
 export function createPrintQueue({ printer, fileSystem, temporaryFileService }) {
-  // Parallel jobs hang on Android.
-  const enqueueOperation = createSerialQueue();
+  let lastSettlement = Promise.resolve();
 
   async function printToBytes(printOptions) {
     const uri = await printer.printToFile(printOptions);
-    return temporaryFileService.consumeFile(uri, () => fileSystem.readBytes(uri));
+    return temporaryFileService.consumeFile(uri, fileSystem.readBytes);
   }
 
-  return async function printHtml(printOptions, signal) {
+  async function runJob(printOptions, signal, previousSettlement) {
+    const timeoutMs =
+      BASE_TIMEOUT_MS + Math.round(printOptions.html.length / HTML_CHARACTERS_PER_MS);
+    const retryTimeoutMs = timeoutMs * RETRY_TIMEOUT_FACTOR;
+    // Parallel jobs hang on Android, but a lost job must not delay a smaller one by its own timeout.
+    await raceWithTimeout(previousSettlement, timeoutMs, () => {});
     throwIfCancelled(signal);
-    const result = enqueueOperation(() => {
+    const firstAttempt = printToBytes(printOptions);
+    return raceWithTimeout(firstAttempt, timeoutMs, () => {
       throwIfCancelled(signal);
-      return raceWithTimeout(printToBytes(printOptions), PRINT_TIMEOUT_MS, throwTimeoutError);
+      // The first attempt can be slow rather than lost.
+      const attempts = Promise.race([firstAttempt, printToBytes(printOptions)]);
+      return raceWithTimeout(attempts, retryTimeoutMs, () => {
+        throw new AppError(ErrorCode.PRINT_FAILED, `printToFile exceeded ${retryTimeoutMs} ms`);
+      });
     });
+  }
+
+  return function printHtml(printOptions, signal) {
+    const result = runJob(printOptions, signal, lastSettlement);
+    // The caller receives the rejection through `result`.
+    lastSettlement = Promise.allSettled([result]).then(() => {});
     return raceWithSignal(result, signal);
   };
 }

@@ -1,7 +1,7 @@
 import { css } from './html';
 
 // WebKit prints a CSS pixel about 7% larger than Chromium does, so widths are percentages and
-// nothing is as high as the page. No element ends with a margin, which could add a blank page.
+// nothing is as high as the page. No section ends with a margin, which could add a blank page.
 export const BASE_STYLES = css`
   * {
     box-sizing: border-box;
@@ -20,141 +20,127 @@ export const BASE_STYLES = css`
     overflow-wrap: break-word;
     font-variant-ligatures: no-common-ligatures;
   }
-  table {
-    width: 100%;
-    table-layout: fixed;
-    border-collapse: collapse;
-  }
-  td {
-    vertical-align: top;
-  }
-  li {
-    margin-inline-start: 1.1em;
+  section + section {
+    page-break-before: always;
   }
   h2 {
-    padding: 1em 0 0.3em;
+    padding: 1em 0 0.35em;
     font-size: 1.05em;
   }
 
-  .new-page {
-    page-break-before: always;
-  }
-  .keep-together {
-    page-break-inside: avoid;
-  }
-  .keep-with-next {
-    page-break-after: avoid;
-  }
-  .keep-with-previous {
-    page-break-before: avoid;
-  }
-
-  .profile,
-  .field {
+  .letterhead {
     display: flex;
+    align-items: center;
+    margin-bottom: 10pt;
+    padding-bottom: 5pt;
+    border-bottom: 3pt double #000;
+    text-align: center;
   }
-  .profile dl {
-    width: 50%;
-  }
-  dt {
-    flex: none;
-  }
-  dd {
+  .letterhead > div {
     flex: 1;
     min-width: 0;
   }
-  .differences {
-    display: flex;
-    flex-wrap: wrap;
-    font-weight: normal;
+  .with-logo > div {
+    padding: 0 10% 0 1.5%;
   }
-  .differences .field {
-    max-width: 100%;
-    padding-right: 1.2em;
+  .office-name {
+    font-size: 13pt;
+    font-weight: bold;
+    line-height: 1.18;
   }
-  .differences dt::after {
-    content: ':';
-    padding-right: 0.3em;
+  .office-address {
+    font-size: 9pt;
+  }
+  .letterhead-image {
+    margin-bottom: 10pt;
   }
 
-  .total,
-  .day {
-    font-weight: bold;
+  .profile {
+    display: grid;
+    grid-template-columns: fit-content(21%) auto fit-content(21%) auto;
   }
-  .total-line {
-    display: flex;
-    justify-content: space-between;
+  .profile dt,
+  .profile dd {
+    overflow-wrap: anywhere;
   }
-  .time p:first-child {
-    white-space: nowrap;
+  .profile dd {
+    min-width: 14em;
   }
-  .detail {
-    color: #444;
+  .wide {
+    display: contents;
+  }
+  .wide dd {
+    grid-column: span 3;
+  }
+  .summary h2 {
+    padding-top: 0;
+  }
+  .summary p + p {
+    padding-top: 0.35em;
+  }
+  .remark {
+    padding-top: 0.3em;
     font-size: 0.9em;
   }
-  .empty {
-    font-style: italic;
-  }
-  .grid .number,
-  .grid .blockCount,
-  .grid .duration {
-    text-align: center;
-  }
-  .recap tr:not(.footer) td {
-    padding-top: 2.25pt;
-    padding-bottom: 2.25pt;
-  }
-  .recap.dense tr:not(.footer) td {
-    padding-top: 0.75pt;
-    padding-bottom: 0.75pt;
-    font-size: 8.5pt;
-    line-height: 1.2;
-  }
 
-  /* An inline box is never split across pages, even inside a table row in WebKit. */
-  .photos,
-  .signatures {
-    display: inline-flex;
-    width: 100%;
-    vertical-align: top;
+  img {
+    display: block;
+    flex: none;
+    margin: auto;
   }
   .photos {
+    display: flex;
     justify-content: space-between;
     padding: 3pt 0;
   }
   figure {
-    width: 49.2%;
+    display: flex;
+    flex-direction: column;
+    width: 49.3%;
+    padding: 4pt;
+    border: var(--rule);
     text-align: center;
   }
-  img {
-    display: block;
+  figure.full-width {
     width: 100%;
-    object-fit: contain;
+  }
+  figure.page,
+  .wide-row figure {
+    padding: 0;
+    border: 0;
   }
   figcaption {
     padding-top: 3pt;
     font-size: 0.88em;
   }
-  .files {
+  .files p {
     padding: 1pt 0;
   }
 
-  .grid .footer td {
-    padding: 0;
-    border: 0;
-    font-size: inherit;
-  }
   .signatures {
-    flex-wrap: wrap;
-    padding-top: 1.4em;
+    display: grid;
+    grid-template-columns: 50% 50%;
+    padding-top: 1.5em;
     text-align: center;
   }
-  .signatures div {
-    width: 50%;
-    padding: 0 4%;
+  .signatures > div {
+    padding: 0 6%;
   }
-  .signatures .signatory {
-    padding-top: 4.4em;
+  .captions {
+    align-self: end;
+  }
+  .ink {
+    height: 52pt;
+  }
+  .ink svg {
+    display: block;
+    width: 160pt;
+    height: 50pt;
+    margin: 1pt auto;
+    fill: none;
+
+    stroke-linecap: round;
+    stroke-linejoin: round;
   }
   .name {
     font-weight: bold;

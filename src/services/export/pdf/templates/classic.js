@@ -1,67 +1,52 @@
 import { css } from './html';
 
 export const CLASSIC_TEMPLATE = {
-  isContinuous: false,
   margins: { top: 42, right: 42, bottom: 46, left: 54 },
-  columnWidths: { number: 5.5, time: 13.5, description: 26, implementation: 35, output: 20 },
+  tableFontSize: 9.5,
+  omittedColumns: ['quantity', 'unit'],
+  photoSize: { minWidth: 176, minHeight: 138 },
   pageNumberFont: 'Times-Roman',
   styles: css`
     body {
+      --rule: 1px solid #000;
+      --tint: rgba(0, 0, 0, 0.045);
+      --cell-padding: 3pt;
+      --heading-height: 27px;
+      --band-height: 24px;
       font-family: 'Times New Roman', 'Noto Serif', serif;
       font-size: 10pt;
       line-height: 1.22;
     }
     h1 {
-      margin-bottom: 9pt;
-      padding-bottom: 6pt;
-      border-bottom: 3pt double #000;
+      margin-bottom: 10pt;
       font-size: 14pt;
       text-align: center;
     }
+    h1:first-child {
+      padding-bottom: 6pt;
+      border-bottom: 3pt double #000;
+    }
     .profile {
-      margin-bottom: 9pt;
-    }
-    .profile dl:first-child {
-      width: 52%;
-      padding-right: 2%;
-    }
-    .profile dl:last-child {
-      width: 48%;
-    }
-    .field {
-      padding: 0.75pt 0;
+      margin-bottom: 10pt;
+      row-gap: 1.5pt;
     }
     dt {
       display: flex;
       justify-content: space-between;
-      width: 7em;
     }
-    dl:last-child dt {
-      width: 9em;
-    }
-    dt::after {
+    dt:not(.blank)::after {
       content: ':';
-
-      padding-right: 0.4em;
+      padding: 0 0.4em 0 0.8em;
     }
-    .grid th,
-    .grid td {
-      padding: 3pt 4pt;
-      border: 0.75pt solid #000;
-      font-size: 9.5pt;
+    .profile > dd:nth-of-type(odd) {
+      padding-right: 1.2em;
     }
-    .grid th {
-      border-bottom-width: 1.5pt;
+    .headings {
+      background: #e4e4e4;
     }
-    .time {
-      text-align: center;
-    }
-    figure {
-      padding: 4pt;
-      border: 0.75pt solid #000;
-    }
-    img {
-      height: 145pt;
+    .recap {
+      --cell-padding: 1.5pt;
+      --heading-height: 22px;
     }
   `,
 };

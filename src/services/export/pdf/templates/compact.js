@@ -1,12 +1,19 @@
 import { css } from './html';
 
 export const COMPACT_TEMPLATE = {
-  isContinuous: true,
+  isDense: true,
   margins: { top: 30, right: 30, bottom: 42, left: 40 },
-  columnWidths: { time: 10.5, description: 30, implementation: 34.5, output: 25 },
+  tableFontSize: 8,
+  omittedColumns: ['number', 'quantity', 'unit'],
+  photoSize: { minWidth: 90, minHeight: 84 },
   pageNumberFont: 'Helvetica',
   styles: css`
     body {
+      --rule: 0 none;
+      --tint: rgba(0, 0, 0, 0.065);
+      --cell-padding: 1.5pt;
+      --heading-height: 22px;
+      --band-height: 19px;
       font-family: Helvetica, Arial, Roboto, sans-serif;
       font-size: 8pt;
       line-height: 1.22;
@@ -17,56 +24,52 @@ export const COMPACT_TEMPLATE = {
     }
     .profile {
       margin-bottom: 6pt;
+      column-gap: 1em;
     }
-    .profile dl {
-      padding-right: 2%;
-    }
-    .profile dt {
-      width: 21%;
+    dt {
       color: #444;
     }
-    .profile dl:last-child dt {
-      width: 29%;
+    /* The margins keep a hidden rule or tint from touching the edge that clips it. */
+    .headings {
+      height: calc(var(--heading-height) - 2px);
+      margin-bottom: 2px;
+      border-block: 1px solid #000;
+      line-height: calc(var(--heading-height) - 4px);
     }
-    .grid th,
-    .grid td {
-      padding: 1.5pt 4pt 1.5pt 0;
+    .band.repeated {
+      height: calc(var(--band-height) - 2px);
+      margin-bottom: 2px;
     }
-    .grid th {
-      border-top: 0.75pt solid #000;
-      border-bottom: 0.75pt solid #000;
+    .headings > p {
+      padding: 0 0.42em;
+    }
+    .headings > :is(.description, .implementation, .output, .date, .task, .totalOutput),
+    .row > .time {
       text-align: left;
     }
-    .grid .day td {
-      padding-top: 3pt;
-      border-top: 0.75pt solid #999;
-    }
-    .grid .total td {
-      border-top: 0.75pt solid #000;
-    }
-    .detail {
-      display: none;
-    }
-    .output p {
-      display: inline-block;
-      max-width: 100%;
-      padding-right: 0.3em;
-      vertical-align: top;
+    .recap .row:not(.headings) {
+      border-bottom: 1px solid #ddd;
     }
     figure {
-      display: flex;
+      padding: 0;
+    }
+    .photo {
+      flex-direction: row;
       align-items: flex-end;
       text-align: left;
     }
-    img {
-      flex: none;
-      width: auto;
-      max-width: 55%;
-      height: 84pt;
+    .photo img {
+      max-width: 48%;
+      margin: 0 5pt 0 0;
+    }
+    .photo b {
+      display: block;
+    }
+    .photo b + span {
+      display: none;
     }
     figcaption {
       min-width: 0;
-      padding: 0 0 0 5pt;
       font-size: 7.5pt;
     }
   `,

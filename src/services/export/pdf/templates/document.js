@@ -1,107 +1,69 @@
+import { createActivityTable } from './activityTable';
 import { BASE_STYLES } from './baseStyles';
-import { renderBlockRows, renderFullWidthRow, renderTable } from './blockTable';
-import { renderEvidenceItems } from './evidence';
+import { renderContinuousDays, renderSignedDay } from './days';
+import { renderFileLists, renderFullPageFigures, renderPhotoRows } from './evidence';
+import { renderHeader } from './header';
 import { html } from './html';
-import { countClosingBlocks } from './pageBreaks';
-import { renderHeader, renderProfileDifferences, renderSignatures } from './profile';
+import { renderUnbreakable } from './pagedTable';
 import { renderRecap } from './recap';
-import { calculateTotalMinutes } from '../../../../domain/blocks';
+import { renderSignatureSymbols } from './signatures';
+import { TABLE_STYLES } from './tableStyles';
+import { renderCaption, renderText } from './text';
 
-function renderTotalLine({ formatDuration }, label, blocks) {
-  return html`<div class="total-line">
-    <p>${label}</p>
-    <p>${formatDuration(calculateTotalMinutes(blocks))}</p>
-  </div>`;
-}
+// Each function returns an array of sections. A section starts on a new page.
 
-function renderDailyTable(context, { blocks }, footer) {
-  const { localizer, template } = context;
-  const totalLabel = localizer.translateMessage('pdf.dailyTotal');
-  const totalLine = renderTotalLine(localizer, totalLabel, blocks);
-  const totalClassName = countClosingBlocks(blocks) > 0 ? 'total keep-with-previous' : 'total';
-  return renderTable(localizer, template.columnWidths, [
-    renderBlockRows(context, blocks, { isClosing: true }),
-    renderFullWidthRow(context, totalClassName, totalLine),
-    footer && renderFullWidthRow(context, 'footer keep-with-previous', footer),
-  ]);
-}
+function renderPeriodSections(context, table) {
+  const { localizer, reportDocument, hasPagePerDay } = context;
+  const { form, days, summaryText } = reportDocument;
 
-/** The heading and the `signatures` each share an unbreakable block with the adjacent item. */
-function renderDailyFooter(context, section, signatures) {
-  const { translateMessage } = context.localizer;
-  const title = translateMessage('pdf.evidence');
-  const heading = section.isDayStart ? title : translateMessage('pdf.continued', { title });
-  const groupContent = (...content) => html`<div class="keep-together">${content}</div>`;
-  const items = renderEvidenceItems(context, section).map((item, itemIndex) =>
-    itemIndex === 0 ? groupContent(html`<h2>${heading}</h2>`, item) : item,
-  );
-  return [items.slice(0, -1), groupContent(items.at(-1), signatures)];
-}
-
-/** Renders a day with its own header and signatures. */
-function renderSignedDay(context, section, sectionIndex) {
-  const { localizer } = context;
-  const { report, photos, isDayStart, isDayEnd } = section;
-  const subject = { kind: 'daily', date: report.date, profile: report.profileSnapshot };
-  const signatures = isDayEnd && renderSignatures(localizer, subject);
-  const footer = renderDailyFooter(context, section, signatures);
-  // A footer without photos must not be alone on a page. It becomes a borderless row, because
-  // Chromium avoids a break reliably between two rows, but not between a table and its sibling.
-  const isFooterRow = photos.length === 0;
-
-  return html`<section class="${sectionIndex > 0 && 'new-page'}">
-    ${isDayStart && renderHeader(localizer, subject)}
-    ${isDayStart && renderDailyTable(context, report, isFooterRow && footer)}
-    ${!isFooterRow && footer}
-  </section>`;
-}
-
-function renderDayHeading(context, { report, isDayStart }) {
-  const { localizer } = context;
-  const title = localizer.formatDate(report.date, 'full');
-  const content = isDayStart
-    ? [
-        renderTotalLine(localizer, title, report.blocks),
-        renderProfileDifferences(context, report.profileSnapshot),
-      ]
-    : localizer.translateMessage('pdf.continued', { title });
-  return renderFullWidthRow(context, 'day keep-with-next', content);
-}
-
-/** Renders all days of a job as one table with a heading row per day. */
-function renderContinuousDays(context, { sections, isFirst }) {
-  const { localizer, template } = context;
-  const rows = sections.map((section) => {
-    const isClosing = section === sections.at(-1);
-    const evidenceRows = renderEvidenceItems(context, section).map((item, itemIndex, items) => {
-      const isAfterLongRow = itemIndex === 0 && countClosingBlocks(section.report.blocks) === 0;
-      const isClosingItem = isClosing && itemIndex >= items.length - 2 && !isAfterLongRow;
-      return renderFullWidthRow(
-        context,
-        isClosingItem ? 'evidence keep-with-previous' : 'evidence',
-        item,
-      );
-    });
-    return [
-      renderDayHeading(context, section),
-      section.isDayStart && renderBlockRows(context, section.report.blocks, { isClosing }),
-      evidenceRows,
-    ];
-  });
+  const introduction = [
+    renderHeader(context, form),
+    summaryText &&
+      html`<div class="summary">
+        ${renderCaption(localizer, 'summary')}${renderText(summaryText)}
+      </div>`,
+  ];
+  if (!hasPagePerDay) {
+    const caption = summaryText && renderCaption(localizer, 'activities');
+    return [[introduction, renderContinuousDays(context, table, caption)], renderRecap(context)];
+  }
   return [
-    isFirst && renderHeader(localizer, context),
-    renderTable(localizer, template.columnWidths, rows),
+    ...(summaryText ? [introduction] : []),
+    ...days.filter((day) => !day.absence).flatMap((day) => renderSignedDay(context, table, day)),
+    renderRecap(context),
   ];
 }
 
-/** Returns the HTML text of one job of `planPrintJobs`. */
-export function renderPrintJob(context, job) {
-  const { kind, localizer, template } = context;
-  const isMonthly = kind === 'monthly';
-  const days =
-    isMonthly && template.isContinuous
-      ? renderContinuousDays(context, job)
-      : job.sections.map((section, index) => renderSignedDay(context, section, index));
+/** A full page would interrupt a continuous table, so it is in the appendix with either placement. */
+function renderAppendixSections(context) {
+  const { localizer, evidence, hasAppendix, hasPagePerDay } = context;
+  const rows = hasAppendix
+    ? [...renderFileLists(context, evidence), ...renderPhotoRows(context, evidence)]
+    : [];
+  const sections = [
+    ...(rows.length > 0 ? [rows.map(renderUnbreakable)] : []),
+    ...(hasAppendix || !hasPagePerDay ? renderFullPageFigures(context, evidence) : []),
+  ];
+  const title = html`<h1>${localizer.translateMessage('document.appendixTitle')}</h1>`;
+  return sections.map((section, sectionIndex) => [sectionIndex === 0 && title, section]);
+}
+
+/**
+ * Returns the HTML text of `reportDocument`. `evidence` is its loaded evidence, and `urisByImage`
+ * has the source of every image.
+ */
+export function renderDocumentHtml(options) {
+  const { reportDocument, evidence, photoPlacement = 'appendix', localizer, template } = options;
+  const { isDaily, days } = reportDocument;
+  const hasAppendix =
+    !isDaily &&
+    photoPlacement === 'appendix' &&
+    evidence.some(({ attachment }) => attachment.kind === 'photo');
+  const context = { ...options, hasAppendix };
+  const table = createActivityTable(context);
+  const sections = isDaily
+    ? renderSignedDay(context, table, days[0])
+    : [...renderPeriodSections(context, table), ...renderAppendixSections(context)];
 
   return html`<!doctype html>
     <html lang="${localizer.language}">
@@ -109,11 +71,12 @@ export function renderPrintJob(context, job) {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <style>
-          ${[BASE_STYLES, template.styles]}
+          ${[BASE_STYLES, TABLE_STYLES, template.styles]}
         </style>
       </head>
       <body>
-        ${days}${isMonthly && job.isLast && renderRecap(context)}
+        ${renderSignatureSymbols(context)}
+        ${sections.map((section) => html`<section>${section}</section>`)}
       </body>
-    </html>`.source;
+    </html>`.text;
 }

@@ -1,49 +1,112 @@
-import { createJpegDataUri, html } from './html';
-import { createExcerpt, renderInlineText } from './text';
-import { groupItems, splitIntoChunks } from '../../../../utils/collections';
+import { html } from './html';
+import { getContentSize } from './templates';
+import { renderInlineText, renderParagraph } from './text';
+import { splitIntoChunks } from '../../../../utils/collections';
+import { createExcerpt } from '../../documentText';
 
-export const PHOTOS_PER_ROW = 2;
+const PHOTOS_PER_ROW = 2;
+const FILE_LINES_PER_GROUP = 6;
+const MAX_CAPTION_LENGTH = 90;
+const MIN_PAGE_DPI = 150;
+const POINTS_PER_INCH = 72;
+// In points. Two rows of screenshots fit on a page, and so do a full page, a title and a caption.
+const MAX_FIGURE_HEIGHT = 305;
+const FIGURE_INSET = 14;
+const FULL_PAGE_TEXT_HEIGHT = 95;
 
-function renderFileLines({ localizer, includesPhotos }, listedFiles) {
-  const labelKeys = {
-    pdf: 'pdf.attachedPdf',
-    photo: includesPhotos ? 'pdf.unavailablePhoto' : 'pdf.omittedPhoto',
-  };
-  const groups = groupItems(listedFiles, ({ block, kind }) => `${block.id} ${kind}`);
-  return [...groups.values()].map((files) => {
-    const [{ kind, block }] = files;
-    const label = localizer.translateMessage(labelKeys[kind], { count: files.length });
-    const names = files.map(({ fileName }, index) => [
-      index > 0 && '; ',
-      renderInlineText(fileName),
-    ]);
-    return html`<p class="files">
-      <b>${label}</b> (${localizer.formatTimeRange(block)}): ${names}
-    </p>`;
-  });
+/** A width in percent gives the same size in both engines. */
+export function renderImage({ urisByImage }, image, widthFraction) {
+  const style = `width: ${(100 * widthFraction).toFixed(2)}%; aspect-ratio: ${image.width} / ${image.height}`;
+  return html`<img alt="" style="${style}" src="${urisByImage.get(image)}" />`;
 }
 
-function renderPhoto({ localizer, base64ByUri }, date, { uri, number, block }) {
-  const { translateMessage, formatDate, formatTimeRange } = localizer;
-  return html`<figure>
-    <img alt="" src="${createJpegDataUri(base64ByUri.get(uri))}" />
+const isFullWidth = ({ kind }) => kind === 'page' || kind === 'wideScreenshot';
+
+/** Returns the width of `image` as a fraction of its figure. */
+function calculateWidthFraction({ template, pageSetup }, image) {
+  const content = getContentSize(pageSetup);
+  const aspectRatio = image.width / image.height;
+  const { minWidth, minHeight } = template.photoSize;
+  const widthsByKind = {
+    photo: Math.min(Math.max(minWidth, minHeight * aspectRatio), MAX_FIGURE_HEIGHT * aspectRatio),
+    page: Math.min(
+      (content.height - FULL_PAGE_TEXT_HEIGHT) * aspectRatio,
+      Math.floor((image.width * POINTS_PER_INCH) / MIN_PAGE_DPI),
+    ),
+  };
+  const figureWidth = isFullWidth(image)
+    ? content.width
+    : content.width / PHOTOS_PER_ROW - FIGURE_INSET;
+  return Math.min(1, (widthsByKind[image.kind] ?? MAX_FIGURE_HEIGHT * aspectRatio) / figureWidth);
+}
+
+function renderReference({ translateMessage, formatDate, formatTimeRange }, item, partLabel) {
+  const label = translateMessage('document.evidenceNumber', { number: String(item.number) });
+  const time = `${formatDate(item.date, 'medium')}, ${formatTimeRange(item.block)}`;
+  return html`<b>${label}</b><span>${partLabel} · </span>${time}`;
+}
+
+function renderFigure(context, { item, image }) {
+  const { images, block } = item;
+  const partLabel = images.length > 1 && ` (${images.indexOf(image) + 1}/${images.length})`;
+  return html`<figure class="${isFullWidth(image) && 'full-width'} ${image.kind}">
+    ${renderImage(context, image, calculateWidthFraction(context, image))}
     <figcaption>
-      <p>
-        <b>${translateMessage('pdf.photoNumber', { number })}</b> · ${formatDate(date, 'dayMonth')},
-        ${formatTimeRange(block)}
-      </p>
-      <p>${renderInlineText(createExcerpt(block.description))}</p>
+      <p>${renderReference(context.localizer, item, partLabel)}</p>
+      ${renderParagraph({ text: createExcerpt(block.description, MAX_CAPTION_LENGTH) })}
     </figcaption>
   </figure>`;
 }
 
-/** Returns the lines of file names, then the photo rows. A page can break between two items. */
-export function renderEvidenceItems(context, { report, photos, listedFiles }) {
-  const photoRows = splitIntoChunks(photos, PHOTOS_PER_ROW).map(
-    (row) =>
-      html`<div class="keep-together">
-        <div class="photos">${row.map((photo) => renderPhoto(context, report.date, photo))}</div>
-      </div>`,
+const listFigures = (evidence) =>
+  evidence
+    .filter(({ attachment }) => attachment.kind === 'photo')
+    .flatMap((item) => item.images.map((image) => ({ item, image })));
+
+/** Renders the photos and screenshots of `evidence` in rows. */
+export function renderPhotoRows(context, evidence) {
+  const rows = [];
+  for (const figure of listFigures(evidence).filter(({ image }) => image.kind !== 'page')) {
+    const row = rows.at(-1);
+    if (row?.length < PHOTOS_PER_ROW && !isFullWidth(row[0].image) && !isFullWidth(figure.image)) {
+      row.push(figure);
+    } else {
+      rows.push([figure]);
+    }
+  }
+  return rows.map(
+    (row) => html`<div class="photos">${row.map((figure) => renderFigure(context, figure))}</div>`,
   );
-  return [...renderFileLines(context, listedFiles), ...photoRows];
+}
+
+/** Renders one figure for each page of the photos that are marked "Print full page". */
+export function renderFullPageFigures(context, evidence) {
+  return listFigures(evidence)
+    .filter(({ image }) => image.kind === 'page')
+    .map((figure) => renderFigure(context, figure));
+}
+
+function getFileStatusKey({ attachment, isUnavailable }, pageCount) {
+  if (isUnavailable) {
+    return 'unavailable';
+  }
+  return pageCount > 0 ? 'appended' : attachment.kind === 'photo' && 'omitted';
+}
+
+/** Names the evidence that is in no photo row, in groups of lines between which a page can end. */
+export function renderFileLists({ localizer }, evidence) {
+  const lines = evidence
+    .filter(({ images }) => images.every(({ kind }) => kind === 'page'))
+    .map((item) => {
+      const count = item.pageCount ?? item.images.length;
+      const statusKey = getFileStatusKey(item, count);
+      const status =
+        statusKey &&
+        ` (${localizer.translateMessage(`document.fileStatuses.${statusKey}`, { count })})`;
+      const fileName = renderInlineText(item.attachment.fileName);
+      return html`<p>${renderReference(localizer, item)} · ${fileName}${status}</p>`;
+    });
+  return splitIntoChunks(lines, FILE_LINES_PER_GROUP).map(
+    (group) => html`<div class="files">${group}</div>`,
+  );
 }

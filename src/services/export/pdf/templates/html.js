@@ -1,14 +1,16 @@
+import { createJpegDataUri } from '../../../../utils/dataUris';
+
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
 class Markup {
-  constructor(source) {
-    this.source = source;
+  constructor(text) {
+    this.text = text;
   }
 }
 
 function serializeValue(value) {
   if (value instanceof Markup) {
-    return value.source;
+    return value.text;
   }
   if (Array.isArray(value)) {
     return value.map(serializeValue).join('');
@@ -19,13 +21,11 @@ function serializeValue(value) {
 
 /**
  * A template tag that escapes every value except its own results. Arrays are concatenated; false,
- * null and undefined are omitted. The HTML text is the result's `source`.
+ * null and undefined are omitted. The HTML is the result's `text`.
  */
 export function html(literals, ...values) {
   return new Markup(
-    literals.reduce(
-      (source, literal, index) => source + serializeValue(values[index - 1]) + literal,
-    ),
+    literals.reduce((text, literal, index) => text + serializeValue(values[index - 1]) + literal),
   );
 }
 
@@ -35,6 +35,6 @@ export function css([styleSheet]) {
 }
 
 /** The Base64 alphabet needs no escaping, which avoids scanning megabytes in an interpreter. */
-export function createJpegDataUri(base64) {
-  return new Markup(`data:image/jpeg;base64,${base64}`);
+export function createJpegUriMarkup(base64) {
+  return new Markup(createJpegDataUri(base64));
 }

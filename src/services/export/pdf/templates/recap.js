@@ -1,38 +1,112 @@
-import { renderTable } from './blockTable';
+import { renderHeader } from './header';
 import { html } from './html';
-import { renderProfile, renderSignatures } from './profile';
-import { calculateTotalMinutes } from '../../../../domain/blocks';
+import { createPagedTable, renderBand } from './pagedTable';
+import { createCells, renderCaption, renderText } from './text';
+import { renderWorkTotals } from './workTotals';
+import { ABSENCE_KINDS } from '../../../../domain/options';
+import { mapValues, pickFields } from '../../../../utils/collections';
+import { describeOverlap } from '../../documentText';
 
-const COLUMN_WIDTHS = { number: 7, date: 49, blockCount: 22, duration: 22 };
-// More rows fit on one Letter page with the signatures only at a reduced row height.
-const MAX_REGULAR_ROW_COUNT = 23;
+// More days are printed in two lists side by side.
+const MAX_SINGLE_LIST_DAY_COUNT = 7;
+const DAY_COLUMNS = ['date', 'blockCount', 'duration'].map((name) => ({
+  name,
+  isFlexible: true,
+  canWrap: false,
+}));
+
+function renderAttendance(context) {
+  const { localizer, reportDocument } = context;
+  const dayCounts = pickFields(reportDocument.summary.dayCounts, ['worked', ...ABSENCE_KINDS]);
+  const columns = Object.keys(dayCounts).map((name) => ({ name, isFlexible: true }));
+  // Without rows to measure, the columns are equally wide.
+  const { createRowItems, renderTable } = createPagedTable(context, columns, []);
+  const items = createRowItems({ cells: createCells(mapValues(dayCounts, String)) });
+  return html`<div class="attendance">
+    ${renderTable(items, renderCaption(localizer, 'recapSections.attendance'))}
+  </div>`;
+}
+
+/** Returns rows that hold `days` in `listCount` lists, each of which reads downward. */
+function createDayRows(localizer, days, listCount) {
+  const { translateMessage, formatDate, formatDuration } = localizer;
+  const rowCount = Math.ceil(days.length / listCount);
+  const rows = Array.from({ length: rowCount }, () => ({ cells: {} }));
+  days.forEach(({ date, absence, blockCount, totalMinutes }, dayIndex) => {
+    const listIndex = Math.floor(dayIndex / rowCount);
+    Object.assign(
+      rows[dayIndex % rowCount].cells,
+      createCells({
+        [`date${listIndex}`]: formatDate(date, listCount > 1 ? 'weekdayMedium' : 'full'),
+        [`blockCount${listIndex}`]: absence ? '' : String(blockCount),
+        [`duration${listIndex}`]: absence
+          ? translateMessage(`statuses.${absence.kind}`)
+          : formatDuration(totalMinutes),
+      }),
+    );
+  });
+  return rows;
+}
+
+function renderDailyHours(context) {
+  const { localizer, reportDocument } = context;
+  const { translateMessage, formatDate, formatDuration } = localizer;
+  const { days, summary, monthSummaries } = reportDocument;
+  const listIndexes = days.length > MAX_SINGLE_LIST_DAY_COUNT ? [0, 1] : [0];
+  const sections = (monthSummaries.length > 0 ? monthSummaries : [{ days }]).map((section) => ({
+    ...section,
+    rows: createDayRows(localizer, section.days, listIndexes.length),
+  }));
+  const { createRowItems, renderTable } = createPagedTable(
+    context,
+    listIndexes.flatMap((listIndex) =>
+      DAY_COLUMNS.map((column) => ({
+        ...column,
+        style: column.name,
+        name: column.name + listIndex,
+      })),
+    ),
+    // Both lists are measured with every day, so that they are equally wide.
+    days.flatMap((day) =>
+      createDayRows(
+        localizer,
+        listIndexes.map(() => day),
+        listIndexes.length,
+      ),
+    ),
+  );
+  const formatTotals = ({ dayCounts, blockCount, totalMinutes }) =>
+    [
+      translateMessage('document.workedDayCount', { count: dayCounts.worked }),
+      translateMessage('document.activityCount', { count: blockCount }),
+      formatDuration(totalMinutes),
+    ].join(' · ');
+
+  const items = sections.flatMap((section) => {
+    const rowItems = section.rows.flatMap(createRowItems);
+    if (monthSummaries.length === 0) {
+      return rowItems;
+    }
+    const band = renderBand(formatDate(section.days[0].date, 'month'), formatTotals(section));
+    return { markup: [band, rowItems.map((item) => item.markup)] };
+  });
+  const total = [
+    renderBand(translateMessage('document.total'), formatTotals(summary)),
+    renderText(describeOverlap(localizer, summary), 'remark'),
+  ];
+  return renderTable(
+    [...items, { markup: total, keepsWithPrevious: true }],
+    renderCaption(localizer, 'recapSections.dailyHours'),
+  );
+}
 
 export function renderRecap(context) {
-  const { localizer, reports, template } = context;
-  const { translateMessage, formatDate, formatDuration, formatNumber } = localizer;
-  const renderTotalCells = (blocks) =>
-    html`<td class="blockCount">${formatNumber(blocks.length)}</td>
-      <td class="duration">${formatDuration(calculateTotalMinutes(blocks))}</td>`;
-
-  const dayRows = reports.map(
-    ({ date, blocks }, reportIndex) =>
-      html`<tr>
-        <td class="number">${reportIndex + 1}</td>
-        <td>${formatDate(date, 'full')}</td>
-        ${renderTotalCells(blocks)}
-      </tr>`,
-  );
-  const totalRow = html`<tr class="total keep-with-previous">
-    <td colspan="2">${translateMessage('pdf.grandTotal', { count: reports.length })}</td>
-    ${renderTotalCells(reports.flatMap((report) => report.blocks))}
-  </tr>`;
-  const footerRow = html`<tr class="footer keep-with-previous">
-    <td colspan="4">${renderSignatures(localizer, context)}</td>
-  </tr>`;
-
-  return html`<section class="recap new-page ${reports.length > MAX_REGULAR_ROW_COUNT && 'dense'}">
-    <h1>${translateMessage('pdf.titles.recap', { month: formatDate(context.date, 'month') })}</h1>
-    ${!template.isContinuous && renderProfile(localizer, context)}
-    ${renderTable(localizer, COLUMN_WIDTHS, [dayRows, totalRow, footerRow])}
-  </section>`;
+  const { localizer, reportDocument, hasPagePerDay } = context;
+  const { form, summary, periodLabel } = reportDocument;
+  const title = localizer.translateMessage('document.recapTitle', { period: periodLabel });
+  return html`<div class="recap">
+    ${hasPagePerDay ? renderHeader(context, { ...form, title }) : html`<h1>${title}</h1>`}
+    ${summary.dayCounts.absent > 0 && renderAttendance(context)} ${renderDailyHours(context)}
+    ${renderWorkTotals(context)}
+  </div>`;
 }

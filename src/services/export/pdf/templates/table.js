@@ -1,20 +1,18 @@
 import { css } from './html';
 
 export const TABLE_TEMPLATE = {
-  isContinuous: true,
   margins: { top: 40, right: 34, bottom: 46, left: 42 },
-  columnWidths: {
-    number: 5,
-    time: 12,
-    description: 21,
-    implementation: 26.5,
-    output: 15,
-    quantity: 9.5,
-    unit: 11,
-  },
+  tableFontSize: 8.5,
+  omittedColumns: [],
+  photoSize: { minWidth: 176, minHeight: 138 },
   pageNumberFont: 'Helvetica',
   styles: css`
     body {
+      --rule: 1px solid #667085;
+      --tint: rgba(30, 80, 150, 0.075);
+      --cell-padding: 3pt;
+      --heading-height: 28px;
+      --band-height: 23px;
       font-family: Helvetica, Arial, Roboto, sans-serif;
       font-size: 8.5pt;
       line-height: 1.28;
@@ -32,60 +30,27 @@ export const TABLE_TEMPLATE = {
     }
     .profile {
       margin-bottom: 10pt;
-      border: solid #667085;
-      border-width: 0.75pt 0 0 0.75pt;
+      border-top: var(--rule);
+      border-left: var(--rule);
     }
-    .profile dl {
-      display: flex;
-      flex-direction: column;
-    }
-    .profile .field:last-child {
-      flex-grow: 1;
-    }
-    .profile dt,
-    .profile dd {
+    dt,
+    dd {
       padding: 3pt 5pt;
-      border: solid #667085;
-      border-width: 0 0.75pt 0.75pt 0;
+      border-right: var(--rule);
+      border-bottom: var(--rule);
     }
-    .profile dt {
-      width: 27%;
-      background: #eef2f7;
+    dt {
+      background: var(--tint);
       font-weight: bold;
     }
-    .profile dl:last-child dt {
-      width: 35%;
-    }
-    .grid th,
-    .grid td {
-      padding: 3pt 4pt;
-      border: 0.75pt solid #667085;
-    }
-    .grid th {
-      padding: 5pt 2pt;
+    .headings {
       background: #c9d7ea;
     }
-    .day,
-    .total {
-      background: #eef2f7;
+    .recap {
+      --cell-padding: 2pt;
+      --heading-height: 23px;
     }
-    td.quantity {
-      text-align: right;
-    }
-    figure {
-      padding: 4pt;
-      border: 0.75pt solid #667085;
-    }
-    img {
-      height: 145pt;
-    }
-    .evidence figure {
-      padding: 0;
-      border: 0;
-    }
-    .evidence img {
-      height: 120pt;
-    }
+    .summary,
     .signatures {
       font-size: 9.5pt;
     }

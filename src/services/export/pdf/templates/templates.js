@@ -10,8 +10,8 @@ const PAPER_SIZES = {
 };
 
 /**
- * A template has `margins` in points, `columnWidths` in percent, `styles` and a standard PDF font
- * as `pageNumberFont`. With `isContinuous`, a month is one table that is signed once.
+ * A template has `margins`, `tableFontSize` and `photoSize` in points, `omittedColumns`, `styles`,
+ * and a standard PDF font as `pageNumberFont`. With `isDense`, a row has as few lines as possible.
  */
 export const TEMPLATES = {
   classic: CLASSIC_TEMPLATE,
@@ -21,4 +21,11 @@ export const TEMPLATES = {
 
 export function getPageSetup({ margins }, paperSize) {
   return { ...PAPER_SIZES[paperSize], margins };
+}
+
+export function getContentSize({ width, height, margins }) {
+  return {
+    width: width - margins.left - margins.right,
+    height: height - margins.top - margins.bottom,
+  };
 }

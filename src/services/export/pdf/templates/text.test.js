@@ -1,10 +1,11 @@
 import { html } from './html';
-import { createExcerpt, renderPoints } from './text';
+import { createPoints } from './text';
+import { createExcerpt } from '../../documentText';
 
 test('html escapes text once, also in arrays and nested templates', () => {
   const nested = html`<b>${'&amp;'}</b>`;
 
-  expect(html`<p title="${`"'`}">${['<i>', nested, 0, false, null]}</p>`.source).toBe(
+  expect(html`<p title="${`"'`}">${['<i>', nested, 0, false, null]}</p>`.text).toBe(
     '<p title="&quot;&#39;">&lt;i&gt;<b>&amp;amp;</b>0</p>',
   );
 });
@@ -16,17 +17,20 @@ test.each([
   ['1. Sort\n2. File', 0],
   ['a) Sort\nb) File', 0],
   ['Steps:\n- Sort\n- File', 0],
-])('renderPoints(%j) adds %i bullets', (text, bulletCount) => {
-  expect(html`${renderPoints(text)}`.source.split('<li')).toHaveLength(bulletCount + 1);
-});
-
-test('a list pasted from Word prints like a typed one', () => {
-  expect(renderPoints('\uf0b7\tSort\u00a0 letters\r\n\uf0a7\tFile')).toEqual(
-    renderPoints('• Sort letters\n• File'),
+])('createPoints(%j) adds %i bullets', (text, bulletCount) => {
+  expect(createPoints(text).filter(({ className }) => className === 'point')).toHaveLength(
+    bulletCount,
   );
 });
 
-test('createExcerpt truncates the first line between code points', () => {
-  expect(createExcerpt('First\nSecond')).toBe('First');
-  expect(createExcerpt(`a${'📷'.repeat(200)}`)).toMatch(/^a📷+…$/u);
+test('a list pasted from Word prints like a typed one', () => {
+  expect(createPoints('\uf0b7\tSort\u00a0 letters\r\n\uf0a7\tFile')).toEqual(
+    createPoints('• Sort letters\n• File'),
+  );
+});
+
+test('createExcerpt joins lines, and truncates between words or code points', () => {
+  expect(createExcerpt('First\nSecond', 20)).toBe('First Second');
+  expect(createExcerpt('First Second Third', 15)).toBe('First Second…');
+  expect(createExcerpt(`a${'📷'.repeat(200)}`, 20)).toBe(`a${'📷'.repeat(19)}…`);
 });

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import { useLocalizer } from '../../contexts/LocalizerContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { logWarning } from '../../utils/logging';
+
+// Each preview is a print job, so it waits for a pause in typing.
+const PREVIEW_DELAY_MS = 600;
+
+/** Returns the latest `image` of a first page in `reportFormat`, or the `error` that prevented it. */
+export function useFormatPreview(reportFormat, isValid) {
+  const { exportService } = useServices();
+  const localizer = useLocalizer();
+  const [preview, setPreview] = useState({});
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    function handleError(error) {
+      if (!signal.aborted) {
+        logWarning('Rendering the report format preview failed', error);
+        setPreview({ reportFormat, error });
+      }
+    }
+    const renderPreview = () =>
+      exportService
+        .renderFormatPreview(reportFormat, { localizer, signal })
+        .then((image) => signal.aborted || setPreview({ reportFormat, image }), handleError);
+    const timerId = isValid ? setTimeout(renderPreview, PREVIEW_DELAY_MS) : undefined;
+    return () => {
+      clearTimeout(timerId);
+      controller.abort();
+    };
+  }, [exportService, isValid, localizer, reportFormat]);
+
+  return { ...preview, isLoading: isValid && preview.reportFormat !== reportFormat };
+}

@@ -1,0 +1,38 @@
+import { sumValues } from '../../../utils/collections';
+import { loadPdfLib } from '../../../utils/pdfLib';
+
+// pdf-lib yields with a timer after this many objects, and Android stops timers in the background.
+const OBJECTS_PER_TICK = Infinity;
+// Upper bounds of what is written around the objects: a header and an xref entry each, and the trailer.
+const OVERHEAD_BYTES_PER_OBJECT = 48;
+const OVERHEAD_BYTES_PER_FILE = 500;
+
+export function parsePdf(bytes) {
+  return loadPdfLib().PDFDocument.load(bytes, {
+    parseSpeed: OBJECTS_PER_TICK,
+    throwOnInvalidObject: true,
+  });
+}
+
+export function serializePdf(pdf) {
+  // Object streams are deflated in JavaScript, which is slow and saves little beside the photos.
+  return pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
+}
+
+/** Returns an upper bound of the length of `serializePdf(pdf)`. */
+export async function estimatePdfBytes(pdf) {
+  await pdf.flush();
+  return (
+    OVERHEAD_BYTES_PER_FILE +
+    sumValues(
+      pdf.context.enumerateIndirectObjects(),
+      ([, object]) => object.sizeInBytes() + OVERHEAD_BYTES_PER_OBJECT,
+    )
+  );
+}
+
+/** Resolves to pdf-lib's embedder, which has the `width` and `height` of the JPEG. */
+export function parseJpeg(bytes) {
+  // The embedder reads the header from the start of the underlying buffer.
+  return loadPdfLib().JpegEmbedder.for(bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes));
+}
