@@ -23,9 +23,11 @@ import { PhotoImportScreen } from '../screens/PhotoImportScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { ReportEditorScreen } from '../screens/ReportEditorScreen';
+import { ReportFormatScreen } from '../screens/ReportFormatScreen';
 import { ReportSearchScreen } from '../screens/ReportSearchScreen';
 import { RestoreScreen } from '../screens/RestoreScreen';
 import { ScanTextScreen } from '../screens/ScanTextScreen';
+import { SummaryNotePickerScreen } from '../screens/SummaryNotePickerScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { VoiceRecorderScreen } from '../screens/VoiceRecorderScreen';
 
@@ -54,6 +56,8 @@ const SCREENS = {
   CategoryTasks: CategoryTasksScreen,
   PhotoImport: PhotoImportScreen,
   AutomaticBackup: AutomaticBackupScreen,
+  SummaryNotePicker: SummaryNotePickerScreen,
+  ReportFormat: ReportFormatScreen,
   About: AboutScreen,
 };
 // Two open editors of one block would share an editor draft.
