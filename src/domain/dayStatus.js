@@ -65,15 +65,3 @@ export function countDays(days) {
     ...Object.fromEntries(ABSENCE_KINDS.map((kind) => [kind, countStatuses([kind])])),
   };
 }
-
-/** Ignores absences. The `missing` days of `summaryService.getCalendar` replace it. */
-export function findMissingDates({ summaries, ...inputs }) {
-  return listDayStatuses({
-    ...inputs,
-    reportSummaries: summaries,
-    absences: [],
-    firstReportDate: inputs.period.startDate,
-  })
-    .filter(({ status }) => status === 'missing')
-    .map(({ date }) => date);
-}

@@ -38,7 +38,6 @@ export function PdfPreviewScreen({ route }) {
     }
     return fileType === 'pdf' ? (
       <>
-        {appendsPdfsBinding && <AppendPdfsRow {...appendsPdfsBinding} />}
         <ExportWarnings file={file} />
         <PdfPages key={file.uri} uri={file.uri} />
       </>
@@ -60,6 +59,7 @@ export function PdfPreviewScreen({ route }) {
       actions={fileExport.canSign ? [signAction] : []}
       footer={file && <PreviewFooter file={file} {...fileExport.fileActions} />}
     >
+      {appendsPdfsBinding && (file || error) && <AppendPdfsRow {...appendsPdfsBinding} />}
       {renderContent()}
       {isSigning && (
         <SignatureDialog

@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { PAPER_SIZE_IDS } from '../../domain/options';
 import { useSettingsEditor } from '../../hooks/profile/useSettingsEditor';
-import { CategoriesRow } from '../categories/CategoriesRow';
 import { ListRow } from '../common/ListRow';
 import { OptionRow } from '../common/OptionRow';
 import { SectionCard } from '../common/SectionCard';
 import { TemplateRow } from '../common/TemplateRow';
 
-export function ReportSettingsCard() {
+export function ReportSettingsCard({ children }) {
   const navigation = useNavigation();
   const { translateMessage, createOptions } = useLocalizer();
   const { bindSetting } = useSettingsEditor();
@@ -31,7 +30,7 @@ export function ReportSettingsCard() {
         description={translateMessage('reportFormat.rowHint')}
         onPress={() => navigation.navigate('ReportFormat')}
       />
-      <CategoriesRow />
+      {children}
     </SectionCard>
   );
 }

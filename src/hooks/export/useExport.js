@@ -60,9 +60,11 @@ export function useExport({ reportId, request: periodRequest }) {
 
   const isSigned = Boolean(request.supervisorSignature);
   const reportDocument = result?.reportDocument;
-  const hasDailyPdfs =
-    reportDocument?.isDaily &&
-    reportDocument.evidence.some(({ attachment }) => attachment.kind === 'pdf');
+  const hasPdfs = reportDocument?.evidence.some(({ attachment }) => attachment.kind === 'pdf');
+
+  // The switch is remembered, so a failure that it can have caused must not hide it.
+  const offersAppendSwitch =
+    !periodRequest && !isSigned && (hasPdfs || (generation.error && request.appendsPdfs));
 
   return {
     fileType: request.fileType,
@@ -76,10 +78,9 @@ export function useExport({ reportId, request: periodRequest }) {
       generateFile({ ...request, supervisorSignature }, reportDocument),
     canSign:
       !pendingRequest && request.fileType === 'pdf' && reportDocument.form.signers.length > 0,
-    appendsPdfsBinding:
-      hasDailyPdfs && !isSigned
-        ? { value: request.appendsPdfs, onChange: changeAppendsPdfs }
-        : null,
+    appendsPdfsBinding: offersAppendSwitch
+      ? { value: request.appendsPdfs, onChange: changeAppendsPdfs }
+      : null,
     fileActions: useExportActions(result?.file, isSigned),
   };
 }

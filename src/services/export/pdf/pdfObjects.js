@@ -14,7 +14,30 @@ export function parsePdf(bytes) {
   });
 }
 
+/** pdf-lib copies a stream byte by byte, which in an interpreter takes most of the time of saving. */
+function enableBulkCopying({ context }) {
+  const { PDFRawStream, copyStringIntoBuffer } = loadPdfLib();
+
+  class BulkCopyStream extends PDFRawStream {
+    copyBytesInto(buffer, startOffset) {
+      this.updateDict();
+      let offset = startOffset + this.dict.copyBytesInto(buffer, startOffset);
+      offset += copyStringIntoBuffer('\nstream\n', buffer, offset);
+      buffer.set(this.contents, offset);
+      offset += this.contents.length;
+      return offset + copyStringIntoBuffer('\nendstream', buffer, offset) - startOffset;
+    }
+  }
+
+  for (const [ref, object] of context.enumerateIndirectObjects()) {
+    if (object instanceof PDFRawStream) {
+      context.assign(ref, new BulkCopyStream(object.dict, object.contents));
+    }
+  }
+}
+
 export function serializePdf(pdf) {
+  enableBulkCopying(pdf);
   // Object streams are deflated in JavaScript, which is slow and saves little beside the photos.
   return pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
 }

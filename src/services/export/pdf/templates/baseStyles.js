@@ -57,14 +57,15 @@ export const BASE_STYLES = css`
 
   .profile {
     display: grid;
-    grid-template-columns: fit-content(21%) auto fit-content(21%) auto;
+    grid-template-columns: max-content auto max-content auto;
   }
-  .profile dt,
-  .profile dd {
+  dt {
+    max-width: 11.5em;
     overflow-wrap: anywhere;
   }
-  .profile dd {
-    min-width: 14em;
+  dd {
+    min-width: 12.5em;
+    overflow-wrap: anywhere;
   }
   .wide {
     display: contents;
