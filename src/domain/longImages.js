@@ -19,10 +19,14 @@ export function isLongImage(size) {
  * Returns the `crop` of each of the equal tiles that cover an image along its long edge. Adjacent
  * tiles share `overlapFraction` of their length.
  */
-export function splitIntoTiles(size, overlapFraction) {
+export function splitIntoTiles(
+  size,
+  overlapFraction,
+  { tileAspectRatio = TILE_ASPECT_RATIO, minTileLengthPx = MIN_TILE_LENGTH_PX } = {},
+) {
   const maxLength = Math.max(
-    TILE_ASPECT_RATIO / getAspectRatio(size),
-    MIN_TILE_LENGTH_PX / getLongEdge(size),
+    tileAspectRatio / getAspectRatio(size),
+    minTileLengthPx / getLongEdge(size),
   );
   const strideFraction = 1 - overlapFraction;
   const tileCount = Math.ceil((1 / maxLength - overlapFraction) / strideFraction);

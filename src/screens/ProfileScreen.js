@@ -2,7 +2,6 @@ import { BackupSettingsCard } from '../components/backup/BackupSettingsCard';
 import { CategoriesRow } from '../components/categories/CategoriesRow';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { SectionCard } from '../components/common/SectionCard';
 import { AppearanceSettingsCard } from '../components/profile/AppearanceSettingsCard';
 import { PrivacySettingsCard } from '../components/profile/PrivacySettingsCard';
 import { ProfileCard } from '../components/profile/ProfileCard';
@@ -17,10 +16,9 @@ export function ProfileScreen({ navigation }) {
       <ScrollContent>
         <ProfileCard onEdit={() => navigation.navigate('ProfileEditor')} />
 
-        <ReportSettingsCard />
-        <SectionCard isPadded={false}>
+        <ReportSettingsCard>
           <CategoriesRow />
-        </SectionCard>
+        </ReportSettingsCard>
 
         <BackupSettingsCard />
 
