@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import * as fc from 'fast-check';
 
 import { test } from './support/pdfExporter';
+import { recognizeImageText } from '../dev/server/textRecognition';
 import { getPeriod, listPeriodDates } from '../src/domain/periods';
 import { convertMinutesToTime } from '../src/domain/time';
 import { createLocalizer } from '../src/i18n/localizer';
@@ -193,4 +194,38 @@ test('the report format sets the title, captions and sides, or removes the signa
     isLetterheadUnavailable: true,
   });
   expect((await exporter.exportDaily()).text).toMatch(/Daily total 1 h 1 \/ 1$/);
+});
+
+test('the recap of a year groups its days by month, and combines the shortest tasks', async ({
+  exporter,
+}) => {
+  const period = getPeriod('year', '2025-01-01');
+  const reports = listPeriodDates(period).map((date) => ({
+    date,
+    blocks: [{ description: `Visit of ${date}`, outputQty: 2, outputUnit: 'sites' }],
+  }));
+  await exporter.seedReports({ reports });
+  const { pages } = await exporter.exportPeriod({ period, templateId: 'compact' });
+
+  const recapTexts = pages
+    .slice(pages.findIndex(({ text }) => text.startsWith('Recap for 2025')))
+    .map(({ text }) => text);
+  expect(recapTexts.length).toBeLessThanOrEqual(5);
+  expect(recapTexts.join(' ').match(/\w+ 2025 \d+ days ·/g)).toHaveLength(12);
+  expect(recapTexts.at(-1)).toContain(
+    '335 other tasks 335 335 h 670 sites Total 365 365 h Approved by:',
+  );
+});
+
+test('the format preview is an empty form before the first report exists', async ({ exporter }) => {
+  const { exportService, reportFormatService } = exporter.services;
+  await exporter.seedReports({ reports: [] });
+  const reportFormat = { ...(await reportFormatService.getReportFormat()), title: 'Unsaved title' };
+
+  const { base64 } = await exportService.renderFormatPreview(reportFormat, {
+    localizer: createLocalizer('en'),
+  });
+
+  const { text } = await recognizeImageText(Buffer.from(base64, 'base64'));
+  expect(text).toMatch(/Unsaved title.*Prepared by/s);
 });

@@ -1,3 +1,5 @@
+import { hasLongAspectRatio, splitIntoTiles } from '../../../domain/longImages';
+
 const PAGE_ENCODINGS = {
   encoding: { longEdge: 2200, quality: 0.7 },
   // 1,700 px is more than 150 dpi on the longest paper.
@@ -34,17 +36,18 @@ export const IMAGE_KINDS = {
   page: { ...PAGE_ENCODINGS, partHeightRatio: 1.35 },
 };
 
-// Phone screens are up to 1,440 px wide and up to 22:9. Camera photos of that shape are wider.
+// Phone screens are up to 1,440 px wide. Camera photos of their shape are wider.
 const MAX_SCREEN_WIDTH = 1440;
 const MIN_SCREEN_HEIGHT_RATIO = 1.9;
-const MAX_SCREEN_HEIGHT_RATIO = 2.6;
 const MIN_DESKTOP_WIDTH = 1200;
 const MAX_DESKTOP_HEIGHT_RATIO = 0.67;
 const SCREENSHOT_NAME_PATTERN = /screen[ _-]?(?:shot|cap)|tangkapan[ _-]?layar|\.png$/i;
-// More than a line of text, as a fraction of the width, so that each line is whole in some part.
-const PART_OVERLAP_RATIO = 0.08;
-// Only a strip a few pixels wide would have more parts.
-const MAX_PART_COUNT = 60;
+// Parts overlap by more than a line of text, so that each line is whole in one of them.
+const PART_OVERLAP_FRACTION = 0.05;
+const MIN_PART_HEIGHT = 400;
+
+const isTallImage = (size) =>
+  size.height > Math.max(size.width, MIN_PART_HEIGHT) && hasLongAspectRatio(size);
 
 const isNamedScreenshot = ({ fileName, mimeType }) =>
   mimeType === 'image/png' || SCREENSHOT_NAME_PATTERN.test(fileName);
@@ -69,26 +72,14 @@ export function classifyImage(attachment, { width, height }) {
     return isDesktop ? 'wideScreenshot' : 'screenshot';
   }
   const isPhoneScreen = heightRatio >= MIN_SCREEN_HEIGHT_RATIO && width <= MAX_SCREEN_WIDTH;
-  return isPhoneScreen || heightRatio > MAX_SCREEN_HEIGHT_RATIO ? 'screenshot' : 'photo';
+  return isPhoneScreen || isTallImage({ width, height }) ? 'screenshot' : 'photo';
 }
 
-/** Returns the `crop` of each part of an image, from top to bottom. The parts are equally high. */
-export function listPartCrops(kind, { width, height }) {
-  const heightRatio = height / width;
-  if (heightRatio <= MAX_SCREEN_HEIGHT_RATIO) {
-    return [undefined];
-  }
-  const stepRatio = IMAGE_KINDS[kind].partHeightRatio - PART_OVERLAP_RATIO;
-  const partCount = Math.min(
-    Math.ceil((heightRatio - PART_OVERLAP_RATIO) / stepRatio),
-    MAX_PART_COUNT,
-  );
-  const overlap = PART_OVERLAP_RATIO / heightRatio;
-  const step = (1 - overlap) / partCount;
-  return Array.from({ length: partCount }, (_, partIndex) => ({
-    left: 0,
-    top: partIndex * step,
-    width: 1,
-    height: step + overlap,
-  }));
+/** Returns the `crop` of each part of an image, from top to bottom. */
+export function listPartCrops(kind, size) {
+  const tileOptions = {
+    tileAspectRatio: IMAGE_KINDS[kind].partHeightRatio,
+    minTileLengthPx: MIN_PART_HEIGHT,
+  };
+  return isTallImage(size) ? splitIntoTiles(size, PART_OVERLAP_FRACTION, tileOptions) : [undefined];
 }

@@ -13,6 +13,9 @@ export const TABLE_STYLES = css`
     vertical-align: top;
   }
   .group {
+    /* The outer rules stay clear of the clipping edges. */
+    margin: 0 -2px;
+    padding: 0 2px;
     overflow: hidden;
   }
   /* Without a box before the content, an engine moves the clipping parent to the next page too. */
