@@ -3,7 +3,9 @@ import { createJsonScanner, decodeUnicodeEscapes, LOOKBEHIND_BYTES } from './jso
 import { isString } from '../../domain/valueDefinitions';
 import { removeNulCharacters } from '../../utils/text';
 
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 512 * 1024;
+// Holds a typical photo, because joining its chunks would copy it once more.
+const DATA_CHUNK_BYTES = 8 * 1024 * 1024;
 const HEAD_BYTES = 64 * 1024;
 const TOP_LEVEL_KEY_PATTERN =
   /"(?:format|schemaVersion|exportedAt|profile|settings|reports|notes)"/;
@@ -45,14 +47,20 @@ function findEscapeBoundary(text) {
 
 /**
  * Reads a backup of `fileBytes` bytes from the `fileSystem` adapter's `reader`, `chunkBytes` at a
- * time. Each function awaits `onChunk(fraction)` before every chunk.
+ * time, or `dataChunkBytes` within one attachment. Each function awaits `onChunk(fraction)` before
+ * every chunk.
  */
-export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES }) {
+export function createBackupReader({
+  reader,
+  fileBytes,
+  chunkBytes = CHUNK_BYTES,
+  dataChunkBytes = DATA_CHUNK_BYTES,
+}) {
   /** Awaits `readChunk(offset, length, isLast)` for each chunk of a byte range. */
-  async function readRange({ startOffset, endOffset }, onChunk, readChunk) {
-    for (let offset = startOffset; offset < endOffset; offset += chunkBytes) {
+  async function readRange({ startOffset, endOffset, maxLength = chunkBytes }, onChunk, readChunk) {
+    for (let offset = startOffset; offset < endOffset; offset += maxLength) {
       await onChunk((offset - startOffset) / (endOffset - startOffset));
-      const length = Math.min(chunkBytes, endOffset - offset);
+      const length = Math.min(maxLength, endOffset - offset);
       await readChunk(offset, length, offset + length === endOffset);
     }
   }
@@ -124,7 +132,8 @@ export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES
   async function readDataString(dataRange, maxLength, onChunk) {
     let value = '';
     let remainder = '';
-    await readRange(dataRange, onChunk, async (offset, length, isLast) => {
+    const range = { ...dataRange, maxLength: dataChunkBytes };
+    await readRange(range, onChunk, async (offset, length, isLast) => {
       const text = remainder + (await reader.readAscii(offset, length));
       const boundaryIndex = isLast ? text.length : findEscapeBoundary(text);
       value += text.includes('\\') ? parseJson(`"${text.slice(0, boundaryIndex)}"`) : text;

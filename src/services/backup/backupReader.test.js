@@ -13,7 +13,12 @@ async function readInChunks(bytes, chunkBytes) {
     readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
     readAscii: async (offset, length) => bytes.toString('utf8', offset, offset + length),
   };
-  const backupReader = createBackupReader({ reader, fileBytes: bytes.length, chunkBytes });
+  const backupReader = createBackupReader({
+    reader,
+    fileBytes: bytes.length,
+    chunkBytes,
+    dataChunkBytes: chunkBytes,
+  });
   try {
     const { content, dataRanges } = await backupReader.readContent(ignoreChunk);
     const dataStrings = [];

@@ -1,5 +1,6 @@
 import { truncateSync } from 'node:fs';
 
+import { getBase64Length } from './backupFormat';
 import { listFiles, restoreContent } from '../../../testing/backupOperations';
 import {
   createBackupDocument,
@@ -11,16 +12,16 @@ import { mapValues } from '../../utils/collections';
 
 const createEnvironment = manageEnvironments();
 
-/** Returns a function that gives the length of the longest read from any file. */
-function trackLongestRead(fileSystem) {
-  let maxLength = 0;
+/** Returns an object that receives the longest `length` passed to each method of any reader. */
+function trackReadLengths(fileSystem) {
+  const maxLengths = {};
   const { openReader } = fileSystem;
   fileSystem.openReader = async (uri) =>
-    mapValues(await openReader(uri), (method) => (offset, length = 0) => {
-      maxLength = Math.max(maxLength, length);
+    mapValues(await openReader(uri), (method, name) => (offset, length = 0) => {
+      maxLengths[name] = Math.max(maxLengths[name] ?? 0, length);
       return method(offset, length);
     });
-  return () => maxLength;
+  return maxLengths;
 }
 
 test('44 attachments of 4 MB: the warning precedes any writing, and both choices restore in bounded reads', async () => {
@@ -34,7 +35,7 @@ test('44 attachments of 4 MB: the warning precedes any writing, and both choices
   for (const path of listFiles(environment, 'documents')) {
     truncateSync(new URL(fileSystem.documentDirectory + path), 4_000_000);
   }
-  const getLongestRead = trackLongestRead(fileSystem);
+  const maxLengths = trackReadLengths(fileSystem);
 
   expect((await backupService.prepareBackup()).isLarge).toBe(true);
   expect(listFiles(environment, 'cache')).toEqual([]);
@@ -50,5 +51,6 @@ test('44 attachments of 4 MB: the warning precedes any writing, and both choices
       notes: 1,
     });
   }
-  expect(getLongestRead()).toBeLessThan(2_000_000);
+  expect(maxLengths.readBytes).toBeLessThan(2_000_000);
+  expect(maxLengths.readAscii).toBe(getBase64Length(4_000_000));
 }, 180_000);
