@@ -33,7 +33,7 @@ test.each([
   ['2028-01-01', '2028-12-31', undefined],
   ['2028-01-01', '2028-01-01', undefined],
   ['2028-01-01', '2029-01-01', 'periodTooLong'],
-  ['2028-01-02', '2028-01-01', 'periodReversed'],
+  ['2028-01-02', '2028-01-01', 'lastDayBeforeFirst'],
 ])('validatePeriod gives for %s to %s the code %s', (startDate, endDate, expectedCode) => {
   expect(validatePeriod({ startDate, endDate })?.code).toBe(expectedCode);
 });
