@@ -121,7 +121,8 @@ export function createNodeFileSystem(rootDirectory) {
     moveFile,
     readBytes: async (uri) =>
       convertToUint8Array(await fs.readFile(await getExistingFilePath(uri))),
-    readBase64: async (uri) => fs.readFile(await getExistingFilePath(uri), 'base64'),
+    readBase64: async (uri) =>
+      (await fs.readFile(await getExistingFilePath(uri))).toString('base64'),
     writeBytes,
     writeBase64,
     openReader,
