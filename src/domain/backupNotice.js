@@ -8,12 +8,14 @@ const PROMPT_KINDS_BY_MODE = { off: 'overdue', paused: 'paused', on: 'unfinished
 
 /**
  * Returns History's one message about backups, as `{ kind, since, failureReason }`, or null.
- * `automatic` is the automatic backup's status. `unprotectedSince` is the time of the oldest change
+ * `mode` is that of the automatic backup. `unprotectedSince` is the time of the oldest change
  * that is in no backup, and `unexportedSince` that of the oldest in no manual backup.
  */
 export function selectBackupNotice({
   today,
-  automatic: { mode, failureReason, canKeepPermission },
+  mode,
+  failureReason,
+  canKeepPermission,
   hasReport,
   unprotectedSince,
   unexportedSince,

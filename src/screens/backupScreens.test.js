@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { addBlock } from '../../testing/automaticBackups';
@@ -45,6 +45,9 @@ test('above 200 MB nothing is written until the user chooses, and each choice gi
 
 test('History’s offer creates a snapshot, which Restore from folder merges', async () => {
   await renderApp();
+  await expectText('Sort incoming letters');
+  // An offer that came after the rows would move them under the user's finger.
+  expect(screen.getByLabelText('Choose folder')).toBeOnTheScreen();
 
   await pressControl('Choose folder');
   await expectText(/^Last backup: 15 Oct 2026/);

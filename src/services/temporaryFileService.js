@@ -42,11 +42,11 @@ export function createTemporaryFileService({ fileSystem, createId }) {
     }
   }
 
-  /** Resolves to `callback(uri)` for an unused URI that ends with `fileName`, and deletes the file. */
-  async function runWithTemporaryFile(fileName, callback) {
-    return consumeFile(await createTemporaryDirectory(), (directoryUri) =>
-      callback(joinFileUri(directoryUri, fileName)),
-    );
+  /** Resolves to `callback(uri)`, and deletes that file. Concurrent calls need distinct `fileName`s. */
+  async function runWithTemporaryFile(callback, fileName = createId()) {
+    const directoryUri = `${rootDirectory}${launchId}/`;
+    await fileSystem.createDirectory(directoryUri);
+    return consumeFile(joinFileUri(directoryUri, fileName), callback);
   }
 
   /** Deletes those of earlier launches. A share target reads an export after `shareFile` resolves. */

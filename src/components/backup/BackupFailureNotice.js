@@ -2,16 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupFailure } from './BackupFailure';
 import { SPACE } from '../../constants/tokens';
-import { useServices } from '../../contexts/ServicesContext';
 import { useBackupAction } from '../../hooks/backup/useBackupAction';
-import { useBackupStatusQuery } from '../../hooks/backup/useBackupStatusQuery';
+import { useBackupNotice } from '../../hooks/backup/useBackupNotice';
 
 /** Stands above History's calendar, because a small screen shows nothing below it. */
 export function BackupFailureNotice() {
-  const { automaticBackupService } = useServices();
   const createAction = useBackupAction();
-  const reason = useBackupStatusQuery(automaticBackupService.getStatus, { isLive: false }).data
-    ?.failureReason;
+  const reason = useBackupNotice({ isLive: false }).notice?.failureReason;
   return reason ? (
     <View style={styles.container}>
       <BackupFailure

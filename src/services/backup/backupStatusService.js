@@ -1,5 +1,4 @@
 import { calculateCoveredTime } from './backupPeriods';
-import { listChildTypeNames } from './recordTypes';
 import { createSnapshotLoader } from './snapshotLoader';
 import { selectBackupNotice } from '../../domain/backupNotice';
 import { isDeepEqual } from '../../utils/structuralSharing';
@@ -9,50 +8,37 @@ export function createBackupStatusService(dependencies) {
   const {
     runInTransaction,
     backupStateRepository,
-    settingsRepository,
     reportRepository,
     automaticBackupService,
     getCurrentTime,
   } = dependencies;
   const loadSnapshot = createSnapshotLoader(dependencies);
+  let latestNotice = null;
 
-  async function loadState() {
-    const state = await backupStateRepository.getValues();
-    // Version 1 stored only `lastBackupAt`.
-    const coveredUntil = state.coveredUntil ?? (await settingsRepository.getValues()).lastBackupAt;
-    return { ...state, coveredUntil: coveredUntil ?? '' };
-  }
-
-  // Changing a block or an attachment updates its report.
-  const findFirstChangeTime = (since) =>
-    backupStateRepository.findFirstChangeTime(listChildTypeNames(undefined), since);
-
-  /** Returns the result of `selectBackupNotice` on the date `today`. */
+  /**
+   * Returns the result of `selectBackupNotice` on the date `today`. Its queries are queued together,
+   * so that History has the notice before the rows that it would otherwise displace.
+   */
   async function getNotice(today) {
-    const { coveredUntil, noticeDismissedAt } = await loadState();
-    const automatic = await automaticBackupService.getStatus();
-    const unexportedSince = await findFirstChangeTime(coveredUntil);
-    return selectBackupNotice({
-      today,
-      automatic,
-      noticeDismissedAt,
-      hasReport: (await reportRepository.findFirstReportDate()) !== null,
-      unexportedSince,
-      unprotectedSince:
-        automatic.lastBackupAt > coveredUntil
-          ? await findFirstChangeTime(automatic.lastBackupAt)
-          : unexportedSince,
-    });
+    const [automatic, coverage, firstReportDate] = await Promise.all([
+      automaticBackupService.getStatus(),
+      backupStateRepository.getCoverage(),
+      reportRepository.findFirstReportDate(),
+    ]);
+    const hasReport = firstReportDate !== null;
+    latestNotice = selectBackupNotice({ ...automatic, ...coverage, today, hasReport });
+    return latestNotice;
   }
 
   async function addPeriodBackup(backup) {
-    const state = await loadState();
+    const state = await backupStateRepository.getValues();
+    const coverage = await backupStateRepository.getCoverage();
     const periodBackups = [
       ...state.periodBackups.filter(({ period }) => !isDeepEqual(period, backup.period)),
       backup,
     ];
     const { snapshot } = await loadSnapshot(() => {});
-    const coveredUntil = calculateCoveredTime(snapshot.records, { ...state, periodBackups });
+    const coveredUntil = calculateCoveredTime(snapshot.records, { ...coverage, periodBackups });
     return { periodBackups, coveredUntil };
   }
 
@@ -72,6 +58,7 @@ export function createBackupStatusService(dependencies) {
 
   return {
     getNotice,
+    getLatestNotice: () => latestNotice,
     dismissNotice: () =>
       backupStateRepository.updateValues({ noticeDismissedAt: getCurrentTime().toISOString() }),
     recordManualBackup,

@@ -99,3 +99,14 @@ test('Replace all resets the last backup, and the restored data causes no prompt
   expect((await settingsService.getSettings()).lastBackupAt).toBeNull();
   expect(await getNoticeKind(phone, 30)).toBeNull();
 });
+
+test('the last backup of version 1 counts after an upgrade', async () => {
+  const phone = await createEnvironment();
+  await addBlock(phone);
+
+  await phone.services.settingsService.updateSettings({
+    lastBackupAt: phone.clock.now.toISOString(),
+  });
+
+  expect(await getNoticeKind(phone, 30)).toBe('offer');
+});

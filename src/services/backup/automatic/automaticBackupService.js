@@ -42,7 +42,7 @@ export function createAutomaticBackupService(dependencies) {
 
   /** `mode` is `off`, `on`, or `paused` until the user chooses the directory again. */
   async function getStatus() {
-    const { directory, latestSnapshot, failureReason } = await loadState();
+    const { directory, latestSnapshot, failureReason, noticeDismissedAt } = await loadState();
     const { canKeepPermission } = backupDirectory;
     const hasPermission = Boolean(canKeepPermission ? directory?.uri : volatileState.directory);
     return {
@@ -51,6 +51,7 @@ export function createAutomaticBackupService(dependencies) {
       directoryName: directory?.name ?? null,
       lastBackupAt: latestSnapshot?.exportedAt ?? null,
       failureReason: hasPermission ? failureReason : null,
+      noticeDismissedAt,
     };
   }
 

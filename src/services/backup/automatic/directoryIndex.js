@@ -5,7 +5,7 @@ import { indexItems } from '../../../utils/collections';
 export const ROOT_ID = '.';
 
 // On Android each check is a synchronous call to another process.
-const ATTACHMENTS_PER_GROUP = 250;
+const ATTACHMENTS_PER_GROUP = 100;
 
 /**
  * Returns `loadEntries(state, onStep, onScan)`, which resolves to the `{ id, uri, sizeBytes,

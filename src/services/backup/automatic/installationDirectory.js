@@ -40,10 +40,10 @@ export function createInstallationOpener(dependencies) {
     async function addFile({ directoryName = ROOT_ID, fileName }, writeContent) {
       await setNeedsScan(true);
       const directoryUri = await findOrCreateDirectory(directoryName);
-      return temporaryFileService.runWithTemporaryFile(fileName, async (localUri) => {
+      return temporaryFileService.runWithTemporaryFile(async (localUri) => {
         await writeContent(localUri);
         return backupDirectory.moveFileIn(localUri, directoryUri);
-      });
+      }, fileName);
     }
 
     async function deleteEntry({ id, uri }) {

@@ -40,7 +40,7 @@ export function createSnapshotReader({
 
   /** Returns the validated content of the snapshot `uri`, or null if the file is damaged. */
   function readSnapshot(uri, reportProgress) {
-    return temporaryFileService.runWithTemporaryFile('snapshot.json', async (localUri) => {
+    return temporaryFileService.runWithTemporaryFile(async (localUri) => {
       await backupDirectory.copyFileOut(uri, localUri);
       return readBackupFile(fileSystem, localUri, reportProgress).catch((error) => {
         const isDamaged =

@@ -56,7 +56,7 @@ export function createSnapshotWriter({
   }
 
   function hasContent(uri, segments, onStep) {
-    return temporaryFileService.runWithTemporaryFile('snapshot.json', async (localUri) => {
+    return temporaryFileService.runWithTemporaryFile(async (localUri) => {
       await backupDirectory.copyFileOut(uri, localUri);
       return runWithReader(fileSystem, localUri, async ({ reader, fileBytes }) => {
         for (const { offset, length, sha256 } of segments) {
