@@ -8,41 +8,34 @@ const SEGMENT_LENGTH = 64 * 1024;
 /** Returns the JSON of the non-empty `fields` without its closing brace. */
 const serializeObjectPrefix = (fields) => JSON.stringify(fields).slice(0, -1);
 
-const getSeparator = (index) => (index === 0 ? '\n' : ',\n');
-
-/** Yields text, and each attachment whose content belongs at that position. */
-function* serializeRecord(typeName, record, recordsByParentId) {
-  const { hasFile, unexportedFields } = RECORD_TYPES[typeName];
-  yield serializeObjectPrefix(unexportedFields ? omitFields(record, unexportedFields) : record);
-  // An attachment with a `sha256` is stored as a separate file.
-  if (hasFile && !record.sha256) {
-    yield* [`,"${ATTACHMENT_DATA_KEY}":"`, record, '"'];
-  }
-  for (const childName of listChildTypeNames(typeName)) {
-    yield `,"${childName}":[`;
-    for (const [index, child] of (recordsByParentId[childName].get(record.id) ?? []).entries()) {
-      yield getSeparator(index);
-      yield* serializeRecord(childName, child, recordsByParentId);
-    }
-    yield ']';
-  }
-  yield '}';
-}
-
-function* serializeRecords(typeName, records, recordsByParentId) {
+function* serializeRecords(topLevelName, records, recordsByParentId) {
+  const attachmentSegments = [];
   let text = '';
-  for (const [index, record] of records.entries()) {
-    text += getSeparator(index);
-    for (const token of serializeRecord(typeName, record, recordsByParentId)) {
-      if (typeof token === 'string') {
-        text += token;
-      } else {
-        yield { text, attachment: token };
-        text = '';
-      }
+
+  function appendRecord(typeName, record, index) {
+    const { hasFile, unexportedFields } = RECORD_TYPES[typeName];
+    text += index === 0 ? '\n' : ',\n';
+    text += serializeObjectPrefix(unexportedFields ? omitFields(record, unexportedFields) : record);
+    // An attachment with a `sha256` is stored as a separate file.
+    if (hasFile && !record.sha256) {
+      attachmentSegments.push({ text: `${text},"${ATTACHMENT_DATA_KEY}":"`, attachment: record });
+      text = '"';
     }
+    for (const childName of listChildTypeNames(typeName)) {
+      text += `,"${childName}":[`;
+      recordsByParentId[childName]
+        .get(record.id)
+        ?.forEach((child, childIndex) => appendRecord(childName, child, childIndex));
+      text += ']';
+    }
+    text += '}';
+  }
+
+  for (const [index, record] of records.entries()) {
+    appendRecord(topLevelName, record, index);
+    yield* attachmentSegments.splice(0);
     if (text.length >= SEGMENT_LENGTH || index === records.length - 1) {
-      yield { text, typeName };
+      yield { text, typeName: topLevelName };
       text = '';
     }
   }

@@ -2,7 +2,7 @@ import { RECORD_TYPES, VALUE_TYPES } from './recordTypes';
 import { pickExportedValues } from '../../domain/valueDefinitions';
 import { mapValues } from '../../utils/collections';
 
-const PAGE_ROW_COUNT = 100;
+const PAGE_ROW_COUNT = 200;
 
 /**
  * Returns `loadSnapshot(onPage)`, which resolves to a consistent `snapshot` of the user's data and the
