@@ -29,6 +29,23 @@ export function createTableAccess(
     return record ?? null;
   }
 
+  /**
+   * Returns the next `limit` of `listRecords` after the record `id`, or the first if it is null. One
+   * JSON text leaves SQLite much faster than its values do. `quote` keeps every digit of a real.
+   */
+  async function listRecordsAfter(id, limit) {
+    const members = columnNames.map(
+      (name) => `'${name}', iif(typeof(${name}) = 'real', json(quote(${name})), ${name})`,
+    );
+    const [{ rowsJson }] = await executor.selectRows(
+      `SELECT json_group_array(json_object(${members})) AS rowsJson FROM (
+         SELECT ${columnNames} FROM ${tableName}
+         WHERE rowid > ifnull((SELECT rowid FROM ${tableName} WHERE id = ?), 0) ORDER BY rowid LIMIT ?)`,
+      [id, limit],
+    );
+    return JSON.parse(rowsJson).map(decodeRow);
+  }
+
   async function listIds() {
     return (await executor.selectRows(`SELECT id FROM ${tableName}`)).map(({ id }) => id);
   }
@@ -69,12 +86,7 @@ export function createTableAccess(
     selectRecords,
     findRecord: (id) => selectRecord('WHERE id = ?', [id]),
     listRecords: () => selectRecords('ORDER BY rowid'),
-    /** Returns the next `limit` of `listRecords` after the record `id`, or the first if it is null. */
-    listRecordsAfter: (id, limit) =>
-      selectRecords(
-        `WHERE rowid > ifnull((SELECT rowid FROM ${tableName} WHERE id = ?), 0) ORDER BY rowid LIMIT ?`,
-        [id, limit],
-      ),
+    listRecordsAfter,
     listIds,
     insertRecords,
     updateRecord,
