@@ -1,7 +1,7 @@
 function installTextScaling(fontScale) {
   // The maxFontSizeMultiplier values of the app and of Paper, which do not reach the DOM.
   const MAX_SCALES = [
-    ['[role=tab] *, [style*=material-community]', 1],
+    ['[role=tab] *, [dir][aria-hidden=true]', 1],
     ['[data-testid=calendar] *', 1.25],
     ['[data-testid=screen-title], [data-testid=screen-subtitle]', 1.4],
     ['[data-testid=field-label]', 1.5],

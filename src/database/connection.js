@@ -64,19 +64,34 @@ export function createConnection(driver) {
         (operation) => operation(),
         (tableName) => tableNames.add(tableName),
       );
-      await unqueuedExecutor.executeScript('BEGIN');
+      // The queue already isolates reads, so BEGIN waits for the first write.
+      let beginning = null;
+      const beginBefore =
+        (executeSql) =>
+        async (...parameters) => {
+          await (beginning ??= unqueuedExecutor.executeScript('BEGIN'));
+          return executeSql(...parameters);
+        };
       try {
-        const result = await callback(unqueuedExecutor);
-        await unqueuedExecutor.executeScript('COMMIT');
+        const result = await callback({
+          selectRows: unqueuedExecutor.selectRows,
+          executeScript: beginBefore(unqueuedExecutor.executeScript),
+          executeStatement: beginBefore(unqueuedExecutor.executeStatement),
+        });
+        if (beginning) {
+          await unqueuedExecutor.executeScript('COMMIT');
+        }
         if (tableNames.size > 0) {
           notifyListeners([...tableNames]);
         }
         return result;
       } catch (error) {
-        // After SQLITE_FULL, SQLite can have rolled back already.
-        await unqueuedExecutor
-          .executeScript('ROLLBACK')
-          .catch((rollbackError) => logWarning('ROLLBACK failed', rollbackError));
+        if (beginning) {
+          // After SQLITE_FULL, SQLite can have rolled back already.
+          await unqueuedExecutor
+            .executeScript('ROLLBACK')
+            .catch((rollbackError) => logWarning('ROLLBACK failed', rollbackError));
+        }
         throw error;
       }
     });

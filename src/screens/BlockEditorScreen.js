@@ -36,7 +36,7 @@ function BlockLoader({ date, blockId }) {
 }
 
 function BlockForm({ title, subtitle, initialState }) {
-  const { date, block, otherBlocks, likelyBlocks, restoredContent } = initialState;
+  const { date, block, otherBlocks, listLikelyBlocks, restoredContent } = initialState;
   const { translateMessage, getValidationMessage } = useLocalizer();
   const { showAlert } = useFeedback();
   const editor = useBlockEditor(initialState);
@@ -112,7 +112,11 @@ function BlockForm({ title, subtitle, initialState }) {
           otherBlocks={otherBlocks}
           updateInput={editor.updateInput}
         />
-        <TaskCard editor={editor} likelyBlocks={likelyBlocks} quantityFieldRef={quantityFieldRef} />
+        <TaskCard
+          editor={editor}
+          listLikelyBlocks={listLikelyBlocks}
+          quantityFieldRef={quantityFieldRef}
+        />
         <EvidenceCard date={date} attachmentEditor={attachmentEditor} />
         {block && (
           <ActionButton

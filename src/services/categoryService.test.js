@@ -113,10 +113,10 @@ test('keepsOtherCategories and a removal leave the blocks of another category', 
 test('copies and suggestions carry a category unless it is archived', async () => {
   const { blockService, reportService, suggestionService } = services;
   const date = '2026-10-14';
-  const { likelyBlocks } = await suggestionService.suggestNewBlock({ date, blocks: [] });
+  const { input, listLikelyBlocks } = await suggestionService.suggestNewBlock({ date, blocks: [] });
   await blockService.copyBlocks({ date }, 'second');
 
-  expect(listCategoryIds(likelyBlocks).sort()).toEqual([null, null, 'records']);
+  expect(listCategoryIds(listLikelyBlocks(input)).sort()).toEqual([null, null, 'records']);
   expect(listCategoryIds(await suggestionService.suggestTasks('sort'))).toEqual([null]);
   expect(listCategoryIds(await suggestionService.suggestTasks('scan'))).toEqual(['records']);
   expect(listCategoryIds((await reportService.getReportOnDate(date)).blocks)).toEqual([

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { STATUS_APPEARANCES } from '../../constants/theme';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { ABSENCE_KINDS } from '../../domain/options';
+import { Icon } from '../common/Icon';
 import { SectionCard } from '../common/SectionCard';
 import { SelectionRow } from '../common/SelectionRow';
 
@@ -22,7 +23,7 @@ export function AbsenceKindPicker({ value, onChange }) {
             isChecked={kind === value}
             trailing={
               <Icon
-                source={STATUS_APPEARANCES[kind].icon}
+                name={STATUS_APPEARANCES[kind].icon}
                 size={24}
                 color={colors.onSurfaceVariant}
               />

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
@@ -9,13 +8,9 @@ import { THEMES_BY_SCHEME } from '../../constants/theme';
 import { LocalizerContext } from '../../contexts/LocalizerContext';
 import { createLocalizer, resolveLanguage } from '../../i18n/localizer';
 import { logWarning } from '../../utils/logging';
+import { Icon } from '../common/Icon';
 
-// Icons are decorative: the control around one carries the accessible name.
-const PAPER_SETTINGS = {
-  icon: ({ name, color, size }) => (
-    <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />
-  ),
-};
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
 /** Provides the theme and the language. Without `settings`, both follow the device. */
 export function AppearanceProvider({ device, settings, children }) {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
+import { Icon } from '../common/Icon';
 import { IconAction } from '../common/IconAction';
 import { layoutStyles } from '../common/layoutStyles';
 import { Touchable } from '../common/Touchable';
@@ -14,7 +15,7 @@ export function PdfChip({ attachment, removeAction, onPress }) {
     >
       <Touchable role="button" onPress={onPress} style={layoutStyles.shrink}>
         <View style={[layoutStyles.row, styles.label]}>
-          <Icon source="file-pdf-box" size={24} color={colors.error} />
+          <Icon name="file-pdf-box" size={24} color={colors.error} />
           <Text
             variant="labelLarge"
             numberOfLines={1}

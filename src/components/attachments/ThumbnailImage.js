@@ -1,8 +1,9 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../../constants/tokens';
 import { useThumbnail } from '../../hooks/attachments/useThumbnail';
+import { Icon } from '../common/Icon';
 
 /** A photo's thumbnail at the size that `style` sets, or an icon until it has loaded. */
 export function ThumbnailImage({ attachment, resizeMode, style }) {
@@ -14,7 +15,7 @@ export function ThumbnailImage({ attachment, resizeMode, style }) {
   ) : (
     <View style={[frameStyle, styles.placeholder]}>
       <Icon
-        source={error ? 'image-broken-variant' : 'image-outline'}
+        name={error ? 'image-broken-variant' : 'image-outline'}
         size={24}
         color={colors.onSurfaceVariant}
       />

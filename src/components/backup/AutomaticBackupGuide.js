@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { omitFields } from '../../utils/collections';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { SectionCard } from '../common/SectionCard';
 
@@ -23,7 +24,7 @@ export function AutomaticBackupGuide({ canKeepPermission }) {
     <SectionCard title={translateMessage('automaticBackup.guideTitle')}>
       {Object.keys(omitFields(ICONS_BY_TOPIC, [omittedTopic])).map((topic) => (
         <View key={topic} style={styles.row}>
-          <Icon source={ICONS_BY_TOPIC[topic]} size={20} color={colors.primary} />
+          <Icon name={ICONS_BY_TOPIC[topic]} size={20} color={colors.primary} />
           <Text variant="bodyMedium" style={layoutStyles.fill}>
             {translateMessage(`automaticBackup.guide.${topic}`)}
           </Text>

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { useBackupAction } from '../../hooks/backup/useBackupAction';
 import { useBackupNotice } from '../../hooks/backup/useBackupNotice';
 import { ActionButton } from '../common/ActionButton';
+import { Icon } from '../common/Icon';
 import { IconAction } from '../common/IconAction';
 import { layoutStyles } from '../common/layoutStyles';
 
@@ -35,7 +36,7 @@ export function BackupNotice() {
     >
       <View style={styles.header}>
         <View style={styles.message}>
-          <Icon source="shield-outline" size={20} color={colors.primary} />
+          <Icon name="shield-outline" size={20} color={colors.primary} />
           <Text variant="bodyMedium" style={layoutStyles.fill}>
             {translateMessage(`backupNotices.${notice.kind}`, {
               date: notice.since && formatDate(notice.since, 'medium'),

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { RECORD_TYPES } from '../../services/backup/recordTypes';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
@@ -80,7 +81,7 @@ function VersionOption({ label, version, otherVersion, isChecked, onPress }) {
     >
       <View style={layoutStyles.wrappingRow}>
         <Icon
-          source={isChecked ? 'radiobox-marked' : 'radiobox-blank'}
+          name={isChecked ? 'radiobox-marked' : 'radiobox-blank'}
           size={20}
           color={isChecked ? colors.primary : colors.onSurfaceVariant}
         />

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { RECORD_TYPES } from '../../services/backup/recordTypes';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 
 /** One row per record type. With a `mergeResult`, `counts` are labelled as added. */
@@ -23,7 +24,7 @@ export function RecordCounts({ counts, mergeResult }) {
   return Object.keys(counts).map((type) => (
     <View key={type} accessible style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
       <View style={layoutStyles.row}>
-        <Icon source={RECORD_TYPES[type].icon} size={20} color={colors.primary} />
+        <Icon name={RECORD_TYPES[type].icon} size={20} color={colors.primary} />
         <Text variant="bodyLarge">{translateMessage(`backupRecords.${type}`)}</Text>
       </View>
       <Text variant="titleSmall" style={layoutStyles.bold}>

@@ -12,7 +12,7 @@ import { SectionCard } from '../common/SectionCard';
 import { TextField } from '../common/TextField';
 
 /** The text fields and the category of a block. `editor` is the result of `useBlockEditor`. */
-export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
+export function TaskCard({ editor, listLikelyBlocks, quantityFieldRef }) {
   const { input, validationErrors, updateInput, textInsertion } = editor;
   const { translateMessage, getValidationMessage, decimalSeparator } = useLocalizer();
   // Suggestions depend on this and not on the focus: a blur would unmount a row before `onPress`.
@@ -48,8 +48,8 @@ export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
         <InsertableField multiline {...bindField('description')} />
         {(lastTypedField === 'description' || isBlank(input.description)) && (
           <TaskSuggestions
-            description={input.description}
-            likelyBlocks={likelyBlocks}
+            input={input}
+            listLikelyBlocks={listLikelyBlocks}
             onSelect={selectTask}
           />
         )}
@@ -73,7 +73,14 @@ export function TaskCard({ editor, likelyBlocks, quantityFieldRef }) {
             inputMode="decimal"
             onChangeText={(text) => changeField('outputQty', text)}
           />
-          <InsertableField autoCapitalize="none" {...bindField('outputUnit')} />
+          <InsertableField
+            autoCapitalize="none"
+            fieldName="outputUnit"
+            textInsertion={textInsertion}
+            value={input.outputUnit}
+            errorMessage={getValidationMessage(validationErrors.outputUnit)}
+            onChangeField={changeField}
+          />
         </FlexibleRow>
         {['outputQty', 'outputUnit'].includes(lastTypedField) && (
           <UnitSuggestions typedUnit={input.outputUnit} onSelect={selectUnit} />

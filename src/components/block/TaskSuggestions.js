@@ -7,10 +7,11 @@ import { useTaskSuggestions } from '../../hooks/block/useSuggestions';
 import { isBlank } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
 
-/** The earlier tasks that match `description`, or `likelyBlocks` while it is blank. */
-export function TaskSuggestions({ description, likelyBlocks, onSelect }) {
+/** The earlier tasks that match the description of `input`, or the likely ones while it is blank. */
+export function TaskSuggestions({ input, listLikelyBlocks, onSelect }) {
+  const { description } = input;
   const matchingBlocks = useTaskSuggestions(description);
-  const suggestedBlocks = isBlank(description) ? likelyBlocks : matchingBlocks;
+  const suggestedBlocks = isBlank(description) ? listLikelyBlocks(input) : matchingBlocks;
   return (
     suggestedBlocks.length > 0 && (
       <SuggestionRows suggestedBlocks={suggestedBlocks} onSelect={onSelect} />

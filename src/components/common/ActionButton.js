@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Text, useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 
@@ -66,7 +67,7 @@ export function ActionButton({
         {isLoading ? (
           <ActivityIndicator aria-hidden size={ICON_SIZE} color={contentColor} />
         ) : (
-          icon && <Icon source={icon} size={ICON_SIZE} color={contentColor} />
+          icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />
         )}
         <Text variant="labelLarge" style={[styles.label, { color: contentColor }]}>
           {label}

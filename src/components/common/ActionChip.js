@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
@@ -16,7 +17,7 @@ export function ActionChip({ label, icon, isSelected, disabled, ...touchableProp
   return (
     <Touchable disabled={disabled} style={styles.target} {...touchableProps}>
       <View style={[styles.chip, chipColors]}>
-        {icon && <Icon source={icon} size={18} color={colors.primary} />}
+        {icon && <Icon name={icon} size={18} color={colors.primary} />}
         <Text
           variant="labelLarge"
           style={[

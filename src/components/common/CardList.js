@@ -13,6 +13,7 @@ const RowSeparator = () => <View style={styles.spacing} />;
 export function CardList({ query, emptyState, hasFab, ...listProps }) {
   return (
     <FlatList
+      strictMode
       data={query.data}
       keyExtractor={getItemId}
       ItemSeparatorComponent={RowSeparator}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { FAB_SIZE, MIN_TOUCH_SIZE } from '../../constants/tokens';
 
@@ -16,7 +17,7 @@ export function FloatingButton({ icon, label, onPress, isSecondary }) {
       style={[styles.button, { width: size, height: size, backgroundColor }]}
     >
       <Icon
-        source={icon}
+        name={icon}
         size={24}
         color={isSecondary ? colors.onPrimaryContainer : colors.onPrimary}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens';
 
@@ -9,7 +10,7 @@ export function IconAction({ icon, label, disabled, ...touchableProps }) {
   return (
     <Touchable aria-label={label} disabled={disabled} style={styles.button} {...touchableProps}>
       <Icon
-        source={icon}
+        name={icon}
         size={24}
         color={disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { SecondaryText } from './SecondaryText';
 import { Touchable } from './Touchable';
@@ -24,7 +25,7 @@ export function ListRow({
       style={layoutStyles.listRow}
       {...touchableProps}
     >
-      {icon && <Icon source={icon} size={24} color={iconColor ?? colors.primary} />}
+      {icon && <Icon name={icon} size={24} color={iconColor ?? colors.primary} />}
       <View style={layoutStyles.fill}>
         <Text variant="bodyLarge" numberOfLines={titleNumberOfLines} style={styles.text}>
           {title}
@@ -35,7 +36,7 @@ export function ListRow({
       </View>
       {trailing !== null && (
         <View aria-hidden style={styles.trailing}>
-          {trailing ?? <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />}
+          {trailing ?? <Icon name="chevron-right" size={24} color={colors.onSurfaceVariant} />}
         </View>
       )}
     </Touchable>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { ActionButton } from './ActionButton';
+import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { TONES } from '../../constants/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
@@ -30,7 +31,7 @@ export function Notice({ tone = 'info', title, message, action }) {
       aria-live="polite"
       style={[styles.notice, surfaceStyle]}
     >
-      <Icon source={icon} size={20} color={colors[accentRole]} />
+      <Icon name={icon} size={20} color={colors[accentRole]} />
       <View style={styles.content}>
         {title && (
           <Text variant="titleSmall" style={layoutStyles.bold}>

@@ -45,11 +45,12 @@ export function ScreenLayout({
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <LinearGradient
-      colors={colors.backgroundGradient}
-      {...GRADIENT_DIRECTION}
-      style={layoutStyles.fill}
-    >
+    <View style={layoutStyles.fill}>
+      <LinearGradient
+        colors={colors.backgroundGradient}
+        {...GRADIENT_DIRECTION}
+        style={StyleSheet.absoluteFill}
+      />
       {/* Edge-to-edge Android does not resize the window either. The keyboard covers the inset. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -87,7 +88,7 @@ export function ScreenLayout({
           )}
         </View>
       </KeyboardAvoidingView>
-    </LinearGradient>
+    </View>
   );
 }
 

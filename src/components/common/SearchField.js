@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { IconAction } from './IconAction';
 import { layoutStyles } from './layoutStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
@@ -13,7 +14,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }) {
   return (
     <View style={[layoutStyles.centeredColumn, styles.container]}>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
-        <Icon source="magnify" size={24} color={colors.onSurfaceVariant} />
+        <Icon name="magnify" size={24} color={colors.onSurfaceVariant} />
         <TextInput
           role="searchbox"
           aria-label={label}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { STATUS_APPEARANCES } from '../../constants/theme';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
@@ -12,7 +13,7 @@ export function StatusChip({ status, count }) {
   const { containerRole, contentRole, icon } = STATUS_APPEARANCES[status];
   return (
     <View style={[styles.chip, { backgroundColor: colors[containerRole] }]}>
-      <Icon source={icon} size={14} color={colors[contentRole]} />
+      <Icon name={icon} size={14} color={colors[contentRole]} />
       <Text variant="labelMedium" style={{ color: colors[contentRole] }}>
         {translateMessage(`statuses.${status}`)}
         {count !== undefined && `: ${count}`}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Switch, Text, useTheme } from 'react-native-paper';
+import { Switch, Text, useTheme } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { SecondaryText } from './SecondaryText';
 import { Touchable } from './Touchable';
@@ -10,7 +11,7 @@ export function SwitchRow({ icon, title, description, value, onChange }) {
   const { colors } = useTheme();
   return (
     <View style={layoutStyles.listRow}>
-      <Icon source={icon} size={24} color={colors.primary} />
+      <Icon name={icon} size={24} color={colors.primary} />
       <View style={layoutStyles.fill}>
         <Text variant="bodyLarge" style={styles.text}>
           {title}

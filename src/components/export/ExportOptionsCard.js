@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { Divider, Icon, useTheme } from 'react-native-paper';
+import { Divider, useTheme } from 'react-native-paper';
 
 import { ContentOptionRows, PdfOptionRows } from './ExportOptionRows';
 import { FILE_TYPE_ICONS } from './fileTypeIcons';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { EXPORT_FILE_TYPES } from '../../domain/options';
 import { EXPORT_PERIOD_TYPES } from '../../domain/periods';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { OptionRow } from '../common/OptionRow';
 import { SectionCard } from '../common/SectionCard';
@@ -57,7 +58,7 @@ export function ExportOptionsCard({ bindings, overview }) {
         aria-expanded={isExpanded}
         trailing={
           <Icon
-            source={isExpanded ? 'chevron-up' : 'chevron-down'}
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
             size={24}
             color={colors.onSurfaceVariant}
           />

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -7,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { getDayOfMonth } from '../../domain/dates';
 import { isWorkedDay } from '../../domain/dayStatus';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Touchable } from '../common/Touchable';
 
@@ -14,7 +14,7 @@ import { Touchable } from '../common/Touchable';
 export const MAX_CELL_FONT_SCALE = 1.25;
 const CELL_HEIGHT = 44;
 
-/** A month has up to 31 of these, so they omit Paper's Text and Icon wrappers. */
+/** A month has up to 31 of these, so they omit Paper's Text wrapper. */
 export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
   const { colors, fonts } = useTheme();
   const { translateMessage, formatWeekday } = useLocalizer();
@@ -48,7 +48,7 @@ export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
       >
         {dayOfMonth}
       </Text>
-      {icon && <MaterialCommunityIcons aria-hidden name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} />}
     </Touchable>
   );
 }

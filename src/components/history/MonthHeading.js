@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { describeCalendarTotals } from '../../i18n/calendarDescriptions';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
 import { Touchable } from '../common/Touchable';
@@ -20,7 +21,7 @@ export function MonthHeading({ date, totals, onPress }) {
         </Text>
         <SecondaryText>{describeCalendarTotals(totals, localizer)}</SecondaryText>
       </View>
-      <Icon source="calendar-month-outline" size={24} color={colors.primary} />
+      <Icon name="calendar-month-outline" size={24} color={colors.primary} />
     </Touchable>
   );
 }

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateCalendarTotals } from '../../domain/calendar';
 import { describeCalendarTotals } from '../../i18n/calendarDescriptions';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Touchable } from '../common/Touchable';
 
@@ -25,11 +26,11 @@ export function PeriodSummary({ calendar, onPress }) {
       onPress={() => onPress(calendar.period)}
       style={[layoutStyles.row, styles.bar, { backgroundColor: colors.brand }]}
     >
-      <Icon source="chart-box-outline" size={20} color={colors.onBrand} />
+      <Icon name="chart-box-outline" size={20} color={colors.onBrand} />
       <Text variant="labelLarge" style={[layoutStyles.fill, { color: colors.onBrand }]}>
         {totalsText || title}
       </Text>
-      <Icon source="chevron-right" size={20} color={colors.onBrand} />
+      <Icon name="chevron-right" size={20} color={colors.onBrand} />
     </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { removeRepeatedTitle } from '../../domain/notes';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { PressableCard } from '../common/PressableCard';
 import { SecondaryText } from '../common/SecondaryText';
@@ -37,7 +38,7 @@ export const NoteCard = memo(function NoteCard({
         </Text>
       )}
       <View style={layoutStyles.row}>
-        <Icon source={SOURCE_ICONS[source]} size={18} color={colors.primary} />
+        <Icon name={SOURCE_ICONS[source]} size={18} color={colors.primary} />
         <SecondaryText variant="bodySmall" style={layoutStyles.fill}>
           {translateMessage(`notes.sources.${source}`)} · {formatDate(updatedAt, 'medium')}
         </SecondaryText>

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { CategoryField } from '../categories/CategoryField';
 import { FlexibleRow } from '../common/FlexibleRow';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
 import { TextField } from '../common/TextField';
@@ -46,7 +47,7 @@ export function ProposalDetails({ categoryName, ...fieldProps }) {
           ))}
         </View>
         <Icon
-          source={isExpanded ? 'chevron-up' : 'chevron-down'}
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
           size={24}
           color={colors.onSurfaceVariant}
         />

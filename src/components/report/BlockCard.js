@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { calculateDurationMinutes } from '../../domain/blocks';
 import { joinDetails } from '../../i18n/calendarDescriptions';
 import { AttachmentStrip } from '../attachments/AttachmentStrip';
+import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { OverflowMenu } from '../common/OverflowMenu';
 import { PressableCard } from '../common/PressableCard';
@@ -17,6 +18,7 @@ const PREVIEW_LINE_COUNT = 3;
 /** With `isFinal` no text is truncated, because the editor opens only for a Draft. */
 export const BlockCard = memo(function BlockCard({
   block,
+  date,
   categoryName,
   isFinal,
   isOverlapping,
@@ -49,7 +51,7 @@ export const BlockCard = memo(function BlockCard({
           <View style={styles.menu}>
             <OverflowMenu label={translateMessage('report.blockActions')} menuItems={menuItems} />
           </View>
-          <AttachmentStrip attachments={block.attachments} style={styles.attachments} />
+          <AttachmentStrip attachments={block.attachments} date={date} style={styles.attachments} />
         </>
       }
     >
@@ -95,7 +97,7 @@ export const BlockCard = memo(function BlockCard({
 function DetailLine({ icon, color, text, numberOfLines }) {
   return (
     <View style={layoutStyles.row}>
-      <Icon source={icon} size={16} color={color} />
+      <Icon name={icon} size={16} color={color} />
       <Text
         variant="bodyMedium"
         numberOfLines={numberOfLines}

@@ -8,7 +8,7 @@ import { MAX_BLOCKS_PER_REPORT } from '../../domain/limits';
 import { Notice } from '../common/Notice';
 
 /** Each of `blockActions` receives the id of a block. */
-export function BlockList({ report: { blocks, status, categories }, ...blockActions }) {
+export function BlockList({ report: { date, blocks, status, categories }, ...blockActions }) {
   const { translateMessage } = useLocalizer();
   const overlappingBlocks = findOverlappingBlocks(blocks);
   return (
@@ -20,6 +20,7 @@ export function BlockList({ report: { blocks, status, categories }, ...blockActi
         <BlockCard
           key={block.id}
           block={block}
+          date={date}
           categoryName={categories?.find(({ id }) => id === block.categoryId)?.name}
           isFinal={status === 'final'}
           isOverlapping={overlappingBlocks.includes(block)}

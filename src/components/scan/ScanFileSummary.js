@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { ScanFileImage } from './ScanFileImage';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { MAX_PAGES_PER_SCAN } from '../../domain/pageRange';
+import { Icon } from '../common/Icon';
 import { IconAction } from '../common/IconAction';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
@@ -35,7 +36,7 @@ export function ScanFileSummary({ scanFile, pageNumbers, hasThumbnail, disabled,
       {hasThumbnail ? (
         <ScanFileImage scanFile={scanFile} style={styles.thumbnail} />
       ) : (
-        <Icon scanFile={ICONS[kind]} size={32} color={colors.primary} />
+        <Icon name={ICONS[kind]} size={32} color={colors.primary} />
       )}
       <View style={layoutStyles.fill}>
         <Text variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">

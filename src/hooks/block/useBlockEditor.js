@@ -21,10 +21,10 @@ export function useBlockEditor(initialState) {
   const { confirmDeletion } = useFeedback();
   const { runOperation } = useOperation();
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
-  const { content, hasChanges, updateContent, closeEditorDraft, discardEditorDraft } =
+  const { content, getContent, hasChanges, updateContent, closeEditorDraft, discardEditorDraft } =
     useEditorDraft(initialState);
   const { input, attachments } = content;
-  const parsedInput = parseBlockInput(input, block && { block, input: savedContent.input });
+  const stored = block && { block, input: savedContent.input };
   const applyPhotoTimes = usePhotoTimes(initialState, updateContent);
   const attachmentEditor = useAttachmentEditor({
     attachments,
@@ -43,13 +43,15 @@ export function useBlockEditor(initialState) {
 
   /** Saves, then leaves or with `addsNext` starts a new block. Otherwise calls `onInvalid(errors)`. */
   function saveBlock({ addsNext, onInvalid }) {
-    setHasAttemptedSave(true);
+    const latest = getContent();
+    const parsedInput = parseBlockInput(latest.input, stored);
     if (Object.keys(parsedInput.validationErrors).length > 0) {
+      setHasAttemptedSave(true);
       onInvalid(parsedInput.validationErrors);
       return;
     }
     const freesStorage = savedContent.attachments.some(
-      (saved) => !attachments.some(({ id }) => id === saved.id),
+      (saved) => !latest.attachments.some(({ id }) => id === saved.id),
     );
     runOperation(async () => {
       const savedId = await closeEditorDraft(() =>
@@ -57,7 +59,7 @@ export function useBlockEditor(initialState) {
           date,
           blockId,
           content: parsedInput.content,
-          attachments,
+          attachments: latest.attachments,
           freesStorage,
         }),
       );
@@ -79,7 +81,10 @@ export function useBlockEditor(initialState) {
 
   return {
     input,
-    validationErrors: selectVisibleErrors(parsedInput.validationErrors, hasAttemptedSave),
+    validationErrors: selectVisibleErrors(
+      parseBlockInput(input, stored).validationErrors,
+      hasAttemptedSave,
+    ),
     attachmentEditor,
     textInsertion: useTextInsertion(updateInput),
     updateInput,

@@ -14,15 +14,15 @@ export function useInitialBlockState(date, blockId) {
   const loadState = useCallback(async () => {
     const report = await reportService.getReportOnDate(date);
     const block = report.blocks.find(({ id }) => id === blockId);
-    const { input, likelyBlocks } = block
-      ? { input: convertBlockToInput(block, decimalSeparator), likelyBlocks: [] }
+    const { input, listLikelyBlocks } = block
+      ? { input: convertBlockToInput(block, decimalSeparator), listLikelyBlocks: () => [] }
       : await suggestionService.suggestNewBlock(report);
     const editorDraftKey = getBlockEditorDraftKey(date, blockId);
     return {
       date,
       blockId,
       block,
-      likelyBlocks,
+      listLikelyBlocks,
       otherBlocks: report.blocks.filter(({ id }) => id !== blockId),
       editorDraftKey,
       savedContent: { input, attachments: block?.attachments ?? [] },

@@ -50,6 +50,8 @@ export function useEditorDraft({ editorDraftKey, savedContent, restoredContent }
 
   return {
     content,
+    // For handlers, which then need not change with every keystroke.
+    getContent: useCallback(() => contentRef.current, []),
     hasChanges: !isDeepEqual(savedContent, content),
     updateContent,
     closeEditorDraft,

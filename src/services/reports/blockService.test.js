@@ -132,10 +132,22 @@ describe('a weekly timetable', () => {
     }
   });
 
+  async function suggestNewBlock(report, typedInput) {
+    const { input, listLikelyBlocks } = await services.suggestionService.suggestNewBlock(report);
+    return { input, likelyBlocks: listLikelyBlocks({ ...input, ...typedInput }) };
+  }
+
+  test('the likely tasks follow a typed start time', async () => {
+    const { likelyBlocks } = await suggestNewBlock(
+      { date: '2026-10-13', blocks: [] },
+      { startTime: '1' },
+    );
+
+    expect(likelyBlocks[0].description).toBe('Scouts');
+  });
+
   test('a first block starts at the usual time of its weekday, with three likely tasks', async () => {
-    expect(
-      await services.suggestionService.suggestNewBlock({ date: '2026-10-13', blocks: [] }),
-    ).toMatchObject({
+    expect(await suggestNewBlock({ date: '2026-10-13', blocks: [] })).toMatchObject({
       input: { startTime: '07:00' },
       likelyBlocks: [
         { description: 'Class 7A' },
@@ -147,7 +159,7 @@ describe('a weekly timetable', () => {
 
   test('a task that the day already has is not likely', async () => {
     const report = { date: '2026-10-13', blocks: createDay(['07:00', 'class 7a']) };
-    const { likelyBlocks } = await services.suggestionService.suggestNewBlock(report);
+    const { likelyBlocks } = await suggestNewBlock(report);
 
     expect(likelyBlocks.map(({ description }) => description)).toEqual([
       'Class 8B',

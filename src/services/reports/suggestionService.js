@@ -2,6 +2,7 @@ import { createEmptyBlockInput } from '../../domain/blockInput';
 import { clearArchivedCategories } from '../../domain/categories';
 import { formatIsoDate } from '../../domain/dates';
 import { findLikelyTasks, findUsualStartTime } from '../../domain/routine';
+import { parseTimeRangeInput } from '../../domain/timeInput';
 
 const MAX_TASK_SUGGESTIONS = 4;
 const MAX_UNIT_SUGGESTIONS = 100;
@@ -41,18 +42,20 @@ export function createSuggestionService({
     return options;
   }
 
-  /** Returns the `input` that a new block of `report` starts with, and its `likelyBlocks`. */
+  /** Returns the `input` that a new block of `report` starts with, and `listLikelyBlocks(input)`. */
   async function suggestNewBlock(report) {
     const recentBlocks = await blockRepository.listRecentBlocks(report.date);
     const input = createEmptyBlockInput(
       report.blocks,
       findUsualStartTime(recentBlocks, report.date),
     );
-    const likelyBlocks = clearArchivedCategories(
-      findLikelyTasks(recentBlocks, report, input.startTime),
-      await categoryRepository.listRecords(),
-    );
-    return { input, likelyBlocks };
+    const categories = await categoryRepository.listRecords();
+    const listLikelyBlocks = (currentInput) =>
+      clearArchivedCategories(
+        findLikelyTasks(recentBlocks, report, parseTimeRangeInput(currentInput).startTime),
+        categories,
+      );
+    return { input, listLikelyBlocks };
   }
 
   return { suggestTasks, suggestUnits, suggestReports, suggestNewBlock };
