@@ -4,9 +4,9 @@ import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createPhotoFile, createTodaysReport, getBlockCards, TEST_TIME } from './support/reports';
 
-const MAX_TAP_COUNT = 15;
+const MAX_TAP_COUNT = 11;
 
-test('a routine day takes at most 15 taps from History to the preview', async ({ page }) => {
+test('a routine day takes at most 11 taps from History to the preview', async ({ page }) => {
   const blocks = Array(5).fill({ outputQty: 10, outputUnit: 'letters' });
   await openApp(page, { now: TEST_TIME, dataset: { reports: [{ date: '2026-10-14', blocks }] } });
   const photos = await Promise.all(['a.jpg', 'b.jpg'].map((name) => createPhotoFile(name)));

@@ -7,9 +7,9 @@ import { countRecords } from './recordTypes';
 import { createSnapshotLoader } from './snapshotLoader';
 import { requireFreeSpace, verifyFileSize } from './storageChecks';
 import { writeTextFile } from './textFileWriter';
-import { createYieldingReporter } from './yieldingReporter';
 import { ErrorCode, hasErrorCode } from '../../domain/errors';
 import { joinFileUri } from '../../utils/fileNames';
+import { createYieldingReporter } from '../yieldingReporter';
 
 const SIZE_WARNING_BYTES = 200_000_000;
 const PERIOD_NAME_LENGTHS = { year: 'yyyy'.length, month: 'yyyy-MM'.length };

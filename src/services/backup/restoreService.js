@@ -6,9 +6,9 @@ import { countRecords, loadRecords } from './recordTypes';
 import { createRestoreExecutor } from './restoreExecutor';
 import { createRestorePlan } from './restorePlan';
 import { prepareMerge, prepareReplacement } from './restoreTransaction';
-import { createYieldingReporter } from './yieldingReporter';
 import { mapValues, pickFields } from '../../utils/collections';
 import { logWarning } from '../../utils/logging';
+import { createYieldingReporter } from '../yieldingReporter';
 
 /**
  * A restore has two passes. `openBackup` or `openSnapshot` validates and changes no data. Then

@@ -1,4 +1,4 @@
-import { createYieldingReporter } from '../backup/yieldingReporter';
+import { createYieldingReporter } from '../yieldingReporter';
 
 const STAGE_RANGES = {
   preparing: [0, 0.25],

@@ -5,7 +5,7 @@ import { createSnapshotReader } from './snapshotReader';
 import { ErrorCode, hasErrorCode } from '../../../domain/errors';
 import { logWarning } from '../../../utils/logging';
 import { createSerialQueue } from '../../../utils/serialQueue';
-import { createYieldingReporter } from '../yieldingReporter';
+import { createYieldingReporter } from '../../yieldingReporter';
 
 // A run shares the JavaScript thread with whatever the user is doing.
 const YIELD_INTERVAL_MS = 2;

@@ -3,8 +3,8 @@ import {
   unstable_scheduleCallback as scheduleCallback,
 } from 'scheduler';
 
-import { throwIfCancelled } from '../../domain/errors';
-import { createStepReporter } from '../../utils/progressSteps';
+import { throwIfCancelled } from '../domain/errors';
+import { createStepReporter } from '../utils/progressSteps';
 
 const YIELD_INTERVAL_MS = 80;
 
