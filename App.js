@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +14,9 @@ import { ServicesContext } from './src/contexts/ServicesContext';
 import { SettingsProvider, useSettings } from './src/contexts/SettingsContext';
 import { useStartup } from './src/hooks/app/useStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
+
+// Otherwise the splash screen hides at the first view, which is empty until startup ends.
+preventAutoHideAsync();
 
 /** `adapters` implements docs/adapters.md. */
 export function App({ adapters }) {

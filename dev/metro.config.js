@@ -2,11 +2,13 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../metro.config');
 const { handleDevRequest } = require('./server/middleware');
 
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
   handleDevRequest(request, response, () => metroMiddleware(request, response, next));

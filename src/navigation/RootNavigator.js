@@ -33,32 +33,33 @@ import { VoiceRecorderScreen } from '../screens/VoiceRecorderScreen';
 
 const Stack = createStackNavigator();
 
-const SCREENS = {
-  Tabs: TabNavigator,
-  ProfileSetup: ProfileSetupScreen,
-  ProfileEditor: ProfileEditorScreen,
-  ReportEditor: ReportEditorScreen,
-  ReportSearch: ReportSearchScreen,
-  BlockEditor: BlockEditorScreen,
-  AttachmentViewer: AttachmentViewerScreen,
-  MonthlyPdf: MonthlyPdfScreen,
-  PdfPreview: PdfPreviewScreen,
-  NoteEditor: NoteEditorScreen,
-  NotePicker: NotePickerScreen,
-  VoiceRecorder: VoiceRecorderScreen,
-  ScanText: ScanTextScreen,
-  Backup: BackupScreen,
-  Restore: RestoreScreen,
-  AbsenceEditor: AbsenceEditorScreen,
-  Summary: SummaryScreen,
-  CategoryList: CategoryListScreen,
-  CategoryEditor: CategoryEditorScreen,
-  CategoryTasks: CategoryTasksScreen,
-  PhotoImport: PhotoImportScreen,
-  AutomaticBackup: AutomaticBackupScreen,
-  SummaryNotePicker: SummaryNotePickerScreen,
-  ReportFormat: ReportFormatScreen,
-  About: AboutScreen,
+// A getter defers the evaluation of a screen's modules until it is opened.
+const SCREEN_GETTERS = {
+  Tabs: () => TabNavigator,
+  ProfileSetup: () => ProfileSetupScreen,
+  ProfileEditor: () => ProfileEditorScreen,
+  ReportEditor: () => ReportEditorScreen,
+  ReportSearch: () => ReportSearchScreen,
+  BlockEditor: () => BlockEditorScreen,
+  AttachmentViewer: () => AttachmentViewerScreen,
+  MonthlyPdf: () => MonthlyPdfScreen,
+  PdfPreview: () => PdfPreviewScreen,
+  NoteEditor: () => NoteEditorScreen,
+  NotePicker: () => NotePickerScreen,
+  VoiceRecorder: () => VoiceRecorderScreen,
+  ScanText: () => ScanTextScreen,
+  Backup: () => BackupScreen,
+  Restore: () => RestoreScreen,
+  AbsenceEditor: () => AbsenceEditorScreen,
+  Summary: () => SummaryScreen,
+  CategoryList: () => CategoryListScreen,
+  CategoryEditor: () => CategoryEditorScreen,
+  CategoryTasks: () => CategoryTasksScreen,
+  PhotoImport: () => PhotoImportScreen,
+  AutomaticBackup: () => AutomaticBackupScreen,
+  SummaryNotePicker: () => SummaryNotePickerScreen,
+  ReportFormat: () => ReportFormatScreen,
+  About: () => AboutScreen,
 };
 // Two open editors of one block would share an editor draft.
 const ID_GETTERS = { BlockEditor: ({ params }) => `${params.date}:${params.blockId}` };
@@ -84,8 +85,13 @@ export function RootNavigator({ editorDrafts }) {
       documentTitle={DOCUMENT_TITLE_OPTIONS}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={ID_GETTERS[name]} />
+        {Object.entries(SCREEN_GETTERS).map(([name, getComponent]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            getId={ID_GETTERS[name]}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,9 +17,13 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 const Tab = createBottomTabNavigator();
 
 const TABS = {
-  History: { component: HistoryScreen, labelKey: 'tabs.history', icon: 'clipboard-text-clock' },
-  Notes: { component: NoteListScreen, labelKey: 'tabs.notes', icon: 'note-text' },
-  Profile: { component: ProfileScreen, labelKey: 'tabs.profile', icon: 'account-circle' },
+  History: {
+    getComponent: () => HistoryScreen,
+    labelKey: 'tabs.history',
+    icon: 'clipboard-text-clock',
+  },
+  Notes: { getComponent: () => NoteListScreen, labelKey: 'tabs.notes', icon: 'note-text' },
+  Profile: { getComponent: () => ProfileScreen, labelKey: 'tabs.profile', icon: 'account-circle' },
 };
 
 export function TabNavigator() {
@@ -27,8 +31,8 @@ export function TabNavigator() {
   useBackupSchedule();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {Object.entries(TABS).map(([name, { component }]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {Object.entries(TABS).map(([name, { getComponent }]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tab.Navigator>
   );

@@ -2,14 +2,14 @@ import { useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { EvidenceCard } from '../components/attachments/EvidenceCard';
-import { TaskCard } from '../components/block/TaskCard';
-import { TimeRangeCard } from '../components/block/TimeRangeCard';
+import { BlockFields } from '../components/block/BlockFields';
 import { ActionButton } from '../components/common/ActionButton';
 import { FlexibleRow } from '../components/common/FlexibleRow';
 import { Notice } from '../components/common/Notice';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { BlockEditorContext } from '../contexts/BlockEditorContext';
 import { useLocalizer } from '../contexts/LocalizerContext';
 import { MAX_BLOCKS_PER_REPORT } from '../domain/limits';
 import { useBlockEditor } from '../hooks/block/useBlockEditor';
@@ -40,7 +40,7 @@ function BlockForm({ title, subtitle, initialState }) {
   const { translateMessage, getValidationMessage } = useLocalizer();
   const { showAlert } = useFeedback();
   const editor = useBlockEditor(initialState);
-  const { input, validationErrors, attachmentEditor, textInsertion } = editor;
+  const { attachmentEditor, textInsertion, saveBlock, deleteBlock } = editor;
   const scrollViewRef = useRef(null);
   const quantityFieldRef = useRef(null);
 
@@ -88,47 +88,41 @@ function BlockForm({ title, subtitle, initialState }) {
           mode="outlined"
           label={translateMessage('block.saveAndAddNext')}
           disabled={attachmentEditor.isImporting}
-          onPress={() => editor.saveBlock({ addsNext: true, onInvalid: showFirstError })}
+          onPress={() => saveBlock({ addsNext: true, onInvalid: showFirstError })}
         />
       )}
       <ActionButton
         label={translateMessage('common.save')}
         style={styles.saveButton}
         disabled={attachmentEditor.isImporting}
-        onPress={() => editor.saveBlock({ onInvalid: showFirstError })}
+        onPress={() => saveBlock({ onInvalid: showFirstError })}
       />
     </FlexibleRow>
   );
 
   return (
-    <ScreenLayout title={title} subtitle={subtitle} actions={actions} footer={footer}>
-      <ScrollContent ref={scrollViewRef} onContentSizeChange={scrollToNewAttachments}>
-        {restoredContent && <Notice message={translateMessage('editor.restored')} />}
-        <TimeRangeCard
-          startText={input.startTime}
-          endText={input.endTime}
-          startError={getValidationMessage(validationErrors.startTime)}
-          endError={getValidationMessage(validationErrors.endTime)}
-          otherBlocks={otherBlocks}
-          updateInput={editor.updateInput}
-        />
-        <TaskCard
-          editor={editor}
-          listLikelyBlocks={listLikelyBlocks}
-          quantityFieldRef={quantityFieldRef}
-        />
-        <EvidenceCard date={date} attachmentEditor={attachmentEditor} />
-        {block && (
-          <ActionButton
-            mode="text"
-            isDestructive
-            icon="delete-outline"
-            label={translateMessage('block.deleteBlock')}
-            onPress={editor.deleteBlock}
+    <BlockEditorContext value={editor}>
+      <ScreenLayout title={title} subtitle={subtitle} actions={actions} footer={footer}>
+        <ScrollContent ref={scrollViewRef} onContentSizeChange={scrollToNewAttachments}>
+          {restoredContent && <Notice message={translateMessage('editor.restored')} />}
+          <BlockFields
+            otherBlocks={otherBlocks}
+            listLikelyBlocks={listLikelyBlocks}
+            quantityFieldRef={quantityFieldRef}
           />
-        )}
-      </ScrollContent>
-    </ScreenLayout>
+          <EvidenceCard date={date} attachmentEditor={attachmentEditor} />
+          {block && (
+            <ActionButton
+              mode="text"
+              isDestructive
+              icon="delete-outline"
+              label={translateMessage('block.deleteBlock')}
+              onPress={deleteBlock}
+            />
+          )}
+        </ScrollContent>
+      </ScreenLayout>
+    </BlockEditorContext>
   );
 }
 

@@ -18,6 +18,7 @@ import { createNoteService } from './noteService';
 import { createPhotoImportService } from './photoImport/photoImportService';
 import { createPhotoImportWriter } from './photoImport/photoImportWriter';
 import { createProfileService } from './profileService';
+import { createQueryCache } from './queryCache';
 import { createReminderService } from './reminderService';
 import { createBlockService } from './reports/blockService';
 import { createReportService } from './reports/reportService';
@@ -34,6 +35,7 @@ import { createSummaryService } from './summaryService';
 // A factory receives the adapters, the repositories, the clock and the services above it.
 const SERVICE_FACTORIES = {
   changeService: createChangeService,
+  queryCache: createQueryCache,
   storageReserve: createStorageReserve,
   temporaryFileService: createTemporaryFileService,
   attachmentStore: createAttachmentStore,

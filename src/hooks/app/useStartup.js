@@ -1,13 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync as loadFonts } from 'expo-font';
-import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 
 import { createServices } from '../../services/createServices';
 import { logWarning } from '../../utils/logging';
-
-// Otherwise the splash screen hides at the first view, which is empty until startup ends.
-preventAutoHideAsync();
 
 const servicePromises = new WeakMap();
 

@@ -17,21 +17,32 @@ async function settleQuery(loadData) {
 /**
  * Calls the memoized `loadData` when it changes and, if `isLive`, after each committed write. A
  * covered screen catches up when it gains the focus. `data` is undefined until the first result, and
- * keeps the previous result during a later load.
+ * keeps the previous result during a later load. With a `cacheKey`, a prefetched result is used at once.
  */
-export function useQuery(loadData, { isLive = true } = {}) {
-  const { changeService } = useServices();
+export function useQuery(loadData, { isLive = true, cacheKey } = {}) {
+  const { changeService, queryCache } = useServices();
   const [state, setState] = useState({ data: undefined, error: null });
   const latestRequestRef = useRef(null);
+
+  const [renderedKey, setRenderedKey] = useState();
+  if (cacheKey !== renderedKey) {
+    setRenderedKey(cacheKey);
+    const data = queryCache.getResult(cacheKey);
+    if (data !== undefined) {
+      setState(shareStructure(state, { data, error: null }));
+    }
+  }
 
   const reloadData = useCallback(async () => {
     const request = { loadData, revision: changeService.getRevision() };
     latestRequestRef.current = request;
-    const nextState = await settleQuery(loadData);
+    const nextState = await settleQuery(
+      cacheKey ? () => queryCache.loadResult({ cacheKey, loadData }) : loadData,
+    );
     if (request === latestRequestRef.current) {
       setState((currentState) => shareStructure(currentState, nextState));
     }
-  }, [changeService, loadData]);
+  }, [cacheKey, changeService, loadData, queryCache]);
 
   useFocusEffect(
     useCallback(() => {

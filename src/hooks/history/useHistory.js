@@ -1,31 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
+import { useCalendarQuery } from './useCalendarQuery';
 import { useServices } from '../../contexts/ServicesContext';
 import { getAnchorDate } from '../../domain/calendar';
 import { getPeriod, isDateInPeriod } from '../../domain/periods';
 import { useOpenAbsence } from '../absences/useOpenAbsence';
 import { useNativeAd } from '../ads/useNativeAd';
 import { useOperation } from '../common/useOperation';
-import { useQuery } from '../common/useQuery';
 import { useToday } from '../common/useToday';
 import { useDeleteReport } from '../report/useDeleteReport';
 import { useOpenReport } from '../report/useOpenReport';
 
 export function useHistory() {
   const navigation = useNavigation();
-  const { reportService, summaryService } = useServices();
+  const { reportService } = useServices();
   const today = useToday();
   const [periodType, setPeriodType] = useState('month');
   // null follows today, so that the current period advances when the date changes.
   const [selectedDate, setSelectedDate] = useState(null);
   const anchorDate = selectedDate ?? today;
-  const query = useQuery(
-    useCallback(
-      () => summaryService.getCalendar(getPeriod(periodType, anchorDate), today),
-      [summaryService, periodType, anchorDate, today],
-    ),
-  );
+  const query = useCalendarQuery(periodType, anchorDate, today);
   const openReport = useOpenReport();
   const openAbsence = useOpenAbsence();
   const { runOperation } = useOperation();

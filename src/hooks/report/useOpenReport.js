@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { createReportQuery } from './useReportQuery';
+import { useServices } from '../../contexts/ServicesContext';
+
 /** Returns `openReport(date)`. A day without a report opens empty, and nothing is stored. */
 export function useOpenReport() {
   const navigation = useNavigation();
+  const services = useServices();
   return useCallback(
-    (date) => {
+    async (date) => {
+      // The editor then renders once, with its content.
+      await services.queryCache.prefetchResult(createReportQuery(services, date));
       const { routes } = (navigation.getParent() ?? navigation).getState();
       if (!routes.some(({ name, params }) => name === 'ReportEditor' && params.date === date)) {
         navigation.push('ReportEditor', { date });
       }
     },
-    [navigation],
+    [navigation, services],
   );
 }
