@@ -7,7 +7,8 @@ const baseURL = `http://localhost:${port}`;
 
 module.exports = defineConfig({
   testDir: 'e2e',
-  testMatch: process.env.LARGE_TESTS ? /\.large\.spec\.js$/ : /(?<!\.large)\.spec\.js$/,
+  testMatch: '*.spec.js',
+  [process.env.LARGE_TESTS ? 'grep' : 'grepInvert']: /@large|\.large\.spec/,
   fullyParallel: true,
   workers: 2,
   retries: 0,
@@ -20,7 +21,10 @@ module.exports = defineConfig({
     locale: 'en-US',
     actionTimeout: 30000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+    },
   },
   webServer: {
     command: `npm run preview -- --port ${port}`,

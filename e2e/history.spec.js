@@ -7,7 +7,7 @@ import {
   getRadio,
   getText,
 } from './support/controls';
-import { pickDate, navigateToDay } from './support/datePicker';
+import { navigateToDay, pickDate } from './support/datePicker';
 import { expect, test } from './support/fixtures';
 import {
   addBlock,
@@ -17,6 +17,7 @@ import {
   getReportRows,
   TEST_TIME,
 } from './support/reports';
+import { CLOCK_TEST } from './support/tags';
 
 const createDataset = (dates) => ({ reports: dates.map((date) => ({ date })) });
 
@@ -84,31 +85,33 @@ test('a long press deletes a report after a confirmation', async ({ page }) => {
   await expect(getReportRows(page)).toHaveText([/12 Oct/]);
 });
 
-test('the week cells show each status, open their day without storing it, and follow the date', async ({
-  page,
-}) => {
-  const reports = [{ date: '2026-10-12', status: 'final' }, { date: '2026-10-14' }];
-  await openApp(page, { now: TEST_TIME, dataset: { reports } });
-  await getRadio(page, 'Week').click();
-  const todayCell = page.locator('[aria-current=date]');
+test(
+  'the week cells show each status, open their day without storing it, and follow the date',
+  CLOCK_TEST,
+  async ({ page }) => {
+    const reports = [{ date: '2026-10-12', status: 'final' }, { date: '2026-10-14' }];
+    await openApp(page, { now: TEST_TIME, dataset: { reports } });
+    await getRadio(page, 'Week').click();
+    const todayCell = page.locator('[aria-current=date]');
 
-  await expect(getButton(page, 'Monday, 12 October 2026: Final')).toBeEnabled();
-  await expect(getButton(page, 'Wednesday, 14 October 2026: Draft')).toBeEnabled();
-  await expect(getButton(page, 'Saturday, 17 October 2026: Non-working day')).toBeEnabled();
-  await expect(todayCell).toHaveAccessibleName(/^Thursday/);
+    await expect(getButton(page, 'Monday, 12 October 2026: Final')).toBeEnabled();
+    await expect(getButton(page, 'Wednesday, 14 October 2026: Draft')).toBeEnabled();
+    await expect(getButton(page, 'Saturday, 17 October 2026: Non-working day')).toBeEnabled();
+    await expect(todayCell).toHaveAccessibleName(/^Thursday/);
 
-  await todayCell.click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Tuesday, 13 October 2026: Missing').click();
-  await addBlock(page, '8', '9');
-  await expect(getBlockCards(page)).toHaveCount(1);
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Tuesday, 13 October 2026: Draft')).toBeVisible();
-  await expect(getReportRows(page)).toHaveText([/14 Oct/, /13 Oct/, /12 Oct/]);
+    await todayCell.click();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Tuesday, 13 October 2026: Missing').click();
+    await addBlock(page, '8', '9');
+    await expect(getBlockCards(page)).toHaveCount(1);
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, 'Tuesday, 13 October 2026: Draft')).toBeVisible();
+    await expect(getReportRows(page)).toHaveText([/14 Oct/, /13 Oct/, /12 Oct/]);
 
-  await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
-  await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet');
-});
+    await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
+    await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet');
+  },
+);
 
 test('an absence is recorded in three taps, extended over a weekend and deleted', async ({
   page,

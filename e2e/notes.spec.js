@@ -1,6 +1,7 @@
 import { callDevControl, openApp, terminateAndRelaunch } from './support/app';
 import { answerDialog, fillFields, getButton, getField, getTab, getText } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { CLOCK_TEST } from './support/tags';
 import { DICTATED_SENTENCES } from '../dev/adapters/dictationScript';
 
 async function pressRecordInNotes(page) {
@@ -113,19 +114,23 @@ test('dictated text survives the background and termination', async ({ page }) =
   await expect(getField(page, 'Body')).toHaveValue(/^The team/);
 });
 
-test('the second tap of a double tap on Record does not press Stop', async ({ page }) => {
-  await openApp(page, { now: '2026-10-15T16:00', dataset: {} });
-  await getTab(page, 'Notes').click();
-  await getButton(page, 'Record voice note').click();
-  await getButton(page, 'Record').hover();
-  await page.clock.pauseAt('2026-10-15T17:00');
+test(
+  'the second tap of a double tap on Record does not press Stop',
+  CLOCK_TEST,
+  async ({ page }) => {
+    await openApp(page, { now: '2026-10-15T16:00', dataset: {} });
+    await getTab(page, 'Notes').click();
+    await getButton(page, 'Record voice note').click();
+    await getButton(page, 'Record').hover();
+    await page.clock.pauseAt('2026-10-15T17:00');
 
-  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await expect(getButton(page, 'Stop')).toBeVisible();
-  }
-  await page.clock.resume();
+    for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await expect(getButton(page, 'Stop')).toBeVisible();
+    }
+    await page.clock.resume();
 
-  await expect(page.getByText('The team meeting started at nine.')).toBeVisible();
-});
+    await expect(page.getByText('The team meeting started at nine.')).toBeVisible();
+  },
+);

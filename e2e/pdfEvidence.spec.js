@@ -11,6 +11,7 @@ import {
 } from '../testing/fixtures/scanDocuments';
 import { measureRecall } from '../testing/wordMetrics';
 import { recognizePages } from './support/pdfContent';
+import { LARGE_TEST } from './support/tags';
 import { encryptPdf } from '../testing/fixtures/encryptPdf';
 import { createPhotoJpeg } from '../testing/fixtures/photos';
 
@@ -26,48 +27,52 @@ async function seedAttachments(exporter, attachments) {
 const listImagePageIndexes = ({ pages }) =>
   [...pages.keys()].filter((pageIndex) => pages[pageIndex].images.length > 0);
 
-test('a long screenshot is cut into parts that can be read at the smallest size', async ({
-  exporter,
-}) => {
-  const chat = createChatPage({ messageCount: 60 });
-  await seedAttachments(exporter, [
-    { fileName: 'chat.png', bytes: await createScreenshotPng(chat) },
-  ]);
-  const pdf = await exporter.exportPeriod({ maxBytes: 1 });
+test(
+  'a long screenshot is cut into parts that can be read at the smallest size',
+  LARGE_TEST,
+  async ({ exporter }) => {
+    const chat = createChatPage({ messageCount: 60 });
+    await seedAttachments(exporter, [
+      { fileName: 'chat.png', bytes: await createScreenshotPng(chat) },
+    ]);
+    const pdf = await exporter.exportPeriod({ maxBytes: 1 });
 
-  expect(pdf.text.match(/Evidence 1 \(\d+\/\d+\)/g)).toEqual(
-    pdf.images.map((_, index) => `Evidence 1 (${index + 1}/${pdf.images.length})`),
-  );
-  expect(Math.min(...pdf.images.map(({ width }) => (width / 72) * 25.4))).toBeGreaterThan(55);
-  const { recall } = measureRecall(
-    chat.expectedText,
-    await recognizePages(pdf, listImagePageIndexes(pdf)),
-  );
-  expect(recall).toBeGreaterThanOrEqual(MIN_RECALL);
-});
-
-test('a full-page letter follows the signatures, and can be read at the largest and smallest size', async ({
-  exporter,
-}) => {
-  const letter = createProsePage({ paragraphCount: 3 });
-  const bytes = await createPageJpeg(letter, { skewDegrees: 1 });
-  await seedAttachments(exporter, [{ fileName: 'letter.jpg', bytes, isFullPage: true }]);
-  await exporter.services.settingsService.updateSettings({ paperSize: 'f4' });
-
-  for (const pdf of [
-    await exporter.exportDaily(),
-    await exporter.exportPeriod({ maxBytes: 1, templateId: 'compact' }),
-  ]) {
-    const [{ width, pixelWidth }] = pdf.pages.at(-1).images;
-    expect(width).toBeGreaterThan(480);
-    expect((pixelWidth / width) * 72).toBeGreaterThanOrEqual(150);
+    expect(pdf.text.match(/Evidence 1 \(\d+\/\d+\)/g)).toEqual(
+      pdf.images.map((_, index) => `Evidence 1 (${index + 1}/${pdf.images.length})`),
+    );
+    expect(Math.min(...pdf.images.map(({ width }) => (width / 72) * 25.4))).toBeGreaterThan(55);
     const { recall } = measureRecall(
-      letter.expectedText,
-      await recognizePages(pdf, [pdf.pageCount - 1]),
+      chat.expectedText,
+      await recognizePages(pdf, listImagePageIndexes(pdf)),
     );
     expect(recall).toBeGreaterThanOrEqual(MIN_RECALL);
-  }
-});
+  },
+);
+
+test(
+  'a full-page letter follows the signatures, and can be read at the largest and smallest size',
+  LARGE_TEST,
+  async ({ exporter }) => {
+    const letter = createProsePage({ paragraphCount: 3 });
+    const bytes = await createPageJpeg(letter, { skewDegrees: 1 });
+    await seedAttachments(exporter, [{ fileName: 'letter.jpg', bytes, isFullPage: true }]);
+    await exporter.services.settingsService.updateSettings({ paperSize: 'f4' });
+
+    for (const pdf of [
+      await exporter.exportDaily(),
+      await exporter.exportPeriod({ maxBytes: 1, templateId: 'compact' }),
+    ]) {
+      const [{ width, pixelWidth }] = pdf.pages.at(-1).images;
+      expect(width).toBeGreaterThan(480);
+      expect((pixelWidth / width) * 72).toBeGreaterThanOrEqual(150);
+      const { recall } = measureRecall(
+        letter.expectedText,
+        await recognizePages(pdf, [pdf.pageCount - 1]),
+      );
+      expect(recall).toBeGreaterThanOrEqual(MIN_RECALL);
+    }
+  },
+);
 
 test('attached PDFs are appended once each: copied, rasterized, or named if they cannot be opened', async ({
   exporter,

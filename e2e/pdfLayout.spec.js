@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { countOccurrences } from './support/pdfContent';
 import { createMarchReports, test } from './support/pdfExporter';
+import { LARGE_TEST } from './support/tags';
 import { SAMPLE_PROFILE } from '../dev/sampleData/sampleProfile';
 import { TEMPLATE_IDS } from '../src/domain/options';
 import { listPeriodDates } from '../src/domain/periods';
@@ -155,25 +156,29 @@ for (const templateId of TEMPLATE_IDS) {
   });
 }
 
-test('with one block of 1 to 120 lines, the total and signatures never have a page to themselves', async ({
-  exporter,
-}) => {
-  const period = { type: 'custom', startDate: '2026-01-01', endDate: '2026-04-30' };
-  const reports = listPeriodDates(period).map((date, dayIndex) => ({
-    date,
-    blocks: [{ implementationPoints: createLines(dayIndex + 1).join('\n') }],
-  }));
-  await exporter.seedReports({ reports });
-  const { pages } = await exporter.exportPeriod({ period, hasPagePerDay: true });
+test(
+  'with one block of 1 to 120 lines, the total and signatures never have a page to themselves',
+  LARGE_TEST,
+  async ({ exporter }) => {
+    const period = { type: 'custom', startDate: '2026-01-01', endDate: '2026-04-30' };
+    const reports = listPeriodDates(period).map((date, dayIndex) => ({
+      date,
+      blocks: [{ implementationPoints: createLines(dayIndex + 1).join('\n') }],
+    }));
+    await exporter.seedReports({ reports });
+    const { pages } = await exporter.exportPeriod({ period, hasPagePerDay: true });
 
-  const lastLineNumbers = pages.flatMap(
-    ({ text }) =>
-      text.match(
-        /Step (\d+) done Daily total 1 h Approved by:.*Prepared by:.*\d{18}.*\d{18}/,
-      )?.[1] ?? [],
-  );
-  expect(lastLineNumbers.map(Number)).toEqual(Array.from({ length: 120 }, (_, index) => index + 1));
-});
+    const lastLineNumbers = pages.flatMap(
+      ({ text }) =>
+        text.match(
+          /Step (\d+) done Daily total 1 h Approved by:.*Prepared by:.*\d{18}.*\d{18}/,
+        )?.[1] ?? [],
+    );
+    expect(lastLineNumbers.map(Number)).toEqual(
+      Array.from({ length: 120 }, (_, index) => index + 1),
+    );
+  },
+);
 
 test('pages have the selected paper size', async ({ exporter }) => {
   await exporter.seedReports({ reports: [{}] });

@@ -12,6 +12,7 @@ import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createPhotoFile, getBlockCards, getReportRows, openReportEditor } from './support/reports';
 import { allowWarnings } from '../testing/warnings';
+import { CLOCK_TEST } from './support/tags';
 
 async function tapTwice(page, locator) {
   await locator.click({ trial: true });
@@ -91,22 +92,26 @@ test('an import that is terminated after some of 8 photos continues at the next 
   await expect(getText(page, '8 of 10 attached')).toBeVisible();
 });
 
-test('input that was typed on full storage is restored once space was freed', async ({ page }) => {
-  allowWarnings(/editor draft failed/);
-  await openReportEditor(page);
-  await getBlockCards(page).click();
-  await callDevControl(page, 'setControl', 'storage', 'full');
-  await Promise.all([
-    page.waitForEvent('console'),
-    getField(page, 'Output').fill('Typed while full'),
-  ]);
-  await callDevControl(page, 'setControl', 'storage', null);
-  await page.clock.runFor(1000);
+test(
+  'input that was typed on full storage is restored once space was freed',
+  CLOCK_TEST,
+  async ({ page }) => {
+    allowWarnings(/editor draft failed/);
+    await openReportEditor(page);
+    await getBlockCards(page).click();
+    await callDevControl(page, 'setControl', 'storage', 'full');
+    await Promise.all([
+      page.waitForEvent('console'),
+      getField(page, 'Output').fill('Typed while full'),
+    ]);
+    await callDevControl(page, 'setControl', 'storage', null);
+    await page.clock.runFor(1000);
 
-  await terminateAndRelaunch(page);
+    await terminateAndRelaunch(page);
 
-  await expect(getField(page, 'Output')).toHaveValue('Typed while full');
-});
+    await expect(getField(page, 'Output')).toHaveValue('Typed while full');
+  },
+);
 
 test('on full storage, a block of a Final report and a saved photo can be deleted', async ({
   page,

@@ -2,6 +2,8 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 
 const EXECUTABLE_NAMES = [
+  // It opens a page faster than the full browser.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -1,3 +1,8 @@
+import { test } from '@playwright/test';
+
+import { shiftDate } from './shiftDate';
+import { CLOCK_TEST } from './tags';
+
 /** Calls a function of `window.devControls` and resolves to its result. */
 export function callDevControl(page, functionName, ...parameters) {
   return page.evaluate(
@@ -12,8 +17,10 @@ export function callDevControl(page, functionName, ...parameters) {
  * clock, which keeps running; give a string an offset if the test sets `timezoneId`.
  */
 export async function openApp(page, { query = {}, dataset, now } = {}) {
-  if (now !== undefined) {
+  if (now && test.info().tags.includes(CLOCK_TEST.tag)) {
     await page.clock.install({ time: now });
+  } else if (now) {
+    await page.addInitScript(shiftDate, new Date(now) - Date.now());
   }
   await page.addInitScript(`window.initialDataset = ${JSON.stringify(dataset)}`);
   await page.goto(`/?${new URLSearchParams(query)}`);

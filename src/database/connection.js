@@ -66,10 +66,12 @@ export function createConnection(driver) {
       );
       // The queue already isolates reads, so BEGIN waits for the first write.
       let beginning = null;
+      let hasBegun = false;
       const beginBefore =
         (executeSql) =>
         async (...parameters) => {
           await (beginning ??= unqueuedExecutor.executeScript('BEGIN'));
+          hasBegun = true;
           return executeSql(...parameters);
         };
       try {
@@ -78,7 +80,7 @@ export function createConnection(driver) {
           executeScript: beginBefore(unqueuedExecutor.executeScript),
           executeStatement: beginBefore(unqueuedExecutor.executeStatement),
         });
-        if (beginning) {
+        if (hasBegun) {
           await unqueuedExecutor.executeScript('COMMIT');
         }
         if (tableNames.size > 0) {
@@ -86,7 +88,7 @@ export function createConnection(driver) {
         }
         return result;
       } catch (error) {
-        if (beginning) {
+        if (hasBegun) {
           // After SQLITE_FULL, SQLite can have rolled back already.
           await unqueuedExecutor
             .executeScript('ROLLBACK')

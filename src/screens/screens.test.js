@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createPhotoJpeg } from '../../testing/fixtures/photos';
@@ -97,6 +97,7 @@ describe('with a profile', () => {
     render(<App adapters={adapters} />);
 
     fireEvent.press(await screen.findByText('Week'));
+    await waitFor(() => expect(screen.getAllByLabelText(/October 2026: /)).toHaveLength(7));
     await expectLabel(/: Draft$/);
     await pressControl('Search reports');
     await typeText('Search reports', 'unknown');

@@ -48,8 +48,8 @@ export function TaskCard({ editor, listLikelyBlocks, quantityFieldRef }) {
         <InsertableField multiline {...bindField('description')} />
         {(lastTypedField === 'description' || isBlank(input.description)) && (
           <TaskSuggestions
-            input={input}
-            listLikelyBlocks={listLikelyBlocks}
+            description={input.description}
+            likelyBlocks={isBlank(input.description) && listLikelyBlocks(input)}
             onSelect={selectTask}
           />
         )}

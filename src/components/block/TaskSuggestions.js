@@ -7,11 +7,10 @@ import { useTaskSuggestions } from '../../hooks/block/useSuggestions';
 import { isBlank } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
 
-/** The earlier tasks that match the description of `input`, or the likely ones while it is blank. */
-export function TaskSuggestions({ input, listLikelyBlocks, onSelect }) {
-  const { description } = input;
+/** The earlier tasks that match `description`, or `likelyBlocks` while it is blank. */
+export function TaskSuggestions({ description, likelyBlocks, onSelect }) {
   const matchingBlocks = useTaskSuggestions(description);
-  const suggestedBlocks = isBlank(description) ? listLikelyBlocks(input) : matchingBlocks;
+  const suggestedBlocks = isBlank(description) ? likelyBlocks : matchingBlocks;
   return (
     suggestedBlocks.length > 0 && (
       <SuggestionRows suggestedBlocks={suggestedBlocks} onSelect={onSelect} />

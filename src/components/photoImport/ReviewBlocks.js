@@ -21,28 +21,26 @@ export function ReviewBlocks({ days, actions, saveAttempt, scrollViewRef, onSele
   const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
 
   const rows = days.flatMap(({ report, blocks }) =>
-    blocks
-      .filter(isChangedBlock)
-      .map((block, index) => (
-        <ReviewRow
-          key={block.id}
-          heading={
-            index === 0 && {
-              date: report.date,
-              isFinal: report.status === 'final',
-              isEmpty: report.blocks.length === 0,
-            }
+    blocks.filter(isChangedBlock).map((block, index) => (
+      <ReviewRow
+        key={block.id}
+        heading={
+          index === 0 && {
+            date: report.date,
+            isFinal: report.status === 'final',
+            isEmpty: report.blocks.length === 0,
           }
-          block={block}
-          otherBlocks={blocks.filter((other) => other !== block).map(({ content }) => content)}
-          categoryName={categories.find(({ id }) => id === block.content.categoryId)?.name}
-          actions={actions}
-          hasAttemptedSave={saveAttempt.count > 0}
-          scrollRequestId={block.id === saveAttempt.invalidBlockId && saveAttempt.count}
-          scrollViewRef={scrollViewRef}
-          onSelectPhoto={onSelectPhoto}
-        />
-      )),
+        }
+        block={block}
+        otherBlocks={blocks.filter((other) => other !== block).map(({ content }) => content)}
+        categoryName={categories.find(({ id }) => id === block.content.categoryId)?.name}
+        actions={actions}
+        hasAttemptedSave={saveAttempt.count > 0}
+        scrollRequestId={block.id === saveAttempt.invalidBlockId && saveAttempt.count}
+        scrollViewRef={scrollViewRef}
+        onSelectPhoto={onSelectPhoto}
+      />
+    )),
   );
   return <View style={styles.rows}>{rows.slice(0, cardCount)}</View>;
 }
