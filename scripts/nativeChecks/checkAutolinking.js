@@ -21,7 +21,7 @@ function checkPackageImport({ name, sourceDir, packageImportPath }) {
       [`${className}.java`, `${className}.kt`].includes(path.basename(filePath)),
     )
     .map((filePath) => fs.readFileSync(path.join(sourceDir, filePath), 'utf8'))
-    .map((source) => source.match(/^package ([\w.]+)/m)?.[1]);
+    .map((sourceCode) => sourceCode.match(/^package ([\w.]+)/m)?.[1]);
   assert.ok(
     declaredPackages.includes(javaPackage),
     `${name} is linked as ${javaPackage}.${className}, but the class is in [${declaredPackages}]`,

@@ -6,17 +6,17 @@ const path = require('node:path');
 const { runExpo } = require('./expoTools');
 
 // Source map paths start at the project directory.
-const ENTRY_SOURCE = '/index.js';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|testing|bench|e2e)\/|\.test\.js$/;
+const ENTRY_PATH = '/index.js';
+const DEVELOPMENT_PATH_PATTERN = /^\/(dev|testing|bench|e2e)\/|\.test\.js$/;
 // Only the output of the React Compiler imports this module.
-const COMPILER_RUNTIME_SOURCE = '/node_modules/react/compiler-runtime.js';
+const COMPILER_RUNTIME_PATH = '/node_modules/react/compiler-runtime.js';
 
 function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
 }
 
 /** Exports the Hermes bundle of `platform` and returns the paths of its modules. */
-function listBundleSources(platform) {
+function listModulePaths(platform) {
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'dayfolio-export-'));
   try {
     runExpo(['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory]);
@@ -28,12 +28,12 @@ function listBundleSources(platform) {
 }
 
 function checkBundle(platform) {
-  const sources = listBundleSources(platform);
-  for (const source of [ENTRY_SOURCE, COMPILER_RUNTIME_SOURCE]) {
-    assert.ok(sources.includes(source), `the source map does not list ${source}`);
+  const modulePaths = listModulePaths(platform);
+  for (const modulePath of [ENTRY_PATH, COMPILER_RUNTIME_PATH]) {
+    assert.ok(modulePaths.includes(modulePath), `the source map does not list ${modulePath}`);
   }
   assert.deepEqual(
-    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+    modulePaths.filter((modulePath) => DEVELOPMENT_PATH_PATTERN.test(modulePath)),
     [],
   );
 }

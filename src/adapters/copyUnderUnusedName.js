@@ -24,13 +24,13 @@ function deletePartialCopy(findPartialCopy) {
   }
 }
 
-async function copyToFileDirectory(source, directory) {
-  let destination = new File(directory, source.name);
+async function copyToFileDirectory(sourceFile, directory) {
+  let destination = new File(directory, sourceFile.name);
   for (let copyNumber = 2; destination.exists; copyNumber += 1) {
-    destination = new File(directory, createNumberedName(source.name, copyNumber));
+    destination = new File(directory, createNumberedName(sourceFile.name, copyNumber));
   }
   try {
-    await source.copy(destination);
+    await sourceFile.copy(destination);
     return destination.name;
   } catch (error) {
     deletePartialCopy(() => destination);
@@ -38,11 +38,11 @@ async function copyToFileDirectory(source, directory) {
   }
 }
 
-/** Returns false if `directory` already has a document with the name of `source`. */
-async function copyIfNameUnused(source, directory) {
+/** Returns false if `directory` already has a document with the name of `sourceFile`. */
+async function copyIfNameUnused(sourceFile, directory) {
   const startTime = Date.now() - TIMESTAMP_RESOLUTION_MS;
   try {
-    await source.copy(directory);
+    await sourceFile.copy(directory);
     return true;
   } catch (error) {
     if (error.code === NAME_CONFLICT_CODE) {
@@ -51,7 +51,7 @@ async function copyIfNameUnused(source, directory) {
     deletePartialCopy(() =>
       directory
         .list()
-        .find((entry) => entry.name === source.name && entry.lastModified >= startTime),
+        .find((entry) => entry.name === sourceFile.name && entry.lastModified >= startTime),
     );
     throw error;
   }
@@ -59,17 +59,17 @@ async function copyIfNameUnused(source, directory) {
 
 // The URI of a document in a content:// directory cannot be derived from its name, and a copy
 // always takes the name of its source. After a conflict, a duplicate is renamed until one succeeds.
-async function copyToContentDirectory(source, directory) {
-  if (await copyIfNameUnused(source, directory)) {
-    return source.name;
+async function copyToContentDirectory(sourceFile, directory) {
+  if (await copyIfNameUnused(sourceFile, directory)) {
+    return sourceFile.name;
   }
   const stagingDirectory = `${fileSystem.cacheDirectory}${createId()}/`;
   try {
     await fileSystem.createDirectory(stagingDirectory);
     const duplicate = new File(stagingDirectory, 'duplicate');
-    await source.copy(duplicate);
+    await sourceFile.copy(duplicate);
     for (let copyNumber = 2; ; copyNumber += 1) {
-      const fileName = createNumberedName(source.name, copyNumber);
+      const fileName = createNumberedName(sourceFile.name, copyNumber);
       // java.net.URI rejects characters such as `[`, which the File constructor does not encode.
       await duplicate.move(new File(stagingDirectory + encodeURIComponent(fileName)));
       if (await copyIfNameUnused(duplicate, directory)) {
@@ -81,9 +81,9 @@ async function copyToContentDirectory(source, directory) {
   }
 }
 
-/** Copies the File `source` into a picked Directory without overwriting. Returns the new name. */
-export function copyUnderUnusedName(source, directory) {
+/** Copies the File `sourceFile` into a picked Directory without overwriting. Returns the new name. */
+export function copyUnderUnusedName(sourceFile, directory) {
   return directory.uri.startsWith('content://')
-    ? copyToContentDirectory(source, directory)
-    : copyToFileDirectory(source, directory);
+    ? copyToContentDirectory(sourceFile, directory)
+    : copyToFileDirectory(sourceFile, directory);
 }

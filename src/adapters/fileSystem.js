@@ -78,8 +78,8 @@ export const fileSystem = {
   },
 
   async moveFile(sourceUri, destinationUri) {
-    const source = getExistingFile(sourceUri);
-    await runWriteOperation(() => source.move(new File(destinationUri)));
+    const sourceFile = getExistingFile(sourceUri);
+    await runWriteOperation(() => sourceFile.move(new File(destinationUri)));
   },
 
   async readBytes(uri) {

@@ -13,13 +13,13 @@ export const sharing = {
 
   // A copy has no MIME type parameter: both platforms derive the type from the extension.
   async saveFile({ uri }) {
-    const source = getExistingFile(uri);
+    const sourceFile = getExistingFile(uri);
     const directory = await pickDirectory();
     if (!directory) {
       return null;
     }
-    return runWriteOperation(() => copyUnderUnusedName(source, directory), {
-      requiredBytes: source.size,
+    return runWriteOperation(() => copyUnderUnusedName(sourceFile, directory), {
+      requiredBytes: sourceFile.size,
     });
   },
 };

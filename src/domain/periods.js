@@ -23,7 +23,7 @@ export const PERIOD_TYPES = ['week', 'month', 'year'];
 export const EXPORT_PERIOD_TYPES = [...Object.keys(PERIOD_ARITHMETIC), 'custom'];
 /** The days that every month has. */
 export const MONTH_START_DAYS = Array.from({ length: 28 }, (_, dayIndex) => dayIndex + 1);
-export const MAX_PERIOD_DAY_COUNT = 366;
+const MAX_PERIOD_DAY_COUNT = 366;
 
 /**
  * Returns the period of `type` that contains `date`. `startDate` and `endDate` are inclusive.

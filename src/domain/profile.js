@@ -4,7 +4,7 @@ import { listSearchWords } from '../utils/searchText';
 import { removeNulCharacters } from '../utils/text';
 
 /** The fields of the first-run form and of a PDF's profile header. */
-export const PROFILE_IDENTITY_FIELDS = [
+const PROFILE_IDENTITY_FIELDS = [
   'fullName',
   'employeeId',
   'position',

@@ -31,7 +31,7 @@ export function createProposal({ id, date, block, decimalSeparator }) {
 }
 
 /** The suggested output and category stop applying when the description names another task. */
-export function getProposalInput({ input, suggestedInput }) {
+function getProposalInput({ input, suggestedInput }) {
   const words = new Set(listSearchWords(input.description));
   const isSameTask = listSearchWords(suggestedInput.description).some((word) => words.has(word));
   return { ...(isSameTask ? suggestedInput : EMPTY_BLOCK_INPUT), ...input };

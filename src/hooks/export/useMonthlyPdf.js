@@ -36,7 +36,9 @@ export function useMonthlyPdf(initialDate) {
   const selectedReports = (overview?.reports ?? []).filter(
     ({ id, blockCount }) => blockCount > 0 && !excludedIds.includes(id),
   );
-  const draftIds = selectedReports.filter(({ status }) => status === 'draft').map(({ id }) => id);
+  const draftReportIds = selectedReports
+    .filter(({ status }) => status === 'draft')
+    .map(({ id }) => id);
   // The previous overview remains until the next one has loaded.
   const isCurrent = isDeepEqual(overview?.period, period) && overview.categoryId === categoryId;
 
@@ -48,8 +50,8 @@ export function useMonthlyPdf(initialDate) {
 
   const markAllFinal = () =>
     runOperation(async () => {
-      await reportService.markFinal(...draftIds);
-      showMessage(translateMessage('monthlyPdf.markedFinal', { count: draftIds.length }));
+      await reportService.markFinal(...draftReportIds);
+      showMessage(translateMessage('monthlyPdf.markedFinal', { count: draftReportIds.length }));
     });
 
   return {
@@ -64,7 +66,7 @@ export function useMonthlyPdf(initialDate) {
     },
     selectedReports,
     setReportsSelected,
-    markAllFinal: isCurrent && draftIds.length > 0 ? markAllFinal : undefined,
+    markAllFinal: isCurrent && draftReportIds.length > 0 ? markAllFinal : undefined,
     openReport: useOpenReport(),
     promptForMissingDay: useMissingDayPrompt(),
     canGenerate: isCurrent && selectedReports.length > 0,

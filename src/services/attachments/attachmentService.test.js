@@ -167,22 +167,25 @@ test.each([
 });
 
 test('a copied block has a new id, the same content and no attachments', async () => {
-  const source = await createReportWithPhoto();
+  const original = await createReportWithPhoto();
   const reportId = await createReportWithBlocks(services, '2026-10-05', []);
   await createReportWithBlocks(services, '2026-10-02', []);
   const [previousReport] = await services.suggestionService.suggestReports('2026-10-05');
 
   const [id] = await services.blockService.copyBlocks({ date: '2026-10-05' }, previousReport.id);
 
-  expect(id).not.toBe(source.block.id);
+  expect(id).not.toBe(original.block.id);
   expect((await services.reportService.getReport(reportId)).blocks).toEqual([
-    { ...source.block, id, reportId, attachments: [] },
+    { ...original.block, id, reportId, attachments: [] },
   ]);
 });
 
 test('startup deletes only the files that no row and no editor draft references', async () => {
   const { attachment } = await createReportWithPhoto();
-  const { attachments } = await importFiles({ 'draft.jpg': photoBytes, 'orphan.jpg': photoBytes });
+  const { attachments } = await importFiles({
+    'unsaved.jpg': photoBytes,
+    'orphan.jpg': photoBytes,
+  });
   await services.editorDraftService.storeContent(getBlockEditorDraftKey('2026-10-01'), {
     attachments: [attachments[0]],
   });

@@ -71,8 +71,8 @@ const createJsonStringArbitrary = (textArbitrary) =>
       textArbitrary,
       fc.array(fc.constantFrom(...CHARACTER_ENCODERS), { minLength: 1, maxLength: 4 }),
     )
-    .map(([text, spellings]) =>
-      Array.from(text, (character, index) => spellings[index % spellings.length](character)),
+    .map(([text, encoders]) =>
+      Array.from(text, (character, index) => encoders[index % encoders.length](character)),
     )
     .map((characters) => `"${characters.join('')}"`);
 const whitespace = fc.constantFrom('', '', ' ', '\r\n\t');

@@ -92,18 +92,18 @@ test('backup then restore preserves all data, on another phone and on the same o
     datasetArbitrary,
     fc.constantFrom('replaceAllData', 'mergeBackup'),
     async (input, methodName) => {
-      const source = await createEnvironment();
-      await enterDataset(source, input);
-      const expectedData = await readStoredData(source);
-      const backup = await exportBackup(source);
+      const sourceEnvironment = await createEnvironment();
+      await enterDataset(sourceEnvironment, input);
+      const expectedData = await readStoredData(sourceEnvironment);
+      const backup = await exportBackup(sourceEnvironment);
 
       // The clock of this phone is before every report date.
       const destination = await createEnvironment({ profile: null, now: new Date(2020, 0, 1) });
       await restoreContent(destination, backup.text, methodName);
       expect(await readStoredData(destination)).toEqual(expectedData);
 
-      await restoreContent(source, backup.text, methodName);
-      expect(await readStoredData(source)).toEqual(expectedData);
+      await restoreContent(sourceEnvironment, backup.text, methodName);
+      expect(await readStoredData(sourceEnvironment)).toEqual(expectedData);
     },
   );
   await fc.assert(property, { seed: 3, numRuns: 20 });
