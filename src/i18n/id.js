@@ -7,7 +7,6 @@ export const INDONESIAN_MESSAGES = {
     weekdayMedium: 'EEE, d MMM yyyy',
     weekdayDayMonth: 'EEE, d MMM',
     dayMonth: 'd MMM',
-    weekday: 'EEE',
     day: 'd',
     month: 'MMMM yyyy',
     shortMonth: 'MMM',

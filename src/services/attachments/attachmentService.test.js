@@ -8,6 +8,7 @@ import { createBlockContent, createReportWithBlocks } from '../../../testing/fix
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
 import { getBlockEditorDraftKey } from '../../domain/editorDrafts';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
+import { loadReport } from '../reports/reportAggregate';
 
 const getEnvironment = setUpEnvironment();
 let photoBytes;
@@ -43,7 +44,7 @@ async function importFiles(bytesByName, options) {
 async function createReportWithPhoto() {
   const { attachments } = await importFiles({ 'a.jpg': photoBytes });
   const reportId = await createReportWithBlocks(services, '2026-10-01', [{ attachments }]);
-  const { blocks } = await services.reportService.getReport(reportId);
+  const { blocks } = await loadReport(services.database, reportId);
   return { reportId, block: blocks[0], attachment: blocks[0].attachments[0] };
 }
 
@@ -175,7 +176,7 @@ test('a copied block has a new id, the same content and no attachments', async (
   const [id] = await services.blockService.copyBlocks({ date: '2026-10-05' }, previousReport.id);
 
   expect(id).not.toBe(original.block.id);
-  expect((await services.reportService.getReport(reportId)).blocks).toEqual([
+  expect((await loadReport(services.database, reportId)).blocks).toEqual([
     { ...original.block, id, reportId, attachments: [] },
   ]);
 });
@@ -204,8 +205,8 @@ test('attachments open after the document directory has moved', async () => {
   renameSync(getEnvironment().rootDirectory, rootDirectory);
 
   const movedEnvironment = await createTestEnvironment({ rootDirectory });
-  const { reportService, attachmentStore, adapters } = movedEnvironment.services;
-  const [attachment] = (await reportService.getReport(reportId)).blocks[0].attachments;
+  const { attachmentStore, adapters, database } = movedEnvironment.services;
+  const [attachment] = (await loadReport(database, reportId)).blocks[0].attachments;
   const storedBytes = await adapters.fileSystem.readBytes(
     await attachmentStore.requireFile(attachment),
   );

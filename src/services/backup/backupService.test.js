@@ -11,6 +11,7 @@ import { createReportWithBlocks, TEST_PROFILE } from '../../../testing/fixtures/
 import { manageEnvironments } from '../../../testing/manageEnvironments';
 import { ErrorCode } from '../../domain/errors';
 import { NOTE_SOURCES, TEMPLATE_IDS, THEME_MODES } from '../../domain/options';
+import { loadReport } from '../reports/reportAggregate';
 
 const createEnvironment = manageEnvironments();
 
@@ -144,10 +145,8 @@ test.each(['', 'a'])(
 
 test('an attachment whose file is missing is named, and the rest is exported', async () => {
   const environment = await createSeededEnvironment();
-  const { reportService, attachmentStore } = environment.services;
-  await attachmentStore.deleteFiles(
-    (await reportService.getReport('report-1')).blocks[0].attachments,
-  );
+  const { database, attachmentStore } = environment.services;
+  await attachmentStore.deleteFiles((await loadReport(database, 'report-1')).blocks[0].attachments);
 
   const backup = await exportBackup(environment);
 

@@ -14,6 +14,7 @@ import { createReportWithBlocks } from '../../../testing/fixtures/records';
 import { manageEnvironments } from '../../../testing/manageEnvironments';
 import { getNoteEditorDraftKey } from '../../domain/editorDrafts';
 import { ErrorCode } from '../../domain/errors';
+import { loadReport } from '../reports/reportAggregate';
 
 const createEnvironment = manageEnvironments();
 
@@ -45,7 +46,7 @@ async function restoreOnFreshInstall(content) {
 
 test('restores every field of a literal schemaVersion 1 document', async () => {
   const environment = await createEnvironment({ profile: null });
-  const { reportService, attachmentStore } = environment.services;
+  const { reportService, attachmentStore, database } = environment.services;
 
   await restoreContent(environment, VERSION_1_TEXT);
 
@@ -53,7 +54,7 @@ test('restores every field of a literal schemaVersion 1 document', async () => {
     key === 'dataBase64' ? undefined : value,
   );
   expect(await readStoredData(environment)).toMatchObject({ profile, settings, reports, notes });
-  const [attachment] = (await reportService.getReport('r1')).blocks[0].attachments;
+  const [attachment] = (await loadReport(database, 'r1')).blocks[0].attachments;
   const bytes = await environment.adapters.fileSystem.readBytes(
     attachmentStore.getFileUri(attachment),
   );

@@ -1,3 +1,4 @@
+import { loadReport } from './reportAggregate';
 import { createBlockContent, createReportWithBlocks } from '../../../testing/fixtures/records';
 import { setUpEnvironment } from '../../../testing/setUpEnvironment';
 import { getBlockEditorDraftKey } from '../../domain/editorDrafts';
@@ -10,7 +11,7 @@ beforeEach(() => {
   services = getEnvironment().services;
 });
 
-const readBlocks = async (reportId) => (await services.reportService.getReport(reportId)).blocks;
+const readBlocks = async (reportId) => (await loadReport(services.database, reportId)).blocks;
 
 test('blocks sort by start time, then by the order of entry', async () => {
   const reportId = await createReportWithBlocks(services, '2026-10-01', [

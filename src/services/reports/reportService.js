@@ -80,7 +80,6 @@ export function createReportService({
     listSummaries: reportRepository.listSummaries,
     listProfileSnapshots: reportRepository.listProfileSnapshots,
     searchReports,
-    getReport: (id) => runInTransaction((repositories) => loadReport(repositories, id)),
     getReports: (ids) => runInTransaction((repositories) => loadReports(repositories, ids)),
     getReportOnDate: (date) =>
       runInTransaction((repositories) => loadReportOnDate(repositories, date)),
