@@ -41,8 +41,11 @@ const adapters = {
   textRecognizer,
 };
 
+// This evaluates App.js before the first render, in time to keep the splash screen visible.
+const appElement = <App adapters={adapters} />;
+
 function Root() {
-  return <App adapters={adapters} />;
+  return appElement;
 }
 
 registerRootComponent(Root);

@@ -92,7 +92,7 @@ test(
     const reports = [{ date: '2026-10-12', status: 'final' }, { date: '2026-10-14' }];
     await openApp(page, { now: TEST_TIME, dataset: { reports } });
     await getRadio(page, 'Week').click();
-    const todayCell = page.locator('[aria-current=date]');
+    const todayCell = getButton(page, /, Today$/);
 
     await expect(getButton(page, 'Monday, 12 October 2026: Final')).toBeEnabled();
     await expect(getButton(page, 'Wednesday, 14 October 2026: Draft')).toBeEnabled();
@@ -109,7 +109,7 @@ test(
     await expect(getReportRows(page)).toHaveText([/14 Oct/, /13 Oct/, /12 Oct/]);
 
     await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
-    await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet');
+    await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet, Today');
   },
 );
 

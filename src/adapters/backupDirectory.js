@@ -26,7 +26,7 @@ const getPathName = ({ uri, name }) => (uri.startsWith('file:') ? name : name.sp
 async function listEntries(directoryUri) {
   const directory = getExistingDirectory(directoryUri);
   const entries = directory.list();
-  // `info` gives the display names in the order of `list`, but also measures every descendant.
+  // `info` gives the display names in the order of `list`, with one more query per entry.
   const names = PATH_URI_PATTERN.test(directoryUri)
     ? entries.map(getPathName)
     : directory.info().files;

@@ -81,6 +81,8 @@ test.each([
   [1, 4000, {}, { width: 1, height: 800 }],
   [200, 100, { allowsEnlargement: true }, { width: 800, height: 400 }],
   [4000, 2000, { rotationDegrees: 90 }, { width: 400, height: 800 }],
+  [6528, 4896, {}, { width: 800, height: 600 }],
+  [7296, 5472, { longEdge: 2500 }, { width: 2500, height: 1875 }],
   [12000, 9000, {}, { width: 800, height: 600 }],
   [12000, 9000, { longEdge: 8000 }, { width: 6000, height: 4500 }],
   [12240, 16320, { longEdge: 8000 }, { width: 3060, height: 4080 }],

@@ -29,7 +29,7 @@ test.each([
   expect(await speechRecognizer.getModelStatus('id-ID')).toBe(IS_IOS ? 'unknown' : androidStatus);
 });
 
-test('a failed model query is no proof of a model', async () => {
+test('the model status is absent if the query rejects', async () => {
   allowWarnings(/error_14/);
   nativeModule.getSupportedLocales.mockRejectedValueOnce(new Error('error_14'));
 

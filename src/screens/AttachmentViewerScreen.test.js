@@ -36,7 +36,8 @@ test('the viewer bounds the bitmap of a 200 MP photo, and retries a failed tile 
     .mockResolvedValueOnce({ width: 16320, height: 12240 });
   await openPhoto('huge.jpg');
   const { style, enforceEarlyResizing } = screen.UNSAFE_getByType(Image).props;
-  const { width, height } = StyleSheet.flatten(style);
+  const { width, height, transform } = StyleSheet.flatten(style);
+  expect(transform).toBeUndefined();
   expect(width * height * PixelRatio.get() ** 2).toBeCloseTo(6_000_000);
   expect(enforceEarlyResizing).toBe(true);
   await pressControl('Back');

@@ -1,5 +1,6 @@
-// Below the 48 MP of a camera, and enough for a screenshot of 1,440 × 31,000 px.
-const MAX_DECODED_PIXELS = 45_000_000;
+const MAX_DECODED_PIXELS = 28_000_000;
+// A part of a screenshot of up to 1,440 × 31,000 px keeps its full width.
+const MAX_DECODED_PIXELS_FOR_CROP = 45_000_000;
 
 const FULL_CROP = { left: 0, top: 0, width: 1, height: 1 };
 
@@ -29,7 +30,8 @@ export function getCropRectangle(size, crop = FULL_CROP) {
 
 /** Returns the size at which `createJpeg` decodes an image of `size`, or null for its full size. */
 export function getBoundedSize(size, { crop, longEdge }) {
-  const excessRatio = (size.width * size.height) / MAX_DECODED_PIXELS;
+  const excessRatio =
+    (size.width * size.height) / (crop ? MAX_DECODED_PIXELS_FOR_CROP : MAX_DECODED_PIXELS);
   if (excessRatio <= 1) {
     return null;
   }

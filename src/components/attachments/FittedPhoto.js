@@ -1,4 +1,4 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { ViewerImage } from './ViewerImage';
 import { ZoomableView } from './ZoomableView';
@@ -6,8 +6,11 @@ import { ZoomableView } from './ZoomableView';
 const MAX_BITMAP_PIXELS = 6_000_000;
 const MAX_TEXTURE_LENGTH_PX = 4096;
 
-/** An image is decoded at the size of its view, so the view has the size to decode and is scaled. */
-function getImageStyle({ width, height }, viewport) {
+/**
+ * An image is decoded at the size of its view, so the view has the size to decode. Its parent is
+ * scaled, because on iOS the decoded size includes the view's own transform.
+ */
+function ScaledImage({ size: { width, height }, viewport, ...imageProps }) {
   const bitmapScale = Math.min(
     1,
     Math.sqrt(MAX_BITMAP_PIXELS / (width * height)),
@@ -15,28 +18,24 @@ function getImageStyle({ width, height }, viewport) {
   );
   const layoutScale = bitmapScale / PixelRatio.get();
   const displayScale = Math.min(viewport.width / width, viewport.height / height);
-  return {
-    width: width * layoutScale,
-    height: height * layoutScale,
-    transform: [{ scale: displayScale / layoutScale }],
-  };
+  return (
+    <View style={[styles.frame, { transform: [{ scale: displayScale / layoutScale }] }]}>
+      <ViewerImage
+        {...imageProps}
+        contentFit="contain"
+        style={{ width: width * layoutScale, height: height * layoutScale }}
+      />
+    </View>
+  );
 }
 
 /** Shows the whole photo of `size`, with enough pixels to read a letter when zoomed. */
-export function FittedPhoto({ size, ...imageProps }) {
+export function FittedPhoto(props) {
   return (
-    <ZoomableView>
-      {(viewport) => (
-        <ViewerImage
-          {...imageProps}
-          contentFit="contain"
-          style={[styles.image, getImageStyle(size, viewport)]}
-        />
-      )}
-    </ZoomableView>
+    <ZoomableView>{(viewport) => <ScaledImage {...props} viewport={viewport} />}</ZoomableView>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { position: 'absolute' },
+  frame: { position: 'absolute' },
 });

@@ -13,28 +13,28 @@ function createZoomController(childGestures) {
   const animatedScale = new Animated.Value(1);
   const animatedOffset = new Animated.ValueXY();
   let viewport = { width: 0, height: 0 };
-  let view = { scale: 1, x: 0, y: 0 };
+  let zoom = { scale: 1, x: 0, y: 0 };
 
-  function updateView({ scaleChange = 1, changeX = 0, changeY = 0 }) {
-    const scale = clampValue(view.scale * scaleChange, 1, MAX_SCALE);
+  function updateZoom({ scaleChange = 1, changeX = 0, changeY = 0 }) {
+    const scale = clampValue(zoom.scale * scaleChange, 1, MAX_SCALE);
     const clampOffset = (offset, length) => {
       const maxOffset = (length * (scale - 1)) / 2;
-      return clampValue((offset * scale) / view.scale, -maxOffset, maxOffset);
+      return clampValue((offset * scale) / zoom.scale, -maxOffset, maxOffset);
     };
-    view = {
+    zoom = {
       scale,
-      x: clampOffset(view.x + changeX, viewport.width),
-      y: clampOffset(view.y + changeY, viewport.height),
+      x: clampOffset(zoom.x + changeX, viewport.width),
+      y: clampOffset(zoom.y + changeY, viewport.height),
     };
     animatedScale.setValue(scale);
-    animatedOffset.setValue(view);
+    animatedOffset.setValue(zoom);
   }
 
-  const toggleZoom = () => updateView({ scaleChange: view.scale > 1 ? 0 : DOUBLE_TAP_SCALE });
+  const toggleZoom = () => updateZoom({ scaleChange: zoom.scale > 1 ? 0 : DOUBLE_TAP_SCALE });
 
   const gestures = [
-    Gesture.Pinch().onChange(updateView),
-    Gesture.Pan().onChange(updateView),
+    Gesture.Pinch().onChange(updateZoom),
+    Gesture.Pan().onChange(updateZoom),
     Gesture.Tap().numberOfTaps(2).maxDistance(MAX_TAP_DISTANCE).onStart(toggleZoom),
   ].map((gesture) => gesture.runOnJS(true).simultaneousWithExternalGesture(...childGestures));
 

@@ -19,7 +19,7 @@ export function PeriodNavigator({ period, onChange }) {
       />
       <Text
         variant="titleMedium"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={[layoutStyles.fill, layoutStyles.bold, layoutStyles.centeredText]}
       >
         {formatPeriod(period)}

@@ -17,7 +17,7 @@ export function ProgressPanel({ label, fraction = 0, onCancel }) {
     <View style={styles.panel}>
       <View style={layoutStyles.row}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Text variant="bodyMedium" aria-live="polite" style={layoutStyles.fill}>
+        <Text variant="bodyMedium" accessibilityLiveRegion="polite" style={layoutStyles.fill}>
           {label}
         </Text>
         {onCancel && (

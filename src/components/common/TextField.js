@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { IconAction } from './IconAction';
@@ -25,6 +25,13 @@ export function TextField({
   const { colors, fonts } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = errorMessage ? colors.error : isFocused && colors.primary;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (errorMessage && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(errorMessage, { queue: true });
+    }
+  }, [errorMessage]);
 
   function handleFocus() {
     setIsFocused(true);
@@ -88,7 +95,7 @@ export function TextField({
       {errorMessage && (
         <Text
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="bodySmall"
           style={[styles.error, { color: colors.error }]}
         >

@@ -14,7 +14,7 @@ export function GenerateFooter({ summaries, fileType, disabled, onGenerate }) {
   ];
   return (
     <>
-      <SecondaryText aria-live="polite" style={layoutStyles.centeredText}>
+      <SecondaryText accessibilityLiveRegion="polite" style={layoutStyles.centeredText}>
         {summaries.length > 0 ? totals.join(' · ') : translateMessage('monthlyPdf.noSelection')}
       </SecondaryText>
       <ActionButton

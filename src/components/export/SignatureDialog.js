@@ -74,7 +74,7 @@ export function SignatureDialog({ signerRole, onConfirm, onClose }) {
           <SignatureDrawing strokes={strokes} scale={scale} />
         </View>
       </GestureDetector>
-      <SecondaryText aria-live="polite" style={styles.hint}>
+      <SecondaryText accessibilityLiveRegion="polite" style={styles.hint}>
         {translateMessage(
           isSignatureFull(strokes) ? 'signature.full' : `signature.${signerRole}.hint`,
         )}

@@ -23,11 +23,11 @@ export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
   const color = colors[contentRole];
   const dayOfMonth = getDayOfMonth(date);
   const canBeAbsent = !isWorkedDay(day);
+  const label = `${formatWeekday(weekday, 'wide')}, ${dayOfMonth} ${monthName}: ${translateMessage(`statuses.${status}`)}`;
 
   return (
     <Touchable
-      aria-label={`${formatWeekday(weekday, 'wide')}, ${dayOfMonth} ${monthName}: ${translateMessage(`statuses.${status}`)}`}
-      aria-current={isToday ? 'date' : undefined}
+      aria-label={isToday ? `${label}, ${translateMessage('history.today')}` : label}
       accessibilityHint={canBeAbsent ? translateMessage('history.absenceHint') : undefined}
       hitSlop={(MIN_TOUCH_SIZE - CELL_HEIGHT) / 2}
       onPress={() => onOpenDay(date)}

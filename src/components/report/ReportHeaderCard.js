@@ -27,7 +27,7 @@ export function ReportHeaderCard({ report, onDateChange, onTemplateChange }) {
         />
         <Text
           variant="titleMedium"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={[layoutStyles.fill, layoutStyles.bold, layoutStyles.centeredText]}
         >
           {formatDate(date, 'full')}

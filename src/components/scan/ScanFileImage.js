@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 
-/** Fits the image of `scanFile`, turned by its `rotationDegrees`, in a view with `style`. */
+/** Fits the image of `scanFile`, rotated by its `rotationDegrees`, in a view with `style`. */
 export function ScanFileImage({ scanFile: { displayUri, rotationDegrees = 0 }, style }) {
   const { translateMessage } = useLocalizer();
   const [layout, setLayout] = useState(null);

@@ -57,8 +57,8 @@ export function validateAttachmentText(text, attachment) {
 }
 
 /**
- * Whether `text` has no character to spare, so that a decoder that skips an invalid one writes fewer
- * than the stated `sizeBytes`. Some decoders accept the URL-safe alphabet instead of skipping it.
+ * Whether `text` has exactly the Base64 length of `sizeBytes`, so that a decoder that skips an invalid
+ * character writes fewer bytes. Some decoders accept the URL-safe alphabet instead of skipping it.
  */
 export function isVerifiableBySize(text, { sizeBytes }) {
   return (

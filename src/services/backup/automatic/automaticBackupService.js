@@ -111,7 +111,7 @@ export function createAutomaticBackupService(dependencies) {
         installationName: state.installationName ?? createInstallationName(time, createId()),
         needsScan: true,
         failureReason: null,
-        // Switching it on answers History's offer or prompt.
+        // The first choice of a directory also dismisses History's notice.
         noticeDismissedAt: state.directory ? state.noticeDismissedAt : time.toISOString(),
       });
       volatileState = { directory };

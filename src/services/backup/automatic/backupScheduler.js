@@ -1,6 +1,6 @@
 export const IDLE_DELAY_MS = 5000;
 
-/** Decides when to call `runBackup`: after a change, once the app is idle or leaves the screen. */
+/** Decides when to call `runBackup`: after a change, once the app is idle or enters the background. */
 export function createBackupScheduler(changeService, runBackup) {
   let isStarted = false;
   let timerId = null;
@@ -22,7 +22,7 @@ export function createBackupScheduler(changeService, runBackup) {
     timerId = isStarted ? setTimeout(startPendingRun, IDLE_DELAY_MS) : null;
   }
 
-  /** The first run catches up with the previous process. Returns a function that stops scheduling. */
+  /** The first run backs up changes of the previous process. Returns a function that stops scheduling. */
   function startScheduling() {
     const listenerRemovers = [
       changeService.addChangeListener(scheduleRun),
