@@ -29,7 +29,7 @@ test('acceptance check 3: an end before the start is refused', async ({ page }) 
   await expect(page.getByRole('alert')).toHaveText([
     /split the block at midnight/,
     /at least 5 characters/,
-    /Type either 1000 or 1\./,
+    /Type either “1000” or “1”\./,
   ]);
 
   await getButton(page, 'Back').click();

@@ -42,6 +42,9 @@ test('an empty day copies the same weekday, keeps Add block in view, and moves b
   await expect(getButton(page, 'Next day')).toBeDisabled();
   await getButton(page, 'Previous day').click();
   await expect(getText(page, 'Wednesday, 14 October 2026')).toBeVisible();
+  await getButton(page, 'Copy previous report').click();
+  await getButton(page, 'Undo').click();
+  await expect(getBlockCards(page)).toHaveCount(0);
   await getButton(page, 'Back').click();
   await expect(getReportRows(page)).toHaveText([/^Thu, 15.*Teach/, /^Tue, 13/, /^Thu, 8/]);
 });

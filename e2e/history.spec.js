@@ -92,7 +92,7 @@ test(
     const reports = [{ date: '2026-10-12', status: 'final' }, { date: '2026-10-14' }];
     await openApp(page, { now: TEST_TIME, dataset: { reports } });
     await getRadio(page, 'Week').click();
-    const todayCell = getButton(page, /, Today$/);
+    const todayCell = page.locator('[aria-current=date]');
 
     await expect(getButton(page, 'Monday, 12 October 2026: Final')).toBeEnabled();
     await expect(getButton(page, 'Wednesday, 14 October 2026: Draft')).toBeEnabled();
@@ -109,7 +109,7 @@ test(
     await expect(getReportRows(page)).toHaveText([/14 Oct/, /13 Oct/, /12 Oct/]);
 
     await page.clock.fastForward(4 * 24 * 60 * 60 * 1000);
-    await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet, Today');
+    await expect(todayCell).toHaveAccessibleName('Monday, 19 October 2026: No report yet');
   },
 );
 
@@ -228,4 +228,20 @@ test.describe(() => {
     await addBlock(page, '02:30', '03:00');
     await expect(getBlockCards(page).last()).toContainText('02:30–03:00');
   });
+});
+
+test('Year has a heading for each month without a report that has missing days', async ({
+  page,
+}) => {
+  await openApp(page, {
+    now: '2026-04-01T12:00',
+    dataset: createDataset(['2025-12-31', '2026-02-02']),
+  });
+  await getRadio(page, 'Year').click();
+
+  await expect(getButton(page, /^\w+ 2026/)).toHaveText([
+    /^March.*22 missing/,
+    /^February.*19 missing/,
+    /^January.*22 missing/,
+  ]);
 });

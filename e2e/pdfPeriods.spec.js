@@ -3,6 +3,8 @@ import * as fc from 'fast-check';
 
 import { test } from './support/pdfExporter';
 import { recognizeImageText } from '../dev/server/textRecognition';
+import { addDaysToDate } from '../src/domain/dates';
+import { ISO_WEEKDAYS } from '../src/domain/options';
 import { getPeriod, listPeriodDates } from '../src/domain/periods';
 import { convertMinutesToTime } from '../src/domain/time';
 import { createLocalizer } from '../src/i18n/localizer';
@@ -130,9 +132,9 @@ test('the Summary, the PDF and the spreadsheet have the same totals', async ({ e
     expect(recapText).toContain(
       `Total ${summary.dayCounts.worked} days · ${summary.blockCount} activities`,
     );
-    expect(recapText.includes(`includes ${formatDuration(summary.overlapMinutes)} in`)).toBe(
-      summary.overlapMinutes > 0,
-    );
+    expect(
+      recapText.includes(`includes ${formatDuration(summary.overlapMinutes)} of overlapping`),
+    ).toBe(summary.overlapMinutes > 0);
 
     const { rows } = sheets[1];
     const sheetTotals = rows
@@ -196,6 +198,62 @@ test('the report format sets the title, captions and sides, or removes the signa
   expect((await exporter.exportDaily()).text).toMatch(/Daily total 1 h 1 \/ 1$/);
 });
 
+test('a title that names a period type applies only to it, and ID labels are not misapplied', async ({
+  exporter,
+}) => {
+  const profile = { fullName: 'Ana Cruz', employeeId: 'NIM. 42', idLabel: 'NIM' };
+  await exporter.seedReports({
+    profile: { ...profile, supervisorName: 'Ben Reyes', supervisorEmployeeId: '7' },
+    reportFormat: { title: 'MONTHLY LOG' },
+    reports: [{}],
+  });
+  const { text } = await exporter.exportDaily();
+
+  expect((await exporter.exportPeriod()).text).toMatch(/^MONTHLY LOG/);
+  expect(text).toMatch(/^Daily Work Performance Report/i);
+  expect(text).toContain('Ben Reyes Employee ID 7 Ana Cruz NIM. 42');
+});
+
+test('a day under an earlier supervisor is not signed by the current one, and names its own in Excel', async ({
+  exporter,
+}) => {
+  const profile = { fullName: 'Ana Cruz', employeeId: '42', supervisorName: 'Ben Reyes' };
+  const profileSnapshot = { ...profile, supervisorName: 'Dewi Lestari' };
+  await exporter.seedReports({ profile, reports: [{ profileSnapshot }, { date: '2026-03-20' }] });
+  const supervisorSignature = [
+    [
+      [10, 10],
+      [400, 300],
+    ],
+  ];
+
+  await exporter.exportPeriod({ hasPagePerDay: true, supervisorSignature });
+  const workbook = await exporter.exportWorkbook({ period: getPeriod('month', '2026-03-01') });
+
+  const [, ...sections] = exporter.printLog.htmlTexts[0].split('<section>');
+  expect(sections.map((section) => section.includes('#supervisor'))).toEqual([false, true, true]);
+  expect(JSON.stringify(workbook)).toContain('Supervisor: Dewi Lestari');
+});
+
+test('an absence after today and the signing date is labeled as planned', async ({ exporter }) => {
+  const today = exporter.services.reportService.getToday();
+  const endDate = addDaysToDate(today, 1);
+  await exporter.seedReports({
+    settings: { workingDays: ISO_WEEKDAYS },
+    absences: [{ kind: 'leave', startDate: endDate, endDate, remark: 'Leave for Hajj' }],
+    reports: [{ date: today }],
+  });
+  const period = { type: 'custom', startDate: today, endDate };
+  const exportText = async (options) => (await exporter.exportPeriod({ period, ...options })).text;
+
+  for (const hasPagePerDay of [false, true]) {
+    expect(await exportText({ hasPagePerDay })).toMatch(
+      /\d:? Leave for Hajj \(planned\).*Includes 1 planned day/,
+    );
+  }
+  expect(await exportText({ signingDate: endDate })).not.toContain('planned');
+});
+
 test('the recap of a year groups its days by month, and combines the shortest tasks', async ({
   exporter,
 }) => {
@@ -212,6 +270,7 @@ test('the recap of a year groups its days by month, and combines the shortest ta
     .map(({ text }) => text);
   expect(recapTexts.length).toBeLessThanOrEqual(5);
   expect(recapTexts.join(' ').match(/\w+ 2025 \d+ days ·/g)).toHaveLength(12);
+  expect(recapTexts.at(-1)).toContain('Work by task, 2025');
   expect(recapTexts.at(-1)).toContain(
     '335 other tasks 335 335 h 670 sites Total 365 365 h Approved by:',
   );
@@ -222,10 +281,12 @@ test('the format preview is an empty form before the first report exists', async
   await exporter.seedReports({ reports: [] });
   const reportFormat = { ...(await reportFormatService.getReportFormat()), title: 'Unsaved title' };
 
-  const { base64 } = await exportService.renderFormatPreview(reportFormat, {
+  const images = await exportService.renderFormatPreview(reportFormat, {
     localizer: createLocalizer('en'),
   });
 
-  const { text } = await recognizeImageText(Buffer.from(base64, 'base64'));
-  expect(text).toMatch(/Unsaved title.*Prepared by/s);
+  const readText = async ({ base64 }) =>
+    (await recognizeImageText(Buffer.from(base64, 'base64'))).text;
+  expect(await readText(images[0])).toContain('Unsaved title');
+  expect(await readText(images[1])).toContain('Prepared by');
 });

@@ -2,6 +2,7 @@ import { callDevControl, listStoredFiles, openApp, terminateAndRelaunch } from '
 import {
   answerDialog,
   chooseMenuItem,
+  fillFields,
   getButton,
   getField,
   getHeading,
@@ -42,6 +43,26 @@ test('a range in Start time sets both fields, and a note follows a chosen sugges
 
   await expect(getField(page, 'Task description')).toHaveValue('Prepare lessons\nfor 7A');
   await expect(getField(page, 'End time')).toHaveValue('15:00');
+});
+
+test('an evening end moves a typed start, and a second suggestion replaces the first', async ({
+  page,
+}) => {
+  const blocks = [
+    { description: 'Register letters', output: 'Register', outputQty: 15 },
+    { description: 'Attend the meeting' },
+  ];
+  await openReportEditor(page, { blocks });
+  await getButton(page, 'Add block').click();
+  await fillFields(page, { 'Start time': '7', 'End time': '9 pm', 'Task description': 'Reg' });
+  await expect(getField(page, 'Start time')).toHaveValue('19:00');
+
+  await getButton(page, 'Register letters').click();
+  await fillFields(page, { Output: 'Minutes', 'Task description': 'Att' });
+  await getButton(page, 'Attend the meeting').click();
+
+  await expect(getField(page, 'Quantity')).toHaveValue('');
+  await expect(getField(page, 'Output')).toHaveValue('Minutes');
 });
 
 test('a double tap removes one photo, and Undo restores a photo that was never saved', async ({
@@ -147,8 +168,18 @@ test('cancelling an edit after Reopen leaves the report Final', async ({ page })
   await answerDialog(page, 'Reopen');
   await expect(getReportRows(page)).toHaveText([/^Wed, 14 Oct/]);
   await getButton(page, 'Back').click();
-
+  await getBlockCards(page).click();
+  await answerDialog(page, 'Reopen');
+  await getButton(page, 'Delete block').click();
+  await answerDialog(page, 'Cancel');
+  await getButton(page, 'Back').click();
   await expect(getText(page, 'Final')).toBeVisible();
+
+  await getBlockCards(page).click();
+  await answerDialog(page, 'Reopen');
+  await getField(page, 'Output').fill('Minutes');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Draft')).toBeVisible();
 });
 
 test('the title of an unnamed note follows its first line, and a new search starts at the top', async ({

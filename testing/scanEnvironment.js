@@ -17,6 +17,7 @@ export async function createScanEnvironment() {
     const pickFiles = async () => [await environment.createPickedFile('scan', bytes)];
     Object.assign(environment.adapters.filePicker, {
       pickPhotos: pickFiles,
+      getPendingPhotos: async () => [],
       pickDocuments: pickFiles,
     });
     const scanFile = await scanService.pickScanFile(pickerName);

@@ -1,7 +1,7 @@
 import { createKeyValueRepository } from './keyValueRepository';
 import { BACKUP_STATE_DEFINITIONS } from '../domain/backupState';
 
-// Changing a block or an attachment updates its report.
+// Saving a block or its attachments updates its report.
 const TRACKED_TABLES = ['reports', 'notes', 'absences', 'categories'];
 
 const selectStoredValue = (tableName, name, path = '$') =>

@@ -1,4 +1,4 @@
-import { convertToAppError, ErrorCode } from '../domain/errors';
+import { AppError, convertToAppError, ErrorCode } from '../domain/errors';
 import { logWarning } from '../utils/logging';
 import { createSerialQueue } from '../utils/serialQueue';
 import { removeNulCharacters } from '../utils/text';
@@ -66,12 +66,16 @@ export function createConnection(driver) {
       );
       // The queue already isolates reads, so BEGIN waits for the first write.
       let beginning = null;
-      let hasBegun = false;
+      let hasFailed = false;
       const beginBefore =
         (executeSql) =>
         async (...parameters) => {
-          await (beginning ??= unqueuedExecutor.executeScript('BEGIN'));
-          hasBegun = true;
+          if (!hasFailed) {
+            await (beginning ??= unqueuedExecutor.executeScript('BEGIN'));
+          }
+          if (hasFailed) {
+            throw new AppError(ErrorCode.CANCELLED, 'another statement of the transaction failed');
+          }
           return executeSql(...parameters);
         };
       try {
@@ -80,7 +84,7 @@ export function createConnection(driver) {
           executeScript: beginBefore(unqueuedExecutor.executeScript),
           executeStatement: beginBefore(unqueuedExecutor.executeStatement),
         });
-        if (hasBegun) {
+        if (beginning) {
           await unqueuedExecutor.executeScript('COMMIT');
         }
         if (tableNames.size > 0) {
@@ -88,7 +92,9 @@ export function createConnection(driver) {
         }
         return result;
       } catch (error) {
-        if (hasBegun) {
+        hasFailed = true;
+        const [{ status: beginStatus }] = await Promise.allSettled([beginning]);
+        if (beginning && beginStatus === 'fulfilled') {
           // After SQLITE_FULL, SQLite can have rolled back already.
           await unqueuedExecutor
             .executeScript('ROLLBACK')

@@ -124,3 +124,18 @@ test('SQLITE_FULL becomes STORAGE_FULL, also when SQLite has rolled back by itse
 
   await expect(transaction).rejects.toMatchObject({ code: 'STORAGE_FULL' });
 });
+
+test('a failure during the BEGIN of a concurrent write leaves no row and no open transaction', async () => {
+  const { executor, runInTransaction } = await openRawConnection();
+  const deleteProfile = ({ executeStatement }) => executeStatement('DELETE FROM profile');
+
+  await expect(
+    runInTransaction((transaction) =>
+      Promise.all([deleteProfile(transaction), Promise.reject(new Error('injected failure'))]),
+    ),
+  ).rejects.toThrow('injected failure');
+
+  expect(await executor.selectRows('SELECT id FROM profile')).toHaveLength(1);
+  await runInTransaction(deleteProfile);
+  expect(await executor.selectRows('SELECT id FROM profile')).toEqual([]);
+});

@@ -92,7 +92,10 @@ export function createReportRepository(executor) {
   }
 
   async function listProfileSnapshots({ startDate, endDate }) {
-    const reports = await table.selectRecords('WHERE date BETWEEN ? AND ?', [startDate, endDate]);
+    const reports = await table.selectRecords(
+      `WHERE date BETWEEN ? AND ? AND ${HAS_BLOCKS} ORDER BY date`,
+      [startDate, endDate],
+    );
     return reports.map((report) => report.profileSnapshot);
   }
 

@@ -26,6 +26,13 @@ export function sortByPrecedence(absences) {
     .map(({ absence }) => absence);
 }
 
+/** Whether `absence` gives a day of `otherAbsence` another kind. */
+export const overridesAbsence = (absence, otherAbsence) =>
+  absence.kind !== otherAbsence.kind &&
+  absence.startDate <= otherAbsence.endDate &&
+  otherAbsence.startDate <= absence.endDate &&
+  sortByPrecedence([absence, otherAbsence])[0] === absence;
+
 /** Returns the dates of `absence` with a new `startDate`. The end follows where it would precede it. */
 export const changeStartDate = ({ endDate }, startDate) => ({
   startDate,

@@ -12,6 +12,10 @@ export const BACKUP_STATE_DEFINITIONS = {
   needsScan: defineFlag(true),
   /** The `{ id, sequenceNumber, exportedAt, segmentDigests }` of the latest verified snapshot. */
   latestSnapshot: defineNullable(isObject),
+  /** The snapshots that can hold a record which their successor lacks. */
+  preDeletionIds: defineValue([], Array.isArray),
+  /** The attachments that the latest snapshot lacks, because the phone has lost their files. */
+  missingFileCount: defineValue(0, Number.isInteger),
   /** The cause of the latest run's failure: a key of `automaticBackup.failures`. */
   failureReason: defineNullable(isString),
   /** Every change up to this time is in a manual backup. */

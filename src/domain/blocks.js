@@ -16,8 +16,14 @@ const MAX_OVERNIGHT_MINUTES = 16 * 60;
 const LATEST_AFTERNOON_TIME = '18:00';
 const DESCRIPTION_PATTERN = new RegExp(`^.{${MIN_DESCRIPTION_LENGTH}}`, 'su');
 
-/** Blocks with the same key describe the same task. */
-export const getTaskKey = ({ description }) => listSearchWords(description).join(' ');
+/** Blocks with the same key describe the same task. `Chapter 1-2` is not `Chapter 12`. */
+export function getTaskKey({ description }) {
+  const punctuatedNumbers = description.match(/\b\d+(?:[-–.,:]\d+)+/g) ?? [];
+  return [
+    ...listSearchWords(description),
+    ...punctuatedNumbers.map((text) => text.replace(/\D/g, '.')),
+  ].join(' ');
+}
 
 export function calculateDurationMinutes({ startTime, endTime }) {
   return convertTimeToMinutes(endTime) - convertTimeToMinutes(startTime);

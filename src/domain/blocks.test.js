@@ -1,5 +1,5 @@
 import { createEmptyBlockInput, parseBlockInput } from './blockInput';
-import { calculateTotalMinutes, findOverlappingBlocks } from './blocks';
+import { calculateTotalMinutes, findOverlappingBlocks, getTaskKey } from './blocks';
 import { MAX_BLOCK_TEXT_LENGTH } from './limits';
 import { applyTaskSuggestion } from './taskSuggestion';
 import { createBlockContent } from '../../testing/fixtures/records';
@@ -112,4 +112,12 @@ describe('applyTaskSuggestion', () => {
       typedFields,
     );
   });
+});
+
+test('a task key ignores punctuation, except between digits', () => {
+  const [range, ...otherKeys] = ['Bab 1-2', 'bab 1–2.', 'Bab 12'].map((description) =>
+    getTaskKey({ description }),
+  );
+
+  expect(otherKeys.map((key) => key === range)).toEqual([true, false]);
 });

@@ -39,14 +39,21 @@ export const calculateCalendarTotals = ({ days, reportSummaries }) => ({
   totalMinutes: sumValues(reportSummaries, (reportSummary) => reportSummary.totalMinutes),
 });
 
-/** Returns a Map from the date of each month's latest report to that month's calendar totals. */
-export function calculateMonthTotals(calendar) {
+/**
+ * Returns the `{ date, totals }` of each month with a report, an absence or a missing day, newest
+ * first. They are grouped by the date of the next report in the list, which can be undefined.
+ */
+export function groupMonthTotals(calendar) {
   const getMonth = ({ date }) => getMonthStart(date);
-  const daysByMonth = groupItems(calendar.days, getMonth);
-  return new Map(
-    [...groupItems(calendar.reportSummaries, getMonth)].map(([month, reportSummaries]) => [
-      reportSummaries[0].date,
-      calculateCalendarTotals({ days: daysByMonth.get(month), reportSummaries }),
-    ]),
-  );
+  const summariesByMonth = groupItems(calendar.reportSummaries, getMonth);
+  const months = [...groupItems(calendar.days, getMonth)].reverse().flatMap(([date, days]) => {
+    const totals = calculateCalendarTotals({
+      days,
+      reportSummaries: summariesByMonth.get(date) ?? [],
+    });
+    const { absent, missing } = totals.dayCounts;
+    const nextReport = calendar.reportSummaries.find((summary) => summary.date <= days.at(-1).date);
+    return summariesByMonth.has(date) || absent + missing > 0 ? { date, totals, nextReport } : [];
+  });
+  return groupItems(months, ({ nextReport }) => nextReport?.date);
 }

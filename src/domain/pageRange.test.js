@@ -23,7 +23,7 @@ test.each([
     '12',
     { firstPage: 'Enter one whole number, such as 3' },
   ]),
-])('refuses range %# with its cause', (firstPage, lastPage, expectedMessages) => {
+])('refuses pages %j to %j with the cause', (firstPage, lastPage, expectedMessages) => {
   const { translateMessage } = createLocalizer('en');
   const { pageNumbers, validationErrors } = parsePageRange({ firstPage, lastPage }, PAGE_COUNT);
   const messages = Object.entries(validationErrors).map(([fieldName, error]) => [

@@ -63,3 +63,17 @@ export function validateReportFormat(reportFormat) {
     ),
   );
 }
+
+// "Daily" is absent, because offices also give that name to the table of a month.
+const TITLE_PATTERNS_BY_PERIOD_TYPE = {
+  week: /\b(weekly|mingguan)\b/i,
+  month: /\b(monthly|bulanan)\b/i,
+  quarter: /\b(quarterly|triwulan(an)?)\b/i,
+  year: /\b(annual|yearly|tahunan)\b/i,
+};
+
+/** Returns the type of period that the user's `title` names, if any. */
+export const findTitlePeriodType = (title) =>
+  Object.keys(TITLE_PATTERNS_BY_PERIOD_TYPE).find((type) =>
+    TITLE_PATTERNS_BY_PERIOD_TYPE[type].test(title),
+  );

@@ -20,12 +20,16 @@ function suggestTimeRange(input, suggestedBlock) {
   return startTime ? { endTime: addMinutesToTime(startTime, durationMinutes) } : {};
 }
 
-/** Completes the description from `suggestedBlock` and fills the fields of `input` that are empty. */
-export function applyTaskSuggestion(input, suggestedBlock, decimalSeparator) {
+/**
+ * Completes the description from `suggestedBlock`, and fills the fields of `input` that are empty or
+ * still have the value of `previousBlock`, an earlier suggestion.
+ */
+export function applyTaskSuggestion(input, suggestedBlock, decimalSeparator, previousBlock) {
   const suggestedInput = convertBlockToInput(suggestedBlock, decimalSeparator);
-  const filledEntries = FILLABLE_FIELDS.filter((fieldName) => isBlank(input[fieldName])).map(
-    (fieldName) => [fieldName, suggestedInput[fieldName]],
-  );
+  const previousInput = previousBlock && convertBlockToInput(previousBlock, decimalSeparator);
+  const filledEntries = FILLABLE_FIELDS.filter(
+    (fieldName) => isBlank(input[fieldName]) || input[fieldName] === previousInput?.[fieldName],
+  ).map((fieldName) => [fieldName, suggestedInput[fieldName]]);
   return {
     ...input,
     ...Object.fromEntries(filledEntries),

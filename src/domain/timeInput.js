@@ -59,10 +59,23 @@ export function splitTimeRangeInput(input) {
   return { startTime, endTime };
 }
 
+function parseStartTime(texts) {
+  const [, , , dayPartWord, dayPart = dayPartWord] =
+    TYPED_TIME_PATTERN.exec(normalizeTimeText(texts.endTime)) ?? [];
+  // In `7 to 9 pm`, the start is its last occurrence before the end.
+  const endTime = dayPart && parseTimeInput(texts.endTime);
+  return parseTimeInput(texts.startTime, (hour, time) =>
+    endTime
+      ? hour < 12 &&
+        (addMinutesToTime(time, HALF_DAY_MINUTES) < endTime || endTime === START_OF_DAY)
+      : hour <= LAST_AFTERNOON_START_HOUR,
+  );
+}
+
 /** Parses both time fields. An end at 00:00 means END_OF_DAY, unless the start is 00:00 too. */
 export function parseTimeRangeInput(input) {
   const texts = splitTimeRangeInput(input);
-  const startTime = parseTimeInput(texts.startTime, (hour) => hour <= LAST_AFTERNOON_START_HOUR);
+  const startTime = parseStartTime(texts);
   const endTime = parseTimeInput(
     texts.endTime,
     (hour, time) =>

@@ -13,7 +13,6 @@ export const ENGLISH_MESSAGES = {
     year: 'yyyy',
     dateTime: 'd MMM yyyy, HH:mm',
     dayLongMonth: 'd MMMM',
-    quarter: "'Quarter' Q, yyyy",
   },
   common: {
     back: 'Back',
@@ -451,6 +450,11 @@ export const ENGLISH_MESSAGES = {
       blockLimit: 'the report would have more than 20 blocks',
       attachmentLimit: 'the block would have more than 10 attachments',
     },
+    reportFormatOutcomes: {
+      applied:
+        'This phone had no report format, so it now has the backup’s letterhead, title and signature settings.',
+      kept: 'The backup has another report format. This phone’s letterhead, title and signature settings were kept.',
+    },
   },
   history: {
     newReport: 'New report',
@@ -460,7 +464,6 @@ export const ENGLISH_MESSAGES = {
     emptyTitle: 'No reports in this period',
     emptyMessage: 'Record a day’s work in time blocks, then export it as a PDF to sign.',
     createReport: 'Create report',
-    reports: { one: 'Report', other: 'Reports' },
     workedCount: { one: '{count} day', other: '{count} days' },
     absentCount: '{count} absent',
     missingCount: '{count} missing',
@@ -559,7 +562,10 @@ export const ENGLISH_MESSAGES = {
     overlap: 'The total includes {duration} of overlapping time, on {dates}.',
     overlapOnManyDays: 'The total includes {duration} of overlapping time, on {count} days.',
     absences: 'Absences',
-    workingDayCount: { one: '{count} working day', other: '{count} working days' },
+    workingDayCount: {
+      one: '{count} working day in this period',
+      other: '{count} working days in this period',
+    },
     tasks: 'Tasks',
     showMore: 'Show {count} more',
     noWork: 'No work in this period',
@@ -640,7 +646,7 @@ export const ENGLISH_MESSAGES = {
     },
     workedDayCount: { one: '{count} day', other: '{count} days' },
     activityCount: { one: '{count} activity', other: '{count} activities' },
-    overlap: 'The total includes {duration} in which activities overlap.',
+    overlap: 'The total includes {duration} of overlapping time.',
     targetProgress: '{year} target: {achievedQty} of {target} ({percent}%) as of {date}',
     otherWork: 'Other duties',
     otherTasks: '{count} other tasks',
@@ -655,6 +661,11 @@ export const ENGLISH_MESSAGES = {
     },
     supervisorCaption: 'Approved by:',
     employeeCaption: 'Prepared by:',
+    plannedAbsence: '{absence} (planned)',
+    plannedDays: {
+      one: 'Includes {count} planned day after the signing date.',
+      other: 'Includes {count} planned days after the signing date.',
+    },
   },
   exportProgress: {
     preparing: 'Preparing the file…',
@@ -723,6 +734,8 @@ export const ENGLISH_MESSAGES = {
     overlapHint:
       'The totals count each block in full, and the recap says so. Tap a day to correct it.',
     generate: 'Generate',
+    profileChanged:
+      'Your profile has changed since these reports. The file will have the earlier details.',
   },
   exportOptions: {
     title: 'Options',
@@ -752,7 +765,7 @@ export const ENGLISH_MESSAGES = {
   reportFormat: {
     title: 'Report format',
     rowHint: 'Letterhead, title and signatures',
-    preview: 'Preview of the first page',
+    preview: 'Preview of the first and the signed page',
     letterhead: 'Letterhead',
     letterheadKinds: { none: 'None', text: 'Logo and text', image: 'Image' },
     logoImage: { choose: 'Choose logo', remove: 'Remove logo' },
@@ -768,7 +781,8 @@ export const ENGLISH_MESSAGES = {
     },
     officeNameExample: 'One line for each level of the office',
     titleSection: 'Title',
-    titleHint: 'Leave it empty for a title that follows the period.',
+    titleHint:
+      'Leave it empty for a title that follows the period. A title that says “Monthly” is used only for months.',
     signatures: 'Signatures',
     signatureLines: 'Signature lines',
     employeeSide: 'Your side',
@@ -796,7 +810,7 @@ export const ENGLISH_MESSAGES = {
     },
     area: 'Signature area',
     clear: 'Clear',
-    full: 'The box cannot hold more. Press Done, or clear it.',
+    full: 'The box cannot hold more. Tap Done, or clear it.',
   },
   templates: {
     label: 'Template',
@@ -815,6 +829,7 @@ export const ENGLISH_MESSAGES = {
     endDate: 'Last day',
     previous: 'Previous period',
     next: 'Next period',
+    quarterName: 'Quarter {number}, {year}',
   },
   dictation: {
     title: 'Voice note',
@@ -1032,7 +1047,8 @@ export const ENGLISH_MESSAGES = {
     quantityInvalid: 'Enter a number such as 12 or 1.5',
     quantityNegative: 'The quantity cannot be negative',
     quantityTooLong: 'Use at most 15 digits, with at most 6 decimals',
-    quantityAmbiguous: '{text} can be read two ways. Type either {integerText} or {decimalText}.',
+    quantityAmbiguous:
+      '{text} can be read two ways. Type either “{integerText}” or “{decimalText}”.',
     fullNameRequired: 'Enter your full name',
     employeeIdRequired: 'Enter your employee ID',
     noteEmpty: 'Enter a title or some text',

@@ -46,11 +46,18 @@ export function createLocalizer(language) {
     return format(parseIsoDate(date), messages.dateFormats[style], { locale: dateLocale });
   }
 
+  function formatQuarter(date) {
+    const [year, month] = date.split('-');
+    const number = Math.ceil(month / 3);
+    const romanNumeral = ['I', 'II', 'III', 'IV'][number - 1];
+    return translateMessage('periods.quarterName', { number, romanNumeral, year });
+  }
+
   /** Returns the period's name, or its range. `isLong` spells out the months of a range. */
   function formatPeriod(period, { isLong = false } = {}) {
     const { type, startDate, endDate } = period;
     if (isNamedPeriod(period)) {
-      return formatDate(startDate, type);
+      return type === 'quarter' ? formatQuarter(startDate) : formatDate(startDate, type);
     }
     const [style, yearlessStyle] = isLong ? ['long', 'dayLongMonth'] : ['medium', 'dayMonth'];
     const isInOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);

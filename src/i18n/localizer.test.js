@@ -50,7 +50,7 @@ test.each([
     'formatPeriod',
     [getPeriod('quarter', '2026-10-01')],
     'Quarter 4, 2026',
-    'Triwulan 4 Tahun 2026',
+    'Triwulan IV Tahun 2026',
   ],
   ['formatWeekday', [7, 'wide'], 'Sunday', 'Minggu'],
   ['translateMessage', ['common.blockCount', { count: 1 }], '1 block', '1 kegiatan'],

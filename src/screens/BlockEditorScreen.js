@@ -1,10 +1,11 @@
 import { useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { EvidenceCard } from '../components/attachments/EvidenceCard';
 import { BlockFields } from '../components/block/BlockFields';
 import { ActionButton } from '../components/common/ActionButton';
 import { FlexibleRow } from '../components/common/FlexibleRow';
+import { layoutStyles } from '../components/common/layoutStyles';
 import { Notice } from '../components/common/Notice';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -93,7 +94,7 @@ function BlockForm({ title, subtitle, initialState }) {
       )}
       <ActionButton
         label={translateMessage('common.save')}
-        style={styles.saveButton}
+        style={layoutStyles.grow}
         disabled={attachmentEditor.isImporting}
         onPress={() => saveBlock({ onInvalid: showFirstError })}
       />
@@ -125,8 +126,3 @@ function BlockForm({ title, subtitle, initialState }) {
     </BlockEditorContext>
   );
 }
-
-const styles = StyleSheet.create({
-  // Matches the height of the other button when its label wraps.
-  saveButton: { flexGrow: 1 },
-});

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { UnitSuggestions } from '../components/block/UnitSuggestions';
 import { ActionButton } from '../components/common/ActionButton';
 import { FlexibleRow } from '../components/common/FlexibleRow';
+import { layoutStyles } from '../components/common/layoutStyles';
 import { ListRow } from '../components/common/ListRow';
 import { QueryView } from '../components/common/QueryView';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -56,7 +57,11 @@ function CategoryForm({ title, categoryId, storedCategories }) {
           onPress={() => saveCategory({ assignsTasks: true })}
         />
       )}
-      <ActionButton label={translateMessage('common.save')} onPress={saveCategory} />
+      <ActionButton
+        label={translateMessage('common.save')}
+        style={layoutStyles.grow}
+        onPress={saveCategory}
+      />
     </FlexibleRow>
   );
 

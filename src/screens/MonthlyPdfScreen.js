@@ -16,9 +16,25 @@ export function MonthlyPdfScreen({ route }) {
   const { translateMessage, getValidationMessage } = useLocalizer();
   const monthlyPdf = useMonthlyPdf(route.params.date);
   const { query, periodError, selectedReports } = monthlyPdf;
+  const { usesCurrentProfile } = monthlyPdf.bindings;
 
-  const renderOverview = ({ reports, missingDates, overlapDates, categoryId }) => (
+  const renderOverview = ({
+    reports,
+    missingDates,
+    overlapDates,
+    categoryId,
+    isHeaderOutdated,
+  }) => (
     <>
+      {isHeaderOutdated && !usesCurrentProfile.value && (
+        <Notice
+          message={translateMessage('monthlyPdf.profileChanged')}
+          action={{
+            label: translateMessage('report.useCurrentProfile'),
+            onPress: () => usesCurrentProfile.onChange(true),
+          }}
+        />
+      )}
       {reports.length === 0 && (
         <EmptyState
           icon="file-document-multiple-outline"

@@ -36,7 +36,6 @@ function ReportFormatEditor({ savedFormat }) {
         <ActionButton
           label={translateMessage('common.save')}
           disabled={!editor.isValid}
-
           onPress={editor.saveFormat}
         />
       }

@@ -78,7 +78,9 @@ test('the note picker, a signed export whose viewer fails, and Report format', a
   await typeText('Document title', 'Activity log');
   await pressControl('Draw your signature');
   await drawSignature();
-  await waitFor(() => expect(screen.getByLabelText('Preview of the first page')).not.toBeBusy());
+  await waitFor(() =>
+    expect(screen.getByLabelText('Preview of the first and the signed page')).not.toBeBusy(),
+  );
   await pressControl('Save');
   await expectLabel('Edit profile');
 

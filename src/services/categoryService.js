@@ -49,6 +49,8 @@ export function createCategoryService({
         categoryId: null,
         updatedAt,
       });
+      // The reports keep their `updatedAt`, so this dates the change for the backup prompt.
+      await repositories.categoryRepository.updateRecord({ id: categoryId, updatedAt });
     });
   }
 

@@ -36,7 +36,7 @@ test.each([
   ['r_union', []],
   [' done  progress ', ['Progress']],
   ['word '.repeat(2000), []],
-])('search case %#', async (query, expectedTitles) => {
+])('a search for %j finds %j', async (query, expectedTitles) => {
   await saveNote({ title: 'Réunion', body: 'With NGUYỄN' });
   await saveNote({ title: 'Progress', body: '95% done' });
   await saveNote({ title: 'Files', body: 'C:\\annual_plan' });

@@ -2,7 +2,7 @@ import { setUpEnvironment } from '../../testing/setUpEnvironment';
 
 const getEnvironment = setUpEnvironment();
 
-test('a result is reused until the next write, and one that a write overtook is not stored', async () => {
+test('a result is reused until the next write, and is not stored if a write occurs while it loads', async () => {
   const { queryCache, noteService } = getEnvironment().services;
   const saveNote = () => noteService.saveNote({ body: 'Text', source: 'typed' });
   const query = { cacheKey: 'notes', loadData: () => noteService.searchNotes('', 10) };

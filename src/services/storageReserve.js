@@ -4,14 +4,14 @@ import { logWarning } from '../utils/logging';
 const RESERVE_BYTES = 1024 * 1024;
 
 /**
- * SQLite needs space for its log even to delete rows. The reserve is a file that is given up for a
+ * SQLite needs space for its log even to delete rows. The reserve is a file that is deleted for a
  * deletion on a full volume, so that the user can always free space from inside the app.
  */
 export function createStorageReserve({ fileSystem, runInTransaction }) {
   const directoryUri = `${fileSystem.documentDirectory}reserve/`;
   const fileUri = `${directoryUri}reserve.bin`;
 
-  /** Never rejects: the next launch or deletion tries again. */
+  /** Never rejects: the next launch tries again. */
   async function allocateReserve() {
     try {
       if ((await fileSystem.getFileSize(fileUri)) !== RESERVE_BYTES) {

@@ -7,7 +7,6 @@ export async function visitReportScreens({
   goBack,
   inspectScreen,
 }) {
-  const todayCell = getButton(page, new RegExp(`, ${translateMessage('history.today')}$`));
   await inspectScreen('history', getButton(page, /Register incoming/));
   await getRadio(page, translateMessage('periods.year')).click();
   await inspectScreen('history-year', getButton(page, /^O.tober 2026/));
@@ -21,7 +20,7 @@ export async function visitReportScreens({
   await goBack();
   await goBack();
   await getRadio(page, translateMessage('periods.week')).click();
-  await inspectScreen('history-week', todayCell);
+  await inspectScreen('history-week', page.locator('[aria-current=date]'));
   await pressButton('reportSearch.title');
   await inspectScreen('report-search', page.getByRole('searchbox'));
   await getButton(page, /Register incoming/).click();
@@ -56,7 +55,7 @@ export async function visitReportScreens({
   await getHeading(page, translateMessage('report.title')).waitFor();
   await goBack();
   await goBack();
-  await todayCell.click();
+  await page.locator('[aria-current=date]').click();
   await inspectScreen('report-empty', getButton(page, translateMessage('report.copyPrevious')));
   await goBack();
 }

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/tokens';
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { RECORD_TYPES } from '../../services/backup/recordTypes';
+import { markDifferingLines } from '../../utils/lineDifferences';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { SecondaryText } from '../common/SecondaryText';
@@ -66,10 +67,11 @@ export function DifferenceCard({
 function VersionOption({ label, version, otherVersion, isChecked, onPress }) {
   const { colors } = useTheme();
   const { translateMessage, formatDate } = useLocalizer();
-  const otherLines = new Set(otherVersion.lines);
-  const lines = version.lines.filter(
-    (line, index) => index < CONTEXT_LINE_COUNT || !otherLines.has(line),
-  );
+  const marks = markDifferingLines(version.lines, otherVersion.lines);
+  // The line before a difference is its context.
+  const lines = version.lines
+    .map((text, index) => ({ text, isDifferent: marks[index] }))
+    .filter((_, index) => index < CONTEXT_LINE_COUNT || marks[index] || marks[index + 1]);
   const borderColor = isChecked ? colors.primary : colors.outlineVariant;
 
   return (
@@ -98,9 +100,9 @@ function VersionOption({ label, version, otherVersion, isChecked, onPress }) {
           </Text>
         )}
       </View>
-      {lines.map((line, index) => (
-        <Text key={index} variant="bodyMedium" style={!otherLines.has(line) && layoutStyles.bold}>
-          {line}
+      {lines.map(({ text, isDifferent }, index) => (
+        <Text key={index} variant="bodyMedium" style={isDifferent && layoutStyles.bold}>
+          {text}
         </Text>
       ))}
       {version.updatedAt && (

@@ -1,5 +1,6 @@
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { describeLastBackup } from '../../i18n/backupStatus';
+import { Notice } from '../common/Notice';
 import { ProgressPanel } from '../common/ProgressPanel';
 import { SecondaryText } from '../common/SecondaryText';
 import { SectionCard } from '../common/SectionCard';
@@ -26,6 +27,12 @@ export function DirectoryCard({ status, progress }) {
         />
       ) : (
         <SecondaryText>{describeLastBackup(status, localizer)}</SecondaryText>
+      )}
+      {status.missingFileCount > 0 && (
+        <Notice
+          tone="warning"
+          message={translateMessage('backup.missingTitle', { count: status.missingFileCount })}
+        />
       )}
     </SectionCard>
   );

@@ -28,6 +28,11 @@ export function RestoreResult({ result }) {
         </SectionCard>
       )}
       <OmissionList title={translateMessage('merge.omissions')} omissions={result.omissions} />
+      {result.reportFormatOutcome && (
+        <Notice
+          message={translateMessage(`merge.reportFormatOutcomes.${result.reportFormatOutcome}`)}
+        />
+      )}
       {result.isReminderPending && !settings.reminderEnabled && (
         <Notice
           message={translateMessage('restore.reminderPending')}

@@ -17,6 +17,7 @@ export function TaskCard({ editor, listLikelyBlocks, quantityFieldRef }) {
   const { translateMessage, getValidationMessage, decimalSeparator } = useLocalizer();
   // Suggestions depend on this and not on the focus: a blur would unmount a row before `onPress`.
   const [lastTypedField, setLastTypedField] = useState(null);
+  const [previousBlock, setPreviousBlock] = useState(null);
 
   function changeField(fieldName, text) {
     setLastTypedField(fieldName);
@@ -26,7 +27,10 @@ export function TaskCard({ editor, listLikelyBlocks, quantityFieldRef }) {
   function selectTask(suggestedBlock) {
     setLastTypedField(null);
     textInsertion.resetCursors();
-    updateInput((current) => applyTaskSuggestion(current, suggestedBlock, decimalSeparator));
+    updateInput((current) =>
+      applyTaskSuggestion(current, suggestedBlock, decimalSeparator, previousBlock),
+    );
+    setPreviousBlock(suggestedBlock);
   }
 
   function selectUnit(unit) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useLocalizer } from '../../contexts/LocalizerContext';
 import { END_OF_DAY, START_OF_DAY } from '../../domain/time';
@@ -14,6 +14,20 @@ const DEFAULT_PICKER_TIME = '08:00';
 export function TimeRangeFields({ startText, endText, startError, endError, updateInput }) {
   const { translateMessage } = useLocalizer();
   const [pickerField, setPickerField] = useState(null);
+  const typedStartRef = useRef('');
+
+  function changeText(fieldName, text) {
+    if (fieldName === 'startTime') {
+      typedStartRef.current = text;
+    }
+    // Start time shows `07:00` for a typed `7`, which an end of `9 pm` must still move to 19:00.
+    const parseTypedStart = (endTime) =>
+      parseTimeRangeInput({ startTime: typedStartRef.current, endTime }).startTime;
+    updateInput(({ startTime, endTime }) => ({
+      ...(startTime === parseTypedStart(endTime) && { startTime: parseTypedStart(text) }),
+      [fieldName]: text,
+    }));
+  }
 
   const commitTimes = (changes) => updateInput((input) => normalizeTimeInput(input, changes));
 
@@ -29,7 +43,7 @@ export function TimeRangeFields({ startText, endText, startError, endError, upda
       value={value}
       errorMessage={errorMessage}
       inputMode="decimal"
-      onChangeText={(text) => updateInput(() => ({ [fieldName]: text }))}
+      onChangeText={(text) => changeText(fieldName, text)}
       onBlur={commitTimes}
       action={{
         icon: 'clock-outline',

@@ -27,12 +27,16 @@ export function ScreenHeader({ title, subtitle, leadingAction, actions = [], has
     onPress: () => navigation.isFocused() && navigation.goBack(),
   };
   const firstAction = hasBackButton ? backAction : leadingAction;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LABELS;
   // Yoga adds minWidth to the flex basis, so the title is centered only if both sides have the same.
   const sideStyle = [styles.side, { minWidth: MIN_TOUCH_SIZE * Math.max(1, actions.length) }];
 
   return (
     <View style={[layoutStyles.centeredColumn, styles.header]}>
-      <View style={sideStyle}>{firstAction && <HeaderAction {...firstAction} />}</View>
+      <View style={[sideStyle, isNarrow && styles.narrowSide]}>
+        {firstAction && <HeaderAction {...firstAction} />}
+      </View>
       <View style={layoutStyles.shrink}>
         <Text
           role="heading"
@@ -56,7 +60,11 @@ export function ScreenHeader({ title, subtitle, leadingAction, actions = [], has
       </View>
       <View style={[sideStyle, styles.actions]}>
         {actions.map((action) => (
-          <HeaderAction key={action.label} {...action} />
+          <HeaderAction
+            key={action.label}
+            {...action}
+            showsLabel={action.showsLabel && !isNarrow}
+          />
         ))}
       </View>
     </View>
@@ -64,11 +72,10 @@ export function ScreenHeader({ title, subtitle, leadingAction, actions = [], has
 }
 
 function HeaderAction({ showsLabel, ...action }) {
-  const { width, fontScale } = useWindowDimensions();
   if (action.menuItems) {
     return <OverflowMenu {...action} />;
   }
-  return showsLabel && width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
+  return showsLabel ? (
     <ActionButton mode="text" label={action.label} onPress={action.onPress} />
   ) : (
     <IconAction {...action} />
@@ -78,6 +85,7 @@ function HeaderAction({ showsLabel, ...action }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACE.xs },
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0 },
+  narrowSide: { minWidth: MIN_TOUCH_SIZE },
   actions: { justifyContent: 'flex-end' },
   title: { fontSize: 20, fontWeight: '700', textAlign: 'center' },
 });

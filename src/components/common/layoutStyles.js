@@ -6,6 +6,7 @@ const centeredColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   bold: { fontWeight: '700' },
   centeredText: { textAlign: 'center' },

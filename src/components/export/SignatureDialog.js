@@ -45,7 +45,8 @@ export function SignatureDialog({ signerRole, onConfirm, onClose }) {
   return (
     <ModalDialog
       title={translateMessage(`signature.${signerRole}.title`)}
-      onDismiss={onClose}
+      // A hand that touches the backdrop must not discard the strokes.
+      onDismiss={() => strokes.length === 0 && onClose()}
       actions={[
         { label: translateMessage('common.cancel'), onPress: onClose },
         {

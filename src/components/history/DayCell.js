@@ -23,11 +23,13 @@ export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
   const color = colors[contentRole];
   const dayOfMonth = getDayOfMonth(date);
   const canBeAbsent = !isWorkedDay(day);
-  const label = `${formatWeekday(weekday, 'wide')}, ${dayOfMonth} ${monthName}: ${translateMessage(`statuses.${status}`)}`;
 
   return (
     <Touchable
-      aria-label={isToday ? `${label}, ${translateMessage('history.today')}` : label}
+      aria-label={`${formatWeekday(weekday, 'wide')}, ${dayOfMonth} ${monthName}: ${translateMessage(`statuses.${status}`)}`}
+      aria-current={isToday ? 'date' : undefined}
+      // React Native has no aria-current.
+      accessibilityValue={isToday ? { text: translateMessage('history.today') } : undefined}
       accessibilityHint={canBeAbsent ? translateMessage('history.absenceHint') : undefined}
       hitSlop={(MIN_TOUCH_SIZE - CELL_HEIGHT) / 2}
       onPress={() => onOpenDay(date)}

@@ -14,7 +14,7 @@ export function PeriodSummary({ calendar, onPress }) {
   const { colors } = useTheme();
   const localizer = useLocalizer();
   const totals = calculateCalendarTotals(calendar);
-  if (totals.dayCounts.worked === 0 && calendar.absences.length === 0) {
+  if (totals.dayCounts.worked + totals.dayCounts.missing === 0 && calendar.absences.length === 0) {
     return null;
   }
   const title = localizer.translateMessage('summary.title');

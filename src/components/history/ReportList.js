@@ -4,7 +4,7 @@ import { HistoryHeader } from './HistoryHeader';
 import { MonthHeading } from './MonthHeading';
 import { ReportCard } from './ReportCard';
 import { useLocalizer } from '../../contexts/LocalizerContext';
-import { calculateMonthTotals } from '../../domain/calendar';
+import { groupMonthTotals } from '../../domain/calendar';
 import { NativeAdCard } from '../ads/NativeAdCard';
 import { BackupNotice } from '../backup/BackupNotice';
 import { ActionButton } from '../common/ActionButton';
@@ -24,7 +24,7 @@ export function ReportList({ history, onCreate }) {
   const { query, nativeAd, openReport, deleteReport, selectMonth } = history;
   const calendar = query.data;
   const periodType = (calendar ?? history).period.type;
-  const monthTotals = calendar && periodType === 'year' ? calculateMonthTotals(calendar) : null;
+  const monthTotals = calendar && periodType === 'year' ? groupMonthTotals(calendar) : null;
   const initialRowCount = INITIAL_ROW_COUNTS[periodType];
   // After a change of type, the rows below the first screen are mounted in a later render.
   const isNewType = useDeferredValue(periodType) !== periodType;
@@ -38,15 +38,16 @@ export function ReportList({ history, onCreate }) {
     selectMonth(date);
   }
 
+  const renderHeadings = (nextReportDate) =>
+    monthTotals
+      ?.get(nextReportDate)
+      ?.map(({ date, totals }) => (
+        <MonthHeading key={date} date={date} totals={totals} onPress={handleMonthPress} />
+      ));
+
   const renderRow = ({ item, index }) => (
     <>
-      {monthTotals?.has(item.date) && (
-        <MonthHeading
-          date={item.date}
-          totals={monthTotals.get(item.date)}
-          onPress={handleMonthPress}
-        />
-      )}
+      {renderHeadings(item.date)}
       <ReportCard {...item} onOpen={openReport} onDelete={deleteReport} />
       {index === 0 && <BackupNotice />}
       {nativeAd && index === ROW_INDEX_BEFORE_AD && <NativeAdCard ad={nativeAd} />}
@@ -79,6 +80,7 @@ export function ReportList({ history, onCreate }) {
       initialNumToRender={initialRowCount}
       windowSize={3}
       ListHeaderComponent={<HistoryHeader history={history} />}
+      ListFooterComponent={<>{renderHeadings(undefined)}</>}
       renderItem={renderRow}
       emptyState={emptyState}
     />

@@ -15,7 +15,7 @@ import { SecondaryText } from '../common/SecondaryText';
 
 const PREVIEW_LINE_COUNT = 3;
 
-/** With `isFinal` no text is truncated, because the editor opens only for a Draft. */
+/** With `isFinal` no text is truncated, because the editor opens only after a question. */
 export const BlockCard = memo(function BlockCard({
   block,
   date,

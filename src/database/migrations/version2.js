@@ -1,3 +1,4 @@
+import { getTaskKey } from '../../domain/blocks';
 import { splitIntoChunks } from '../../utils/collections';
 import { listSearchWords } from '../../utils/searchText';
 import { MAX_ROWS_PER_STATEMENT } from '../statements';
@@ -83,22 +84,24 @@ const SCHEMA_CHANGES = `
 
 // Version 1 could cut a description at a NUL character. A backup with it would not restore.
 const PAD_SHORT_DESCRIPTIONS = `
-  UPDATE blocks SET description = description || '.....' WHERE length(trim(description)) < 5`;
+  UPDATE blocks SET description = description || '.....'
+  WHERE length(trim(description, char(9, 10, 13, 32, 160))) < 5`;
 
 export async function migrateToVersion2(executor) {
   await executor.executeScript(SCHEMA_CHANGES + PAD_SHORT_DESCRIPTIONS);
   // Search columns no longer hold punctuation.
-  for (const [tableName, columnName] of [
-    ['blocks', 'taskKey'],
-    ['blocks', 'searchText'],
-    ['notes', 'searchText'],
+  const getSearchText = (text) => listSearchWords(text).join(' ');
+  for (const [tableName, columnName, convertText] of [
+    ['blocks', 'taskKey', (description) => getTaskKey({ description })],
+    ['blocks', 'searchText', getSearchText],
+    ['notes', 'searchText', getSearchText],
   ]) {
     const rows = await executor.selectRows(`SELECT id, ${columnName} AS text FROM ${tableName}`);
     for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_STATEMENT)) {
       await executor.executeStatement(
         `UPDATE ${tableName} SET ${columnName} = column2
          FROM (VALUES ${chunk.map(() => '(?, ?)')}) WHERE id = column1`,
-        chunk.flatMap(({ id, text }) => [id, listSearchWords(text).join(' ')]),
+        chunk.flatMap(({ id, text }) => [id, convertText(text)]),
       );
     }
   }

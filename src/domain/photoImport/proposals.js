@@ -33,7 +33,9 @@ export function createProposal({ id, date, block, decimalSeparator }) {
 /** The suggested output and category stop applying when the description names another task. */
 function getProposalInput({ input, suggestedInput }) {
   const words = new Set(listSearchWords(input.description));
-  const isSameTask = listSearchWords(suggestedInput.description).some((word) => words.has(word));
+  const suggestedWords = listSearchWords(suggestedInput.description);
+  const isSameTask =
+    suggestedWords.filter((word) => words.has(word)).length > suggestedWords.length / 2;
   return { ...(isSameTask ? suggestedInput : EMPTY_BLOCK_INPUT), ...input };
 }
 

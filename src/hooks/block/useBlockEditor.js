@@ -24,6 +24,8 @@ export function useBlockEditor(initialState) {
   const { content, getContent, hasChanges, updateContent, closeEditorDraft, discardEditorDraft } =
     useEditorDraft(initialState);
   const { input, attachments } = content;
+  // The user has agreed to reopen a Final report before this editor opens.
+  const target = { date, reopensReport: true };
   const stored = block && { block, input: savedContent.input };
   const applyPhotoTimes = usePhotoTimes(initialState, updateContent);
   const attachmentEditor = useAttachmentEditor({
@@ -56,7 +58,7 @@ export function useBlockEditor(initialState) {
     runOperation(async () => {
       const savedId = await closeEditorDraft(() =>
         blockService.saveBlock({
-          date,
+          ...target,
           blockId,
           content: parsedInput.content,
           attachments: latest.attachments,
@@ -72,7 +74,7 @@ export function useBlockEditor(initialState) {
   const deleteBlock = () =>
     runOperation(async () => {
       if (await confirmDeletion('block')) {
-        await closeEditorDraft(() => blockService.deleteBlocks({ date }, [blockId]));
+        await closeEditorDraft(() => blockService.deleteBlocks(target, [blockId]));
         if (!leaveScreen()) {
           reloadEditor({ blockId: undefined });
         }

@@ -16,7 +16,7 @@ async function settleQuery(loadData) {
 
 /**
  * Calls the memoized `loadData` when it changes and, if `isLive`, after each committed write. A
- * covered screen catches up when it gains the focus. `data` is undefined until the first result, and
+ * covered screen loads again when it gains the focus. `data` is undefined until the first result, and
  * keeps the previous result during a later load. With a `cacheKey`, a prefetched result is used at once.
  */
 export function useQuery(loadData, { isLive = true, cacheKey } = {}) {

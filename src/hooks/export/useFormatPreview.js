@@ -7,7 +7,7 @@ import { logWarning } from '../../utils/logging';
 // Each preview is a print job, so it waits for a pause in typing.
 const PREVIEW_DELAY_MS = 600;
 
-/** Returns the latest `image` of a first page in `reportFormat`, or the `error` that prevented it. */
+/** Returns the latest page `images` in `reportFormat`, or the `error` that prevented them. */
 export function useFormatPreview(reportFormat, isValid) {
   const { exportService } = useServices();
   const localizer = useLocalizer();
@@ -25,7 +25,7 @@ export function useFormatPreview(reportFormat, isValid) {
     const renderPreview = () =>
       exportService
         .renderFormatPreview(reportFormat, { localizer, signal })
-        .then((image) => signal.aborted || setPreview({ reportFormat, image }), handleError);
+        .then((images) => signal.aborted || setPreview({ reportFormat, images }), handleError);
     const timerId = isValid ? setTimeout(renderPreview, PREVIEW_DELAY_MS) : undefined;
     return () => {
       clearTimeout(timerId);

@@ -44,7 +44,6 @@ export function useReportFormatEditor(savedFormat) {
     reportFormat,
     validationErrors,
     isValid: Object.keys(validationErrors).length === 0,
-
     cropRequest,
     updateFormat,
     bindField: (fieldName) => ({

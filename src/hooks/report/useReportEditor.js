@@ -40,7 +40,10 @@ export function useReportEditor(requestedDate) {
   function offerUndo(blockIds) {
     showMessage(translateMessage('report.blocksCopied', { count: blockIds.length }), {
       label: translateMessage('common.undo'),
-      onPress: () => runOperation(() => blockService.deleteBlocks({ date }, blockIds)),
+      onPress: () =>
+        runOperation(() =>
+          blockService.deleteBlocks({ date, deletesEmptyReport: !reportId }, blockIds),
+        ),
     });
   }
 
@@ -49,12 +52,7 @@ export function useReportEditor(requestedDate) {
   useRouteResult('copiedReportId', copyReport);
 
   const openBlock = (blockId) =>
-    requestEdit(async () => {
-      if (status === 'final') {
-        await reportService.reopenReport(reportId);
-      }
-      navigation.navigate('BlockEditor', { date, blockId });
-    });
+    requestEdit(() => navigation.navigate('BlockEditor', { date, blockId }));
 
   const deleteBlock = (blockId) =>
     requestEdit(async () => {

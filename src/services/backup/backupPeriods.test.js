@@ -34,7 +34,7 @@ async function createPhone() {
   return phone;
 }
 
-test('the periods on offer are the years and months that have reports', async () => {
+test('the selectable periods are the years and months that have reports', async () => {
   const { periods, attachmentBytes } = await (
     await createPhone()
   ).services.backupService.prepareBackup();

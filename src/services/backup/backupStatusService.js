@@ -42,11 +42,21 @@ export function createBackupStatusService(dependencies) {
     return { periodBackups, coveredUntil };
   }
 
-  /** Records that the result of `writeBackup` was saved or sent. */
-  async function recordManualBackup({ exportedAt, period, includesAttachments }) {
-    const changes = period
-      ? await addPeriodBackup({ period, exportedAt })
+  async function getCoverageChanges({ exportedAt, period, includesAttachments }) {
+    if (!includesAttachments) {
+      // The attachments are still in no backup, so the prompt is only postponed.
+      const { coveredUntil } = await backupStateRepository.getCoverage();
+      return { coveredUntil, noticeDismissedAt: exportedAt };
+    }
+    return period
+      ? addPeriodBackup({ period, exportedAt })
       : { periodBackups: [], coveredUntil: exportedAt };
+  }
+
+  /** Records that `backup`, a result of `writeBackup`, was saved or sent. */
+  async function recordManualBackup(backup) {
+    const { exportedAt, period, includesAttachments } = backup;
+    const changes = await getCoverageChanges(backup);
     await runInTransaction(async (repositories) => {
       await repositories.backupStateRepository.updateValues({
         ...changes,

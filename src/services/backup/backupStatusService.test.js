@@ -55,6 +55,16 @@ test('the prompt comes seven days after the oldest change that is in no backup',
   expect(await getNoticeKind(phone)).toBeNull();
 });
 
+test('a backup without attachments only postpones the prompt', async () => {
+  const phone = await createEnvironment();
+  await addBlock(phone);
+  advanceDays(phone, 7);
+
+  await deliverBackup(phone, { includesAttachments: false });
+
+  expect([await getNoticeKind(phone, 6), await getNoticeKind(phone, 1)]).toEqual([null, 'overdue']);
+});
+
 test('with automatic backup the prompt is monthly, unless its runs stop', async () => {
   const phone = await createEnvironment();
   await addBlock(phone);

@@ -1,4 +1,5 @@
 import { ATTACHMENT_DATA_KEY } from './backupFormat';
+import { overridesAbsence } from '../../domain/absences';
 import { ATTACHMENT_DEFAULTS } from '../../domain/attachments';
 import { BLOCK_FIELDS } from '../../domain/blockFields';
 import { validateBlock } from '../../domain/blocks';
@@ -16,6 +17,7 @@ import {
   REPORT_STATUSES,
   TEMPLATE_IDS,
 } from '../../domain/options';
+import { listPeriodDates } from '../../domain/periods';
 import { REPORT_FORMAT_DEFINITIONS } from '../../domain/reportFormat';
 import { SETTING_DEFINITIONS } from '../../domain/settings';
 import {
@@ -45,7 +47,8 @@ function validateAttachmentContent({ [ATTACHMENT_DATA_KEY]: data, sha256, sizeBy
  * - `nameField` names a record in an error, and `describeRecord` returns its lines in Merge's
  *   review, of which the first is its name.
  * - Merge treats records with equal `getContentKey` or `id` as one, and reviews them if that key or
- *   one of the `comparedFields` differs. `merge/reportMerge.js` merges the three nested types.
+ *   one of the `comparedFields` differs. It also reviews a new record that `overridesRecord` of the
+ *   phone, and reports its `listDates` as changed. `merge/reportMerge.js` merges the nested types.
  */
 export const RECORD_TYPES = {
   categories: {
@@ -140,6 +143,8 @@ export const RECORD_TYPES = {
     getDateRange: (absence) => absence,
     getContentKey: ({ startDate, endDate }) => `${startDate}/${endDate}`,
     comparedFields: ['kind', 'remark'],
+    overridesRecord: overridesAbsence,
+    listDates: listPeriodDates,
     describeRecord: describeAbsence,
   },
   notes: {

@@ -57,14 +57,17 @@ export async function prepareMerge(repositories, { backup, plan, restoredAt }) {
     return replacePreferences(repositories, { backup, restoredAt });
   }
   const reportFormat = await repositories.reportFormatRepository.getValues();
-  // The format can hold the employee's signature.
-  if (
-    isSameEmployee(profile, backup.profile) &&
-    isDeepEqual(reportFormat, getDefaultValues(REPORT_FORMAT_DEFINITIONS))
-  ) {
-    await replaceReportFormat(repositories, backup);
+  const defaultFormat = getDefaultValues(REPORT_FORMAT_DEFINITIONS);
+  const backupFormat = { ...defaultFormat, ...backup.reportFormat };
+  if ([reportFormat, defaultFormat].some((format) => isDeepEqual(format, backupFormat))) {
+    return {};
   }
-  return { isReminderPending: false };
+  // The format can hold the employee's signature.
+  if (!isSameEmployee(profile, backup.profile) || !isDeepEqual(reportFormat, defaultFormat)) {
+    return { reportFormatOutcome: 'kept' };
+  }
+  await replaceReportFormat(repositories, backup);
+  return { reportFormatOutcome: 'applied' };
 }
 
 /** Applies `plan`. Awaits `onBatch(fraction)` between the insertions. */

@@ -1,13 +1,27 @@
 import { findDifferingProfileFields } from '../../domain/profile';
+import { findTitlePeriodType } from '../../domain/reportFormat';
 import { omitUndefined } from '../../utils/collections';
 import { isBlank } from '../../utils/text';
 
 const EMPLOYEE_FIELDS = ['fullName', 'employeeId', 'rank', 'position', 'unit'];
 const SUPERVISOR_FIELDS = ['supervisorName', 'supervisorEmployeeId'];
+const STUDENT_ID_LABEL_PATTERN = /^(NIM|NISN?|NPM|student)\b/i;
+const TYPED_ID_LABEL_PATTERN = /^(NI[PKMY]|NISN?|NIDN|NUPTK|NRP|NPM)[.:\s]/i;
 
 function getIdLabels({ localizer, reportFormat }, profile) {
-  const employee = profile.idLabel || localizer.translateMessage('document.fields.employeeId');
-  return { employee, supervisor: reportFormat.supervisorIdLabel.trim() || employee };
+  const defaultLabel = localizer.translateMessage('document.fields.employeeId');
+  const employee = profile.idLabel || defaultLabel;
+  const inheritedLabel = STUDENT_ID_LABEL_PATTERN.test(employee) ? defaultLabel : employee;
+  return { employee, supervisor: reportFormat.supervisorIdLabel.trim() || inheritedLabel };
+}
+
+const addIdLabel = (label, id) => (TYPED_ID_LABEL_PATTERN.test(id) ? id : `${label} ${id}`);
+
+/** The user's title applies unless it names another type of period. A custom range has no type. */
+function getTitle({ localizer, reportFormat }, kind) {
+  const title = reportFormat.title.trim();
+  const isApplicable = kind === 'custom' || (findTitlePeriodType(title) ?? kind) === kind;
+  return (isApplicable && title) || localizer.translateMessage(`document.titles.${kind}`);
 }
 
 function createProfileField(context, profile, fieldName) {
@@ -48,8 +62,9 @@ function listSigners(context, profile, signingDate) {
         (!supervisorCaption && translateMessage('document.fields.supervisorName')),
     ].filter(Boolean),
     name: profile.supervisorName,
+    id: profile.supervisorEmployeeId,
     details: profile.supervisorEmployeeId
-      ? [`${idLabels.supervisor} ${profile.supervisorEmployeeId}`]
+      ? [addIdLabel(idLabels.supervisor, profile.supervisorEmployeeId)]
       : [],
   };
   const employee = {
@@ -59,7 +74,8 @@ function listSigners(context, profile, signingDate) {
       reportFormat.employeeCaption.trim() || translateMessage('document.employeeCaption'),
     ],
     name: profile.fullName,
-    details: [profile.rank, `${idLabels.employee} ${profile.employeeId}`].filter(Boolean),
+    id: profile.employeeId,
+    details: [profile.rank, addIdLabel(idLabels.employee, profile.employeeId)].filter(Boolean),
   };
   return reportFormat.employeeSide === 'left' ? [employee, supervisor] : [supervisor, employee];
 }
@@ -79,7 +95,7 @@ export function createForm(context, { kind, profile, scopeFields, signingDate })
     value,
   }));
   return {
-    title: reportFormat.title.trim() || localizer.translateMessage(`document.titles.${kind}`),
+    title: getTitle(context, kind),
     fieldGroups: [
       listFields(EMPLOYEE_FIELDS),
       [...labeledScopeFields, ...listFields(SUPERVISOR_FIELDS)],
@@ -99,5 +115,5 @@ export function createLetterhead({ letterheadKind, letterheadImage, logoImage, .
     : null;
 }
 
-/** Stands in for the name of a signer who is not in the profile. */
+/** The placeholder for a signer's name that is not in the profile. */
 export const BLANK_NAME_LINE = '.'.repeat(48);

@@ -5,7 +5,11 @@ import { addDaysToDate } from '../../domain/dates';
 import { isWorkedDay } from '../../domain/dayStatus';
 import { AppError, ErrorCode } from '../../domain/errors';
 import { getDefaultSigningDate } from '../../domain/exportSettings';
-import { isDateInPeriod } from '../../domain/periods';
+import { getPeriod, isDateInPeriod } from '../../domain/periods';
+import { findTitlePeriodType } from '../../domain/reportFormat';
+
+// A month is complete, and a longer period costs no more.
+const PREVIEW_REPORT_COUNT = 31;
 
 /** Keeps the blocks and attachments that `request` asks for, and the reports that still have blocks. */
 function filterReports(reports, { categoryId, photoPlacement, omitsEvidence }) {
@@ -45,6 +49,7 @@ export function createDocumentLoader({
 }) {
   async function createDocument(request, { period, reports, note }, { localizer, signal }) {
     const { categoryId } = request;
+    const today = reportService.getToday();
     const allInputs = await summaryService.loadSummaryInputs(period);
     const summaryInputs = categoryId ? limitToCategory(allInputs, categoryId) : allInputs;
     const currentProfile = request.usesCurrentProfile ? await profileService.getProfile() : null;
@@ -62,7 +67,8 @@ export function createDocumentLoader({
         })),
         profile: currentProfile ?? reports.at(-1).profileSnapshot,
         reportFormat: request.reportFormat ?? (await reportFormatService.getReportFormat()),
-        signingDate: request.signingDate ?? getDefaultSigningDate(period, reportService.getToday()),
+        signingDate: request.signingDate ?? getDefaultSigningDate(period, today),
+        today,
         originalIdsByCopyId: await findDuplicateFiles(
           { attachmentStore, fileSystem },
           appendedPdfs,
@@ -72,8 +78,6 @@ export function createDocumentLoader({
       localizer,
     );
   }
-
-  const getDayPeriod = (date) => ({ type: 'day', startDate: date, endDate: date });
 
   /** Returns the document of `request`, which docs/pdf.md describes. Without a `period` it is daily. */
   async function loadDocument(request, operation) {
@@ -89,18 +93,22 @@ export function createDocumentLoader({
     if (reports.length === 0) {
       throw new AppError(ErrorCode.REPORT_EMPTY, 'request selects no block');
     }
-    const period = request.period ?? getDayPeriod(reports[0].date);
+    const [{ date }] = reports;
+    const period = request.period ?? { type: 'day', startDate: date, endDate: date };
     return createDocument(request, { period, reports, note }, operation);
   }
 
-  /** Returns the latest daily report in `reportFormat`, without evidence, or today's empty form. */
+  /** Returns the latest report's period in `reportFormat`, without evidence. It can be empty. */
   async function loadPreviewDocument(reportFormat, operation) {
     const request = { reportFormat, usesCurrentProfile: true, omitsEvidence: true };
     const today = reportService.getToday();
     const date =
       (await reportRepository.findPreviousReport(addDaysToDate(today, 1)))?.date ?? today;
-    const reports = filterReports([await reportService.getReportOnDate(date)], request);
-    return createDocument(request, { period: getDayPeriod(date), reports }, operation);
+    const period = getPeriod(findTitlePeriodType(reportFormat.title) ?? 'month', date);
+    const summaries = (await reportRepository.listSummaries(period)).slice(-PREVIEW_REPORT_COUNT);
+    const storedReports = await reportService.getReports(summaries.map(({ id }) => id));
+    const reports = filterReports(storedReports, request);
+    return createDocument(request, { period, reports }, operation);
   }
 
   return { loadDocument, loadPreviewDocument };

@@ -2,8 +2,17 @@
 
 const MAX_TASK_LABEL_LENGTH = 200;
 
-export function describeAbsentDay({ translateMessage }, { kind, remark }) {
-  return [translateMessage(`statuses.${kind}`), remark].filter(Boolean).join(': ');
+export function describeAbsentDay({ translateMessage }, { absence: { kind, remark }, isPlanned }) {
+  const kindName = translateMessage(`statuses.${kind}`);
+  const repeatsKind = remark.toLowerCase().startsWith(kindName.toLowerCase());
+  const absence = [!repeatsKind && kindName, remark].filter(Boolean).join(': ');
+  return isPlanned ? translateMessage('document.plannedAbsence', { absence }) : absence;
+}
+
+/** Returns an empty string if no absent day is planned. */
+export function describePlannedDays({ translateMessage }, days) {
+  const count = days.filter(({ isPlanned }) => isPlanned).length;
+  return count > 0 ? translateMessage('document.plannedDays', { count }) : '';
 }
 
 export function describeTargetProgress(localizer, progress) {

@@ -54,19 +54,22 @@ export function createExportService(dependencies) {
     });
   }
 
-  /** Resolves to `{ base64, width, height }`: a JPEG of a first page in `reportFormat`. */
+  async function renderPageImage(pdfUri, pageIndex) {
+    const { uri, ...size } = await pdfRasterizer.rasterizePage(pdfUri, pageIndex, {
+      longEdge: PREVIEW_LONG_EDGE,
+    });
+    return { ...size, base64: await temporaryFileService.consumeFile(uri, fileSystem.readBase64) };
+  }
+
+  /** Resolves to JPEGs, `{ base64, width, height }`, of a first and a signed page in `reportFormat`. */
   async function renderFormatPreview(reportFormat, operation) {
     const reportDocument = await loadPreviewDocument(reportFormat, operation);
-    const { defaultTemplateId: templateId } = await settingsService.getSettings();
+    const { periodTemplateId: templateId } = await settingsService.getSettings();
     const file = await exportDocument(reportDocument, { templateId }, operation);
-    const { uri, width, height } = await temporaryFileService.consumeFile(file.directoryUri, () =>
-      pdfRasterizer.rasterizePage(file.uri, 0, { longEdge: PREVIEW_LONG_EDGE }),
-    );
-    return {
-      width,
-      height,
-      base64: await temporaryFileService.consumeFile(uri, fileSystem.readBase64),
-    };
+    return temporaryFileService.consumeFile(file.directoryUri, async () => [
+      await renderPageImage(file.uri, 0),
+      await renderPageImage(file.uri, file.pageCount - 1),
+    ]);
   }
 
   return {

@@ -225,7 +225,7 @@ describe('cancellation and failure', () => {
     [{ reportIds: [] }, ErrorCode.REPORT_EMPTY],
     [{ reportIds: [REPORT_ID, 'deleted-id'] }, ErrorCode.RECORD_NOT_FOUND],
     [{ noteId: 'deleted-id' }, ErrorCode.RECORD_NOT_FOUND],
-  ])('refuses request %#', async (request, code) => {
+  ])('refuses request %j with %s', async (request, code) => {
     await expect(exportMonth(request)).rejects.toMatchObject({ code });
   });
 });

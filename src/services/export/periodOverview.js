@@ -29,6 +29,7 @@ export function createOverviewLoader({
     );
     const reportsByDate = indexItems(summaryInputs.reportSummaries, ({ date }) => date);
     const listDates = (isListed) => days.filter(isListed).map(({ date }) => date);
+    const isOutdated = (snapshot) => findDifferingProfileFields(snapshot, profile).length > 0;
     return {
       period,
       categoryId,
@@ -42,9 +43,9 @@ export function createOverviewLoader({
         })),
       missingDates: listDates(({ status }) => status === 'missing'),
       overlapDates: listDates(({ overlapMinutes }) => overlapMinutes > 0),
-      hasProfileChanged: snapshots.some(
-        (snapshot) => findDifferingProfileFields(snapshot, profile).length > 0,
-      ),
+      hasProfileChanged: snapshots.some(isOutdated),
+      // The header and the signers come from the last report.
+      isHeaderOutdated: snapshots.slice(-1).some(isOutdated),
     };
   };
 }

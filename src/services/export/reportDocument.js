@@ -17,7 +17,8 @@ function formatFileNamePeriod(period) {
 }
 
 /** Returns `createDay(summaryDay)`, which must be called in date order: it numbers the evidence. */
-function createDayFactory(context, { reports, categories, originalIdsByCopyId, profile }) {
+function createDayFactory(context, records) {
+  const { reports, categories, originalIdsByCopyId, profile, signingDate, today } = records;
   const reportsByDate = indexItems(reports, ({ date }) => date);
   const categoriesById = indexItems(categories);
   const numbersByAttachmentId = new Map();
@@ -45,6 +46,7 @@ function createDayFactory(context, { reports, categories, originalIdsByCopyId, p
     }));
     return {
       ...summaryDay,
+      isPlanned: date > signingDate && date > today,
       blocks: numberedBlocks,
       evidence,
       profileChanges: listProfileChanges(context, profileSnapshot, profile),

@@ -68,7 +68,7 @@ export function createBlockService({
   }
 
   /** Deletes the blocks, their editor drafts and the files of both. */
-  async function deleteBlocks(target, blockIds) {
+  async function deleteBlocks({ deletesEmptyReport, ...target }, blockIds) {
     const obsoleteAttachments = await storageReserve.runDeletion(async (repositories) => {
       const { blockRepository, editorDraftRepository } = repositories;
       const report = await reportWriter.beginEdit(repositories, target);
@@ -80,6 +80,9 @@ export function createBlockService({
         await editorDraftRepository.deleteEditorDraft(editorDraftKey);
       }
       await blockRepository.deleteRecords(blockIds);
+      if (deletesEmptyReport && report.blocks.every(({ id }) => blockIds.includes(id))) {
+        await repositories.reportRepository.deleteRecords([report.id]);
+      }
       return attachments;
     });
     await attachmentStore.deleteFiles(obsoleteAttachments);

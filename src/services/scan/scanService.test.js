@@ -26,7 +26,12 @@ function createScanAdapters({ fileSystem, createId }) {
     createTextResult(Buffer.from(await fileSystem.readBytes(uri)).toString());
   const pickFiles = jest.fn(async () => []);
   return {
-    filePicker: { pickPhotos: pickFiles, takePhoto: pickFiles, pickDocuments: pickFiles },
+    filePicker: {
+      pickPhotos: pickFiles,
+      takePhoto: pickFiles,
+      pickDocuments: pickFiles,
+      getPendingPhotos: async () => [],
+    },
     pdfRasterizer: { rasterizePage: jest.fn(rasterizePage) },
     textRecognizer: { recognizeText: jest.fn(recognizeText) },
   };

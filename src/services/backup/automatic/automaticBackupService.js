@@ -42,7 +42,8 @@ export function createAutomaticBackupService(dependencies) {
 
   /** `mode` is `off`, `on`, or `paused` until the user chooses the directory again. */
   async function getStatus() {
-    const { directory, latestSnapshot, failureReason, noticeDismissedAt } = await loadState();
+    const { directory, latestSnapshot, failureReason, noticeDismissedAt, missingFileCount } =
+      await loadState();
     const { canKeepPermission } = backupDirectory;
     const hasPermission = Boolean(canKeepPermission ? directory?.uri : volatileState.directory);
     return {
@@ -52,6 +53,7 @@ export function createAutomaticBackupService(dependencies) {
       lastBackupAt: latestSnapshot?.exportedAt ?? null,
       failureReason: hasPermission ? failureReason : null,
       noticeDismissedAt,
+      missingFileCount,
     };
   }
 
@@ -110,6 +112,8 @@ export function createAutomaticBackupService(dependencies) {
           directory && !backupDirectory.canKeepPermission ? { ...directory, uri: null } : directory,
         installationName: state.installationName ?? createInstallationName(time, createId()),
         needsScan: true,
+        // A snapshot in a lost directory protects nothing.
+        ...(state.failureReason === 'directoryUnavailable' && { latestSnapshot: null }),
         failureReason: null,
         // The first choice of a directory also dismisses History's notice.
         noticeDismissedAt: state.directory ? state.noticeDismissedAt : time.toISOString(),

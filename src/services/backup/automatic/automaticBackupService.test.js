@@ -14,7 +14,8 @@ import {
   restoreSnapshot,
   runBackup,
 } from '../../../../testing/automaticBackups';
-import { listFiles, readStoredData } from '../../../../testing/backupOperations';
+import { listFiles, readStoredData, restoreContent } from '../../../../testing/backupOperations';
+import { createBackupDocument } from '../../../../testing/fixtures/backups';
 import { manageEnvironments } from '../../../../testing/manageEnvironments';
 import { allowWarnings } from '../../../../testing/warnings';
 
@@ -59,6 +60,58 @@ test('each content is copied once, after the marker that hides it from the galle
   ]);
   expect(await readSnapshotData(phone)).toEqual(await readStoredData(phone));
   expect(listFiles(phone, 'cache')).toEqual([]);
+});
+
+test.each([
+  ['deleting a report', ({ services }, reportId) => services.reportService.deleteReport(reportId)],
+  ['Replace all', (phone) => restoreContent(phone, createBackupDocument())],
+])('the data from before %s outlasts later backups of that day', async (_, deleteData) => {
+  const phone = await createEnvironment();
+  const reportId = await addBlock(phone, ['letter']);
+  await enableBackup(phone);
+  const expectedData = await readStoredData(phone);
+
+  await deleteData(phone, reportId);
+  for (const content of ['a', 'b', 'c']) {
+    await addBlock(phone, [content]);
+    await runBackup(phone);
+  }
+
+  expect(await readSnapshotData(phone, { snapshotIndex: 2 })).toEqual(expectedData);
+});
+
+test('choosing the directory again replaces a damaged snapshot of unchanged size', async () => {
+  const phone = await createBackedUpPhone();
+  const [path] = listBackupPaths(phone, /snapshot/);
+  writeFileSync(path, readFileSync(path).fill(0));
+  allowWarnings(/is damaged/);
+
+  await enableBackup(phone);
+
+  expect(await readSnapshotData(phone)).toEqual(await readStoredData(phone));
+});
+
+test('the status counts the attachments whose files the phone has lost', async () => {
+  const phone = await createEnvironment();
+  await addBlock(phone, ['a', 'b']);
+  const { database, attachmentStore, automaticBackupService } = phone.services;
+  await attachmentStore.deleteFiles((await database.attachmentRepository.listRecords()).slice(1));
+
+  await enableBackup(phone);
+
+  expect(await automaticBackupService.getStatus()).toMatchObject({ missingFileCount: 1 });
+});
+
+test('switching off after the directory was deleted leaves the data unprotected', async () => {
+  allowWarnings(/The automatic backup failed/);
+  const phone = await createBackedUpPhone();
+  rmSync(getDirectoryControls(phone).pickedPath, { recursive: true });
+  await runBackup(phone);
+
+  await phone.services.automaticBackupService.disableBackup();
+  advanceDays(phone, 7);
+
+  expect(await getNotice(phone)).toMatchObject({ kind: 'overdue' });
 });
 
 test('without changes a run writes no file and no row, also in a new process', async () => {
@@ -251,7 +304,7 @@ test('a file that the phone has lost stays in the backup, and Merge brings it ba
   expect((await readStoredData(phone)).reports[0].blocks[0].attachments).toHaveLength(1);
 });
 
-test('without a lasting permission, backups pause at relaunch and continue incrementally', async () => {
+test('without a persistent permission, backups pause at relaunch and continue incrementally', async () => {
   const phone = await createEnvironment();
   const controls = Object.assign(getDirectoryControls(phone), { canKeepPermission: false });
   await enableBackup(phone);

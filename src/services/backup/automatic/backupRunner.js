@@ -4,6 +4,9 @@ import { createSnapshotPruner } from './snapshotPruner';
 import { createSnapshotWriter } from './snapshotWriter';
 import { createSnapshotLoader } from '../snapshotLoader';
 
+const listRecordIds = (records) =>
+  Object.values(records).flatMap((typeRecords) => typeRecords.map(({ id }) => id));
+
 /**
  * Returns `updateDirectory(state, reportProgress)`, which brings this installation's directory up to
  * date: files, then the snapshot, then deletions. An interruption leaves the earlier snapshots whole.
@@ -16,6 +19,8 @@ export function createBackupRunner(dependencies) {
   const writeSnapshot = createSnapshotWriter(dependencies);
   const { verifyUnknownSnapshots, deleteExpiredEntries } = createSnapshotPruner(dependencies);
   let writtenRevision = null;
+  // Null until the first run, which therefore assumes that a record was deleted.
+  let writtenRecordIds = null;
 
   /** Returns a `snapshot` whose attachments are all in the directory, and its `revision`. */
   async function prepareSnapshot(installation, reportProgress) {
@@ -25,11 +30,22 @@ export function createBackupRunner(dependencies) {
       reportProgress('copying', fraction),
     );
     // A file is missing either because its row was deleted meanwhile, or because it is lost.
-    const isOutdated =
-      attachments.length < records.attachments.length && revision !== changeService.getRevision();
-    return isOutdated
-      ? prepareSnapshot(installation, reportProgress)
-      : { snapshot: { ...snapshot, records: { ...records, attachments } }, revision };
+    const missingFileCount = records.attachments.length - attachments.length;
+    if (missingFileCount > 0 && revision !== changeService.getRevision()) {
+      return prepareSnapshot(installation, reportProgress);
+    }
+    return {
+      snapshot: { ...snapshot, records: { ...records, attachments } },
+      revision,
+      missingFileCount,
+    };
+  }
+
+  /** Returns the `preDeletionIds` that follow `state` once a snapshot of `recordIds` is written. */
+  function listPreDeletionIds(installation, { preDeletionIds, latestSnapshot }, recordIds) {
+    const remainingIds = new Set(recordIds);
+    const hasDeletion = !writtenRecordIds?.every((id) => remainingIds.has(id));
+    return [...preDeletionIds, hasDeletion && latestSnapshot?.id].filter(installation.findEntry);
   }
 
   return async function updateDirectory(state, reportProgress) {
@@ -39,15 +55,28 @@ export function createBackupRunner(dependencies) {
       return;
     }
     await verifyUnknownSnapshots(installation, reportCheck);
-    const { snapshot, revision } = await prepareSnapshot(installation, reportProgress);
+    const { snapshot, revision, missingFileCount } = await prepareSnapshot(
+      installation,
+      reportProgress,
+    );
     const latestSnapshot = await writeSnapshot(installation, snapshot, state.latestSnapshot, () =>
       reportProgress('writing', 1),
     );
+    const recordIds = listRecordIds(snapshot.records);
+    let { preDeletionIds } = state;
     if (latestSnapshot !== state.latestSnapshot) {
-      await backupStateRepository.updateValues({ latestSnapshot });
+      preDeletionIds = listPreDeletionIds(installation, state, recordIds);
+      await backupStateRepository.updateValues({
+        latestSnapshot,
+        preDeletionIds,
+        missingFileCount,
+      });
     }
-    await deleteExpiredEntries(installation, snapshot.records, () =>
-      reportProgress('finishing', 1),
+    writtenRecordIds = recordIds;
+    await deleteExpiredEntries(
+      installation,
+      { latestRecords: snapshot.records, preDeletionIds },
+      () => reportProgress('finishing', 1),
     );
     await installation.close();
     writtenRevision = revision;

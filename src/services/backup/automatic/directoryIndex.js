@@ -47,7 +47,9 @@ export function createDirectoryIndex({ backupDirectory, backupEntryRepository })
       await onStep();
       const sizeBytes = isDirectory ? null : await backupDirectory.getFileSize(uri);
       const storedEntry = unmatchedEntries.get(id);
-      const isVerified = isDirectory || storedEntry?.sizeBytes === sizeBytes;
+      // The latest snapshot is read again, because damage can leave its size unchanged.
+      const isVerified =
+        isDirectory || (storedEntry?.sizeBytes === sizeBytes && id !== state.latestSnapshot?.id);
       entries.push({ id, uri, sizeBytes, isVerified });
       if (isDirectory) {
         await backupEntryRepository.replaceEntry({ id, uri, sizeBytes });

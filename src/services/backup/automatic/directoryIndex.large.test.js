@@ -12,7 +12,7 @@ import { addDaysToDate } from '../../../domain/dates';
 
 const createEnvironment = manageEnvironments();
 
-test('any one of 400 attachments that leaves the directory is back within five snapshots', async () => {
+test('any one of 400 attachments that is deleted from the directory is copied again within five snapshots', async () => {
   const phone = await createEnvironment();
   const reports = Array.from({ length: 20 }, (_, index) =>
     createReportRecord(`report-${index}`, addDaysToDate('2026-03-01', index), {

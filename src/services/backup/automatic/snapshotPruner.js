@@ -19,8 +19,9 @@ export function createSnapshotPruner(dependencies) {
   }
 
   /** Deletes the expired snapshots, and then the files that no snapshot references. */
-  async function deleteExpiredEntries(installation, latestRecords, onStep) {
-    for (const entry of selectExpiredSnapshots(selectSnapshots(installation.listEntries()))) {
+  async function deleteExpiredEntries(installation, { latestRecords, preDeletionIds }, onStep) {
+    const snapshots = selectSnapshots(installation.listEntries());
+    for (const entry of selectExpiredSnapshots(snapshots, preDeletionIds)) {
       await onStep();
       await installation.deleteEntry(entry);
     }

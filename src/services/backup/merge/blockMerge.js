@@ -11,6 +11,9 @@ const getBlockKey = (block) =>
     listSearchableTexts({ ...block, outputUnit: null }).map(listSearchWords),
   ]);
 
+const hasSameContent = (block, otherBlock) =>
+  BLOCK_CONTENT_FIELDS.every((name) => block[name] === otherBlock[name]);
+
 /** Returns the block as it will be stored. */
 async function mergeBlockPair(context, localBlock, incomingBlock) {
   const { plan, resolveDifference } = context;
@@ -18,8 +21,9 @@ async function mergeBlockPair(context, localBlock, incomingBlock) {
   const backupBlock = incomingBlock.categoryId
     ? incomingBlock
     : { ...incomingBlock, ...pickFields(localBlock, ['categoryId', 'categoryName']) };
-  const isEqual = BLOCK_CONTENT_FIELDS.every((name) => localBlock[name] === backupBlock[name]);
-  const isReplaced = !isEqual && resolveDifference('blocks', localBlock, backupBlock);
+  const isReplaced =
+    !hasSameContent(localBlock, backupBlock) &&
+    resolveDifference('blocks', localBlock, backupBlock);
   const mergedBlock = {
     ...localBlock,
     ...(isReplaced && pickFields(backupBlock, [...BLOCK_CONTENT_FIELDS, 'updatedAt'])),
@@ -56,9 +60,13 @@ export async function mergeKnownBlocks(context, { localReport, backupReport, loc
     unknownBlocks.length > 0 ? [...mergedBlocksById.values()] : [],
     getBlockKey,
   );
+  // A block that the backup has as well is not another version of its sibling.
+  const isDistinctSibling = (localBlock, backupBlock) =>
+    backupReport.blocks.some(({ id }) => id === localBlock.id) &&
+    !hasSameContent(localBlock, backupBlock);
   for (const backupBlock of unknownBlocks) {
     const key = blocksByKey.size > 0 && getBlockKey(backupBlock);
-    if (blocksByKey.has(key)) {
+    if (blocksByKey.has(key) && !isDistinctSibling(blocksByKey.get(key), backupBlock)) {
       blocksByKey.set(key, await mergeBlockPair(context, blocksByKey.get(key), backupBlock));
     } else {
       newBlocks.push(backupBlock);

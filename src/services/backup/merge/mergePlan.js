@@ -7,7 +7,7 @@ import { createRestorePlan } from '../restorePlan';
 
 /** Returns a Map from each id in the backup to the id that its record has after the merge. */
 function mergeFlatRecords({ plan, resolveDifference }, typeName, localRecords, backupRecords) {
-  const { getContentKey, comparedFields } = RECORD_TYPES[typeName];
+  const { getContentKey, comparedFields, overridesRecord, listDates } = RECORD_TYPES[typeName];
   const localRecordsById = indexItems(localRecords);
   const localRecordsByKey = indexItems(localRecords, getContentKey);
   const mergedIds = new Map();
@@ -27,6 +27,15 @@ function mergeFlatRecords({ plan, resolveDifference }, typeName, localRecords, b
     }
   }
 
+  function insertRecord(backupRecord, localOnlyRecords) {
+    const localRecord =
+      overridesRecord && localOnlyRecords.find((record) => overridesRecord(backupRecord, record));
+    if (!localRecord || resolveDifference(typeName, localRecord, backupRecord)) {
+      mergedIds.set(backupRecord.id, backupRecord.id);
+      plan.inserts[typeName].push(backupRecord);
+    }
+  }
+
   // Ids match first, so that no record counts as a duplicate of a version that is being replaced.
   for (const backupRecord of backupRecords) {
     const localRecord = localRecordsById.get(backupRecord.id);
@@ -37,15 +46,21 @@ function mergeFlatRecords({ plan, resolveDifference }, typeName, localRecords, b
       unmatchedRecords.push(backupRecord);
     }
   }
+  const newRecords = [];
   for (const backupRecord of unmatchedRecords) {
     const localRecord =
       localRecordsByKey.get(getContentKey(backupRecord)) ?? localRecordsById.get(backupRecord.id);
     if (localRecord) {
       compareRecords(localRecord, backupRecord);
     } else {
-      mergedIds.set(backupRecord.id, backupRecord.id);
-      plan.inserts[typeName].push(backupRecord);
+      newRecords.push(backupRecord);
     }
+  }
+  const matchedIds = new Set(mergedIds.values());
+  const localOnlyRecords = localRecords.filter(({ id }) => !matchedIds.has(id));
+  newRecords.forEach((backupRecord) => insertRecord(backupRecord, localOnlyRecords));
+  for (const record of listDates ? [...plan.inserts[typeName], ...plan.updates[typeName]] : []) {
+    listDates(record).forEach((date) => plan.changedDates.add(date));
   }
   return mergedIds;
 }

@@ -331,3 +331,47 @@ test('adds nothing to a report that became Final while files were staged', async
     orphanedFiles: [],
   });
 });
+
+test('a deleted block returns beside a sibling that differs only in quantity', async () => {
+  const blocks = [3, 40].map((outputQty) =>
+    createBlockRecord(`b${outputQty}`, { description: 'Register the mail', outputQty }),
+  );
+  const { differences, blockIdsByDate } = await mergeDocuments(
+    { reports: [createReport('r', blocks.slice(0, 1))] },
+    { reports: [createReport('r', blocks)] },
+  );
+
+  expect(differences).toEqual([]);
+  expect(blockIdsByDate).toEqual({ [DATE]: ['b3', 'b40'] });
+});
+
+test.each([
+  { isBackupChosen: false, omissions: [['leave', 'versionKept']], changedDates: [] },
+  { isBackupChosen: true, omissions: [], changedDates: [DATE, NEXT_DATE] },
+])('an absence that changes the kind of a day is reviewed: %j', async (expected) => {
+  const createAbsences = (kind, endDate) => ({
+    absences: [{ id: kind, kind, startDate: DATE, endDate, ...TIMESTAMPS }],
+  });
+  const { differences, omissions, result } = await mergeDocuments(
+    createAbsences('sick', '2026-10-09'),
+    createAbsences('leave', NEXT_DATE),
+    expected,
+  );
+
+  expect(differences).toMatchObject([{ typeName: 'absences' }]);
+  expect([omissions, result.changedDates]).toEqual([expected.omissions, expected.changedDates]);
+});
+
+test.each([
+  ['', 'Log', 'applied'],
+  ['Journal', 'Log', 'kept'],
+  ['Log', 'Log', undefined],
+  ['Journal', '', undefined],
+])('report titles %j and %j have the outcome %s', async (localTitle, title, expectedOutcome) => {
+  const { result } = await mergeDocuments(
+    { reportFormat: { title: localTitle } },
+    { reportFormat: { title } },
+  );
+
+  expect(result.reportFormatOutcome).toBe(expectedOutcome);
+});

@@ -57,7 +57,7 @@ function mergePair(context, { localReport, backupReport, newBlocks, isBackupChos
   }
 }
 
-/** A report without blocks holds no work: it gives way to any report with its id or date. */
+/** A report without blocks holds no work: it is replaced by any report with its id or date. */
 function mergeEmptyReports({ plan }, localReports, backupReports) {
   const createMatcher = (reports) => {
     const keys = new Set(reports.flatMap(({ id, date }) => [`id:${id}`, date]));

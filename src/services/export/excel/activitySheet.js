@@ -66,23 +66,25 @@ function splitTexts(block, columnWidths) {
   );
 }
 
+const createRemarkCell = (text) => ({ ...createTextCell(text), fontStyle: 'italic' });
+
 /** Returns each row of the table as cells by column name. The first has number `firstRowNumber`. */
 function createRecords(days, localizer, { columnWidths, firstRowNumber }) {
   const records = [];
   let entryCount = 0;
-  for (const { date, absence, blocks } of days) {
+  for (const day of days) {
+    const { date, absence, blocks, profileChanges } = day;
     const sheetDate = createDateCell(date);
     const addEntry = (cells) => {
       entryCount += 1;
       records.push({ number: createCountCell(entryCount), sheetDate, ...cells });
     };
     if (absence) {
-      addEntry({
-        description: {
-          ...createTextCell(describeAbsentDay(localizer, absence)),
-          fontStyle: 'italic',
-        },
-      });
+      addEntry({ description: createRemarkCell(describeAbsentDay(localizer, day)) });
+    }
+    if (profileChanges.length > 0) {
+      const lines = profileChanges.map(({ label, value }) => `${label}: ${value}`);
+      records.push({ sheetDate, description: createRemarkCell(lines.join('\n')) });
     }
     for (const block of blocks) {
       const rowNumber = firstRowNumber + records.length;

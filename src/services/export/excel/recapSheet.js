@@ -16,6 +16,7 @@ import { ABSENCE_KINDS } from '../../../domain/options';
 import { isBlank } from '../../../utils/text';
 import {
   describeOverlap,
+  describePlannedDays,
   describeTargetProgress,
   getCategoryLabel,
   getTaskLabel,
@@ -175,6 +176,7 @@ export function createRecapSheet(reportDocument, localizer, ranges) {
   }
   appendCaption(sheet, 'recapSections.attendance');
   appendAttendance(sheet, summary);
+  appendParagraphs(sheet, describePlannedDays(localizer, reportDocument.days));
   appendCaption(sheet, 'recapSections.dailyHours');
   appendDailyHours(sheet, reportDocument, ranges);
   appendParagraphs(sheet, describeOverlap(localizer, summary));

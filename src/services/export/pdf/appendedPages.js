@@ -32,7 +32,7 @@ async function copyPages(bytes) {
  * Returns a document with the pages of the PDF `bytes` and a margin for their footers, or null if
  * they must be rasterized: pdf-lib rejects a restricted or damaged file, and changes a form.
  */
-export async function copyFaithfulPages(bytes) {
+export async function copyPagesIfSupported(bytes) {
   // pdf-lib accepts a file that is truncated between two objects, and copies its pages as blank.
   if (!String.fromCharCode(...bytes.subarray(-EOF_MARKER_RANGE_BYTES)).includes('%%EOF')) {
     return null;

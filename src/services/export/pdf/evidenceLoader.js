@@ -1,4 +1,4 @@
-import { copyFaithfulPages } from './appendedPages';
+import { copyPagesIfSupported } from './appendedPages';
 import { classifyImage, IMAGE_KINDS, isOrdinaryPhoto, listPartCrops } from './imageKinds';
 import { parseJpeg } from './pdfObjects';
 import { ErrorCode, hasErrorCode } from '../../../domain/errors';
@@ -93,7 +93,7 @@ export function createEvidenceLoader(dependencies, { reportProgress }) {
 
   async function loadPdf(attachment) {
     const uri = await attachmentStore.requireFile(attachment);
-    const pdf = await copyFaithfulPages(await fileSystem.readBytes(uri));
+    const pdf = await copyPagesIfSupported(await fileSystem.readBytes(uri));
     const images = pdf ? [] : await rasterizePages(uri);
     const pageCount = pdf?.getPageCount() ?? images.length;
     return pageCount > 0 ? { pdf, images, pageCount } : { isUnavailable: true };

@@ -76,8 +76,11 @@ export const BASE_STYLES = css`
   .summary h2 {
     padding-top: 0;
   }
+  .summary div + div {
+    padding-top: 0.9em;
+  }
   .summary p + p {
-    padding-top: 0.35em;
+    padding-top: 0.25em;
   }
   .remark {
     padding-top: 0.3em;

@@ -1,7 +1,7 @@
 import { renderFileLists, renderFullPageFigures, renderPhotoRows } from './evidence';
 import { renderHeader } from './header';
 import { html } from './html';
-import { keepWithPrevious, renderBand } from './pagedTable';
+import { addContinuedLabel, keepWithPrevious, renderBand } from './pagedTable';
 import { createSignatureItems } from './signatures';
 import { renderCaption, renderInlineText } from './text';
 import { describeAbsentDay } from '../../documentText';
@@ -10,18 +10,13 @@ import { describeAbsentDay } from '../../documentText';
 const listDayEvidence = ({ evidence, hasAppendix }, day) =>
   hasAppendix ? [] : day.evidence.map(({ number }) => evidence[number - 1]);
 
-function addContinuedLabel({ translateMessage }, title, items) {
-  const bandLabel = translateMessage('document.continued', { title });
-  return items.map((item) => ({ ...item, bandLabel }));
-}
-
 function createDailyEvidenceItems(context, evidence) {
   const heading = renderCaption(context.localizer, 'evidence');
   const fileLists = renderFileLists(context, evidence);
   return [...fileLists, ...renderPhotoRows(context, evidence)].map((markup, index) => ({
     markup: [index === 0 && heading, markup],
     isOutsideTable: true,
-    // A file name is too little to accompany the signatures onto a page.
+    // The signatures must not share a page with only a file list.
     keepsWithPrevious: index === 0 && fileLists.length > 0,
   }));
 }
@@ -52,7 +47,7 @@ function createDayItems(context, table, day) {
   const { localizer } = context;
   const title = localizer.formatDate(day.date, 'full');
   if (day.absence) {
-    const label = renderInlineText(describeAbsentDay(localizer, day.absence));
+    const label = renderInlineText(describeAbsentDay(localizer, day));
     return [{ markup: renderBand(title, label, 'absence') }];
   }
   const changes = day.profileChanges.map(({ label, value }, index) => [

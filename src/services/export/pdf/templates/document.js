@@ -20,7 +20,7 @@ function renderPeriodSections(context, table) {
     renderHeader(context, form),
     summaryText &&
       html`<div class="summary">
-        ${renderCaption(localizer, 'summary')}${renderText(summaryText)}
+        ${renderCaption(localizer, 'summary')}${summaryText.split(/\n\s*\n/).map((passage) => html`<div>${renderText(passage)}</div>`)}
       </div>`,
   ];
   if (!hasPagePerDay) {

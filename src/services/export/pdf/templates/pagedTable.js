@@ -32,6 +32,12 @@ function groupUnbreakableItems(items) {
 export const keepWithPrevious = (items) =>
   items.map((item, index) => (index === 0 ? { ...item, keepsWithPrevious: true } : item));
 
+/** Returns `items`, each of which shows `title` if it starts a page. */
+export function addContinuedLabel({ translateMessage }, title, items) {
+  const bandLabel = translateMessage('document.continued', { title });
+  return items.map((item) => ({ ...item, bandLabel }));
+}
+
 /** Renders a full-width row, with `label` at its start and `value` at its end. */
 export function renderBand(label, value, className) {
   return html`<div class="band ${className}">
@@ -77,7 +83,6 @@ export function createPagedTable({ localizer, template, pageSetup }, columnDefin
       const className = joinClassNames(
         'row',
         isBold && 'subtotal',
-
         segmentIndex < segments.length - 1 && 'open-bottom',
       );
       return {
@@ -104,7 +109,7 @@ export function createPagedTable({ localizer, template, pageSetup }, columnDefin
 
   /** `caption` stays on the page of the first row. */
   function renderTable(items, caption) {
-    const [firstGroup, ...otherGroups] = groupUnbreakableItems(items);
+    const [firstGroup = [], ...otherGroups] = groupUnbreakableItems(items);
     return html`<div style="${tableStyle}">
       ${renderUnbreakable([caption, headingRow, firstGroup.map((item) => item.markup)])}
       ${otherGroups.map(renderGroup)}

@@ -4,8 +4,8 @@ import { createPagedTable, renderBand } from './pagedTable';
 import { createCells, renderCaption, renderText } from './text';
 import { renderWorkTotals } from './workTotals';
 import { ABSENCE_KINDS } from '../../../../domain/options';
-import { mapValues, pickFields } from '../../../../utils/collections';
-import { describeOverlap } from '../../documentText';
+import { groupItems, mapValues, pickFields } from '../../../../utils/collections';
+import { describeAbsentDay, describeOverlap, describePlannedDays } from '../../documentText';
 
 // More days are printed in two lists side by side.
 const MAX_SINGLE_LIST_DAY_COUNT = 7;
@@ -15,6 +15,15 @@ const DAY_COLUMNS = ['date', 'blockCount', 'duration'].map((name) => ({
   canWrap: false,
 }));
 
+/** With one page per day, an absence has no row that could show its remark. */
+function listAbsenceRemarks({ localizer, reportDocument, hasPagePerDay }) {
+  const days = hasPagePerDay ? reportDocument.days.filter(({ absence }) => absence?.remark) : [];
+  return [...groupItems(days, ({ absence }) => absence.id).values()].map((absentDays) => {
+    const range = { startDate: absentDays[0].date, endDate: absentDays.at(-1).date };
+    return `${localizer.formatPeriod(range)}: ${describeAbsentDay(localizer, absentDays[0])}`;
+  });
+}
+
 function renderAttendance(context) {
   const { localizer, reportDocument } = context;
   const dayCounts = pickFields(reportDocument.summary.dayCounts, ['worked', ...ABSENCE_KINDS]);
@@ -22,8 +31,13 @@ function renderAttendance(context) {
   // Without rows to measure, the columns are equally wide.
   const { createRowItems, renderTable } = createPagedTable(context, columns, []);
   const items = createRowItems({ cells: createCells(mapValues(dayCounts, String)) });
+  const remarks = [
+    ...listAbsenceRemarks(context),
+    describePlannedDays(localizer, reportDocument.days),
+  ];
   return html`<div class="attendance">
     ${renderTable(items, renderCaption(localizer, 'recapSections.attendance'))}
+    ${renderText(remarks.join('\n'), 'remark')}
   </div>`;
 }
 

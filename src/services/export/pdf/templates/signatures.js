@@ -43,14 +43,24 @@ export function renderSignatureSymbols(context) {
   return html`<svg style="display: none">${entries.map(renderSymbol)}</svg>`;
 }
 
+/** A page of an earlier day can name another person than the one who signs the document. */
+function isDocumentSigner({ reportDocument }, { role, name, id }) {
+  const documentSigner = reportDocument.form.signers.find((signer) => signer.role === role);
+  return !name || name === documentSigner.name || (Boolean(id) && id === documentSigner.id);
+}
+
 /** Returns the items that end a table: the signature block, or none if the format has no signers. */
 export function createSignatureItems(context, signers) {
   const signatures = listSignatures(context);
   const renderRow = (className, renderCell) =>
     signers.map((signer) => html`<div class="${className}">${renderCell(signer)}</div>`);
+  const renderInk = (signer) =>
+    signatures[signer.role] &&
+    isDocumentSigner(context, signer) &&
+    html`<svg><use href="#${signer.role}" /></svg>`;
   const markup = html`<div class="signatures">
     ${renderRow('captions', ({ captions }) => renderText(captions.join('\n')))}
-    ${renderRow('ink', ({ role }) => signatures[role] && html`<svg><use href="#${role}" /></svg>`)}
+    ${renderRow('ink', renderInk)}
     ${renderRow('signer', ({ name, details }) => [
       name ? renderText(name, 'name') : renderText(BLANK_NAME_LINE),
       renderText(details.join('\n')),

@@ -1,13 +1,14 @@
-import { createPagedTable, keepWithPrevious } from './pagedTable';
+import { html } from './html';
+import { addContinuedLabel, createPagedTable, keepWithPrevious } from './pagedTable';
 import { createSignatureItems } from './signatures';
-import { createCells, createParagraphs, renderCaption } from './text';
+import { createCells, createParagraphs } from './text';
 import { sumQuantitiesByUnit } from '../../../../domain/quantityTotals';
 import { sumValues } from '../../../../utils/collections';
 import { describeTargetProgress, getCategoryLabel, getTaskLabel } from '../../documentText';
 
 // In a period of several months, shorter tasks than these share one row.
 const MAX_LISTED_TASK_COUNT = 30;
-// This much of the work accompanies the total and the signatures onto a new page.
+// Rows of up to this many lines in all stay on the page of the total and the signatures.
 const MAX_SIGNED_LINE_COUNT = 20;
 const CHARACTERS_PER_LINE = 40;
 
@@ -75,7 +76,7 @@ function findFirstSignedRowIndex(rows) {
 
 export function renderWorkTotals(context) {
   const { localizer, reportDocument } = context;
-  const { summary, form } = reportDocument;
+  const { summary, form, periodLabel } = reportDocument;
   const hasCategories = summary.categories.length > 0;
   const totalLabel = createParagraphs(localizer.translateMessage('document.total'));
   const rows = [
@@ -90,8 +91,11 @@ export function renderWorkTotals(context) {
     const isKept = row.keepsWithPrevious || rowIndex > firstSignedRowIndex;
     return isKept ? keepWithPrevious(createRowItems(row)) : createRowItems(row);
   });
+  // The signed page must name the period, also if the recap's title is on an earlier page.
+  const sectionKey = `document.recapSections.${hasCategories ? 'categories' : 'tasks'}`;
+  const title = `${localizer.translateMessage(sectionKey)}, ${periodLabel}`;
   return renderTable(
-    [...items, ...createSignatureItems(context, form.signers)],
-    renderCaption(localizer, hasCategories ? 'recapSections.categories' : 'recapSections.tasks'),
+    [...addContinuedLabel(localizer, title, items), ...createSignatureItems(context, form.signers)],
+    html`<h2>${title}</h2>`,
   );
 }
