@@ -40,5 +40,5 @@ test('a planned absence and a category with assigned tasks appear in the summary
   await selectTab('History');
   await pressControl(/^Summary: 1 day · 2 h 30 m · 1 absent/);
   await expectText('30 of 120 Letters · 25%');
-  await expectText('16 Oct 2026 · 1 working day');
+  await expectText('16 Oct 2026 · 1 working day in this period');
 });

@@ -12,11 +12,16 @@ import { useEditorDraft } from '../common/useEditorDraft';
 import { useEditorReload } from '../common/useEditorReload';
 import { useFeedback } from '../common/useFeedback';
 import { useOperation } from '../common/useOperation';
+import { prefetchReport } from '../report/useReportQuery';
+
+const parseInput = (input, { block, savedContent }) =>
+  parseBlockInput(input, block && { block, input: savedContent.input });
 
 /** `initialState` is the data of `useInitialBlockState`. */
 export function useBlockEditor(initialState) {
-  const { date, blockId, block, savedContent, restoredContent } = initialState;
-  const { blockService } = useServices();
+  const { date, blockId, savedContent, restoredContent } = initialState;
+  const services = useServices();
+  const { blockService } = services;
   const scheduleDeletion = useDeferredDeletion();
   const { confirmDeletion } = useFeedback();
   const { runOperation } = useOperation();
@@ -26,7 +31,6 @@ export function useBlockEditor(initialState) {
   const { input, attachments } = content;
   // The user has agreed to reopen a Final report before this editor opens.
   const target = { date, reopensReport: true };
-  const stored = block && { block, input: savedContent.input };
   const applyPhotoTimes = usePhotoTimes(initialState, updateContent);
   const attachmentEditor = useAttachmentEditor({
     attachments,
@@ -46,7 +50,7 @@ export function useBlockEditor(initialState) {
   /** Saves, then leaves or with `addsNext` starts a new block. Otherwise calls `onInvalid(errors)`. */
   function saveBlock({ addsNext, onInvalid }) {
     const latest = getContent();
-    const parsedInput = parseBlockInput(latest.input, stored);
+    const parsedInput = parseInput(latest.input, initialState);
     if (Object.keys(parsedInput.validationErrors).length > 0) {
       setHasAttemptedSave(true);
       onInvalid(parsedInput.validationErrors);
@@ -65,6 +69,7 @@ export function useBlockEditor(initialState) {
           freesStorage,
         }),
       );
+      await prefetchReport(services, date);
       if (addsNext || !leaveScreen()) {
         reloadEditor({ blockId: addsNext ? undefined : savedId });
       }
@@ -84,7 +89,7 @@ export function useBlockEditor(initialState) {
   return {
     input,
     validationErrors: selectVisibleErrors(
-      parseBlockInput(input, stored).validationErrors,
+      parseInput(input, initialState).validationErrors,
       hasAttemptedSave,
     ),
     attachmentEditor,

@@ -12,6 +12,8 @@ export function useFormatPreview(reportFormat, isValid) {
   const { exportService } = useServices();
   const localizer = useLocalizer();
   const [preview, setPreview] = useState({});
+  const [initialFormat] = useState(reportFormat);
+  const delayMs = reportFormat === initialFormat ? 0 : PREVIEW_DELAY_MS;
 
   useEffect(() => {
     const controller = new AbortController();
@@ -26,12 +28,12 @@ export function useFormatPreview(reportFormat, isValid) {
       exportService
         .renderFormatPreview(reportFormat, { localizer, signal })
         .then((images) => signal.aborted || setPreview({ reportFormat, images }), handleError);
-    const timerId = isValid ? setTimeout(renderPreview, PREVIEW_DELAY_MS) : undefined;
+    const timerId = isValid ? setTimeout(renderPreview, delayMs) : undefined;
     return () => {
       clearTimeout(timerId);
       controller.abort();
     };
-  }, [exportService, isValid, localizer, reportFormat]);
+  }, [delayMs, exportService, isValid, localizer, reportFormat]);
 
   return { ...preview, isLoading: isValid && preview.reportFormat !== reportFormat };
 }

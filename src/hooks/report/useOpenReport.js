@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { createReportQuery } from './useReportQuery';
+import { prefetchReport } from './useReportQuery';
 import { useServices } from '../../contexts/ServicesContext';
 
 /** Returns `openReport(date)`. A day without a report opens empty, and nothing is stored. */
@@ -10,8 +10,7 @@ export function useOpenReport() {
   const services = useServices();
   return useCallback(
     async (date) => {
-      // The editor then renders once, with its content.
-      await services.queryCache.prefetchResult(createReportQuery(services, date));
+      await prefetchReport(services, date);
       const { routes } = (navigation.getParent() ?? navigation).getState();
       if (!routes.some(({ name, params }) => name === 'ReportEditor' && params.date === date)) {
         navigation.push('ReportEditor', { date });

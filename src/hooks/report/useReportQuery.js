@@ -7,7 +7,7 @@ import { useQuery } from '../common/useQuery';
  * The query for the report of `date`. Without blocks it also has `copyOptions` and the date's
  * `absence`, and with a block in a category it has `categories`.
  */
-export function createReportQuery(
+function createReportQuery(
   { reportService, suggestionService, absenceService, categoryService },
   date,
 ) {
@@ -23,6 +23,10 @@ export function createReportQuery(
   }
   return { cacheKey: `report:${date}`, loadData };
 }
+
+/** Lets the Report editor appear with its current content, without an intermediate render. */
+export const prefetchReport = (services, date) =>
+  services.queryCache.prefetchResult(createReportQuery(services, date));
 
 export function useReportQuery(date) {
   const services = useServices();
