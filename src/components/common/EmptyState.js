@@ -12,12 +12,14 @@ export function EmptyState({ icon, tone = 'info', title, message, children }) {
   const { containerRole, contentRole } = TONES[tone];
   return (
     <View style={styles.container}>
-      <Avatar.Icon
-        icon={icon}
-        size={64}
-        color={colors[contentRole]}
-        style={{ backgroundColor: colors[containerRole] }}
-      />
+      {icon && (
+        <Avatar.Icon
+          icon={icon}
+          size={64}
+          color={colors[contentRole]}
+          style={{ backgroundColor: colors[containerRole] }}
+        />
+      )}
       <Text variant="titleMedium" style={[layoutStyles.bold, layoutStyles.centeredText]}>
         {title}
       </Text>

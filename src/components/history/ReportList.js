@@ -58,7 +58,8 @@ export function ReportList({ history, onCreate }) {
     <>
       <BackupNotice />
       <EmptyState
-        icon="clipboard-text-outline"
+        // Below a month's calendar, an icon would push the title behind the floating buttons.
+        icon={periodType !== 'month' && 'clipboard-text-outline'}
         title={translateMessage('history.emptyTitle')}
         message={translateMessage('history.emptyMessage')}
       >
