@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator, Text, useTheme } from 'react-native-paper';
 
 import { Icon } from './Icon';
@@ -63,16 +63,14 @@ export function ActionButton({
         style,
       ]}
     >
-      <View style={[styles.content, isStacked && styles.stackedContent]}>
-        {isLoading ? (
-          <ActivityIndicator aria-hidden size={ICON_SIZE} color={contentColor} />
-        ) : (
-          icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />
-        )}
-        <Text variant="labelLarge" style={[styles.label, { color: contentColor }]}>
-          {label}
-        </Text>
-      </View>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size={ICON_SIZE} color={contentColor} />
+      ) : (
+        icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />
+      )}
+      <Text variant="labelLarge" style={[styles.label, { color: contentColor }]}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -83,9 +81,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     borderRadius: RADIUS.control,
-    justifyContent: 'center',
-  },
-  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -93,8 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  stackedButton: { flexGrow: 1 },
-  stackedContent: {
+  stackedButton: {
     flexGrow: 1,
     flexDirection: 'column',
     justifyContent: 'flex-start',

@@ -12,7 +12,7 @@ import { StatusChip } from '../common/StatusChip';
 
 /** Takes a report summary's fields as props, so that a reload re-renders only changed cards. */
 export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summary }) {
-  const { translateMessage, formatDate, formatDuration } = useLocalizer();
+  const { translateMessage, formatDuration } = useLocalizer();
   const { blockCount, totalMinutes, attachmentCount, otherTasks = [] } = summary;
   const totalsText = joinDetails([
     translateMessage('common.blockCount', { count: blockCount }),
@@ -26,12 +26,7 @@ export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summar
       onLongPress={onDelete && (() => onDelete(summary))}
       accessibilityHint={onDelete && translateMessage('history.longPressHint')}
     >
-      <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
-        <Text variant="titleMedium" style={[layoutStyles.bold, layoutStyles.shrink]}>
-          {formatDate(summary.date, 'weekdayMedium')}
-        </Text>
-        <StatusChip status={summary.status} />
-      </View>
+      <CardHeading date={summary.date} status={summary.status} />
       {summary.excerpt?.length > 0 ? (
         <SearchExcerpt words={summary.excerpt} />
       ) : (
@@ -48,3 +43,15 @@ export const ReportCard = memo(function ReportCard({ onOpen, onDelete, ...summar
     </PressableCard>
   );
 });
+
+function CardHeading({ date, status }) {
+  const { formatDate } = useLocalizer();
+  return (
+    <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
+      <Text variant="titleMedium" style={[layoutStyles.bold, layoutStyles.shrink]}>
+        {formatDate(date, 'weekdayMedium')}
+      </Text>
+      <StatusChip status={status} />
+    </View>
+  );
+}

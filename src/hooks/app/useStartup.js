@@ -3,8 +3,10 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 
+import { getPeriod } from '../../domain/periods';
 import { createServices } from '../../services/createServices';
 import { logWarning } from '../../utils/logging';
+import { prefetchCalendar } from '../history/useCalendarQuery';
 
 const servicePromises = new WeakMap();
 
@@ -24,6 +26,15 @@ function getServices(adapters) {
   return servicePromises.get(adapters);
 }
 
+/** Lets History appear with its content. Its own queries repeat a failure and show it. */
+function prefetchHistory(services) {
+  const today = services.reportService.getToday();
+  return Promise.allSettled([
+    prefetchCalendar(services, getPeriod('month', today), today),
+    services.backupStatusService.getNotice(today),
+  ]);
+}
+
 async function loadStartupState(adapters) {
   try {
     const [services] = await Promise.all([
@@ -34,6 +45,7 @@ async function loadStartupState(adapters) {
       services.profileService.getProfile(),
       services.settingsService.getSettings(),
       services.editorDraftService.listEditorDrafts(),
+      prefetchHistory(services),
     ]);
     return { data: { services, profile, settings, editorDrafts } };
   } catch (error) {

@@ -13,6 +13,9 @@ const createCalendarQuery = (summaryService, period, today) => ({
   loadData: () => summaryService.getCalendar(period, today),
 });
 
+export const prefetchCalendar = ({ summaryService, queryCache }, period, today) =>
+  queryCache.prefetchResult(createCalendarQuery(summaryService, period, today));
+
 /** Loads the calendar of a period, and then those that are one tap away. */
 export function useCalendarQuery(periodType, anchorDate, today) {
   const { summaryService, queryCache } = useServices();
@@ -31,7 +34,7 @@ export function useCalendarQuery(periodType, anchorDate, today) {
           ...adjacentPeriods,
           ...PERIOD_TYPES.map((type) => getPeriod(type, anchorDate)),
         ]) {
-          await queryCache.prefetchResult(createCalendarQuery(summaryService, period, today));
+          await prefetchCalendar({ summaryService, queryCache }, period, today);
         }
       }
       const timerId = setTimeout(prefetchPeriods, PREFETCH_DELAY_MS);
