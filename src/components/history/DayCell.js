@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { MD3LightTheme, useTheme } from 'react-native-paper';
 
 import { STATUS_APPEARANCES } from '../../constants/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/tokens';
@@ -16,7 +16,7 @@ const CELL_HEIGHT = 44;
 
 /** A month has up to 31 of these, so they omit Paper's Text wrapper. */
 export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
-  const { colors, fonts } = useTheme();
+  const { colors } = useTheme();
   const { translateMessage, formatWeekday } = useLocalizer();
   const { date, weekday, status } = day;
   const { containerRole, contentRole, icon } = STATUS_APPEARANCES[status];
@@ -42,15 +42,12 @@ export function DayCell({ day, monthName, isToday, onOpenDay, onOpenAbsence }) {
     >
       <Text
         maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-        style={[
-          styles.number,
-          icon && layoutStyles.bold,
-          { color, fontFamily: fonts.bodyMedium.fontFamily },
-        ]}
+        style={[styles.number, icon && layoutStyles.bold, { color }]}
       >
         {dayOfMonth}
+        {icon && '\n'}
+        {icon && <Icon name={icon} size={16} />}
       </Text>
-      {icon && <Icon name={icon} size={16} color={color} />}
     </Touchable>
   );
 }
@@ -59,10 +56,14 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     minHeight: CELL_HEIGHT,
-    alignItems: 'center',
     paddingTop: SPACE.xs,
     borderRadius: RADIUS.control,
   },
   today: { borderWidth: 2, paddingTop: SPACE.xs - 2 },
-  number: { fontSize: 14, lineHeight: 18 },
+  number: {
+    fontFamily: MD3LightTheme.fonts.bodyMedium.fontFamily,
+    fontSize: 14,
+    lineHeight: 18,
+    textAlign: 'center',
+  },
 });
