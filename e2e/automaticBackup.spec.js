@@ -72,7 +72,7 @@ test(
 );
 
 test(
-  'without a lasting permission, the user chooses the folder again and finds earlier backups',
+  'without a persistent permission, the user chooses the folder again and finds earlier backups',
   CLOCK_TEST,
   async ({ page }) => {
     const query = { backupDirectory: 'unsupported' };

@@ -829,7 +829,12 @@ export const ENGLISH_MESSAGES = {
     endDate: 'Last day',
     previous: 'Previous period',
     next: 'Next period',
-    quarterName: 'Quarter {number}, {year}',
+    quarters: {
+      1: 'Quarter 1, {year}',
+      2: 'Quarter 2, {year}',
+      3: 'Quarter 3, {year}',
+      4: 'Quarter 4, {year}',
+    },
   },
   dictation: {
     title: 'Voice note',

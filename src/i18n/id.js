@@ -824,7 +824,12 @@ export const INDONESIAN_MESSAGES = {
     endDate: 'Hari terakhir',
     previous: 'Periode sebelumnya',
     next: 'Periode berikutnya',
-    quarterName: 'Triwulan {romanNumeral} Tahun {year}',
+    quarters: {
+      1: 'Triwulan I Tahun {year}',
+      2: 'Triwulan II Tahun {year}',
+      3: 'Triwulan III Tahun {year}',
+      4: 'Triwulan IV Tahun {year}',
+    },
   },
   dictation: {
     title: 'Catatan suara',

@@ -48,9 +48,7 @@ export function createLocalizer(language) {
 
   function formatQuarter(date) {
     const [year, month] = date.split('-');
-    const number = Math.ceil(month / 3);
-    const romanNumeral = ['I', 'II', 'III', 'IV'][number - 1];
-    return translateMessage('periods.quarterName', { number, romanNumeral, year });
+    return translateMessage(`periods.quarters.${Math.ceil(month / 3)}`, { year });
   }
 
   /** Returns the period's name, or its range. `isLong` spells out the months of a range. */

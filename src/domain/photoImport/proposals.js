@@ -32,8 +32,11 @@ export function createProposal({ id, date, block, decimalSeparator }) {
 
 /** The suggested output and category stop applying when the description names another task. */
 function getProposalInput({ input, suggestedInput }) {
-  const words = new Set(listSearchWords(input.description));
-  const suggestedWords = listSearchWords(suggestedInput.description);
+  // `Teach 7B` is the same task as `Teach 7A`.
+  const listWords = ({ description }) =>
+    listSearchWords(description).map((word) => (/\d/.test(word) ? '0' : word));
+  const words = new Set(listWords(input));
+  const suggestedWords = listWords(suggestedInput);
   const isSameTask =
     suggestedWords.filter((word) => words.has(word)).length > suggestedWords.length / 2;
   return { ...(isSameTask ? suggestedInput : EMPTY_BLOCK_INPUT), ...input };

@@ -16,6 +16,7 @@ const SIGNATURE = [
 const createEnvironment = manageEnvironments();
 
 async function pickImage(environment, fieldName, bytes, selectCrop) {
+  environment.adapters.filePicker.getPendingPhotos = async () => [];
   environment.adapters.filePicker.pickPhotos = async () => [
     await environment.createPickedFile('image.png', bytes),
   ];

@@ -1,3 +1,4 @@
+import { loadReport } from './reportAggregate';
 import {
   createBlockContent,
   createReportWithBlocks,
@@ -37,7 +38,7 @@ test('a new report takes the default template', async () => {
   await services.settingsService.updateSettings({ defaultTemplateId: 'compact' });
   const reportId = await reportService.findOrCreateReport('2026-10-01');
 
-  expect(await reportService.getReport(reportId)).toMatchObject({
+  expect(await loadReport(services.database, reportId)).toMatchObject({
     templateId: 'compact',
     status: 'draft',
   });
@@ -65,7 +66,7 @@ test('a summary has the count, the total and the earliest block', async () => {
 
 test('the profile snapshot changes only on request', async () => {
   const reportId = await createReportWithBlocks(services, '2026-10-01');
-  const readUnit = async () => (await reportService.getReport(reportId)).profileSnapshot.unit;
+  const readUnit = async () => (await loadReport(services.database, reportId)).profileSnapshot.unit;
 
   await services.profileService.saveProfile({ ...TEST_PROFILE, unit: 'Finance' });
   await services.blockService.saveBlock({ ...TARGET, content: createBlockContent() });
@@ -86,7 +87,7 @@ test('a Final report refuses every edit until it is reopened', async () => {
   const { blockService } = services;
   const reportId = await createReportWithBlocks(services, '2026-10-01');
   await reportService.markFinal(reportId);
-  const finalReport = await reportService.getReport(reportId);
+  const finalReport = await loadReport(services.database, reportId);
   const blockId = finalReport.blocks[0].id;
   const edits = [
     () => reportService.setTemplate(TARGET, 'table'),
@@ -100,11 +101,11 @@ test('a Final report refuses every edit until it is reopened', async () => {
   for (const applyEdit of edits) {
     await expect(applyEdit()).rejects.toMatchObject({ code: 'REPORT_FINAL' });
   }
-  expect(await reportService.getReport(reportId)).toEqual(finalReport);
+  expect(await loadReport(services.database, reportId)).toEqual(finalReport);
 
   await reportService.reopenReport(reportId);
   await Promise.all(edits.map((applyEdit) => applyEdit()));
-  expect(await reportService.getReport(reportId)).toMatchObject({
+  expect(await loadReport(services.database, reportId)).toMatchObject({
     date: '2026-10-02',
     templateId: 'table',
   });
@@ -122,7 +123,10 @@ test.each([
   await expect(
     reportService.changeDate({ ...TARGET, reopensReport: true }, date),
   ).rejects.toMatchObject({ code });
-  expect(await reportService.getReport(reportId)).toMatchObject({ ...TARGET, status: 'final' });
+  expect(await loadReport(services.database, reportId)).toMatchObject({
+    ...TARGET,
+    status: 'final',
+  });
 });
 
 test('changing the date replaces an empty report on the new date', async () => {
