@@ -19,13 +19,19 @@ const createEnvironment = manageEnvironments();
 // Each time slice ends with a query, so a running clock would shift the operations' indexes.
 jest.spyOn(Date, 'now').mockReturnValue(0);
 
-/** Prepares a run that adds a subdirectory, a file and a snapshot, and prunes a snapshot and a file. */
+// With the tested run's day, these days make the snapshot from before the deletion expire.
+const INTERMEDIATE_DAY_COUNT = 6;
+
+/** Prepares a run that adds a subdirectory, a file and a snapshot, and prunes snapshots and a file. */
 async function prepareRun(phone) {
   const { reportService, automaticBackupService } = phone.services;
   await automaticBackupService.chooseDirectory();
   await reportService.deleteReport(await backUpNextDay(phone, ['deleted']));
   await addBlock(phone, ['kept']);
   await runBackup(phone);
+  for (let dayIndex = 0; dayIndex < INTERMEDIATE_DAY_COUNT; dayIndex += 1) {
+    await backUpNextDay(phone, []);
+  }
   const previousData = await readStoredData(phone);
   advanceDays(phone, 1);
   await addBlock(phone, ['added']);
@@ -52,7 +58,7 @@ test.each(['storageFull', 'termination'])(
   async (type) => {
     allowWarnings(/disk is full|injected ENOSPC|is damaged/);
     const { overrideAdapters, runWithFault } = createFaultInjector();
-    const phone = await createEnvironment({ overrideAdapters, now: new Date(2026, 9, 30, 12) });
+    const phone = await createEnvironment({ overrideAdapters, now: new Date(2026, 9, 24, 12) });
     const otherPhone = await createEnvironment({ profile: null });
     const { previousData, currentData } = await prepareRun(phone);
     const templatePath = `${otherPhone.rootDirectory}/template`;
@@ -72,7 +78,11 @@ test.each(['storageFull', 'termination'])(
     const { operationCount } = await runFromTemplate(null);
     const expectedPaths = listBackupPaths(phone, /pdf$/);
     const expectedContents = listSnapshotContents(phone);
-    expect(expectedContents).toEqual(['%PDF-kept', '%PDF-kept,%PDF-added']);
+    expect(previousContents).toContain('%PDF-deleted');
+    expect(expectedContents).toEqual([
+      ...Array(INTERMEDIATE_DAY_COUNT).fill('%PDF-kept'),
+      '%PDF-kept,%PDF-added',
+    ]);
     expect(expectedPaths).toHaveLength(2);
 
     for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
