@@ -18,12 +18,19 @@ export function StatusCalendar({ days, today, ...dayActions }) {
     Object.fromEntries(days.map(({ date }) => [getMonthStart(date), date])),
     (date) => formatDate(date, 'month'),
   );
+  const weeks = splitIntoWeeks(days);
+  // Today's week has the same key in Week and Month, so its cells do not render again.
+  const keyOffset = Math.max(
+    0,
+    weeks.findIndex((week) => week.some((day) => day?.date === today)),
+  );
+  const getWeekKey = (weekIndex) => (weekIndex - keyOffset + weeks.length) % weeks.length;
 
   return (
     <View testID="calendar" style={styles.calendar}>
       <WeekdayRow />
-      {splitIntoWeeks(days).map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.row}>
+      {weeks.map((week, weekIndex) => (
+        <View key={getWeekKey(weekIndex)} style={styles.row}>
           {week.map((day, dayIndex) =>
             day ? (
               <DayCell

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { logWarning } from '../../utils/logging';
@@ -23,26 +23,43 @@ export function useQuery(loadData, { isLive = true, cacheKey } = {}) {
   const { changeService, queryCache } = useServices();
   const [state, setState] = useState({ data: undefined, error: null });
   const latestRequestRef = useRef(null);
+  const prefetchedData = useMemo(() => queryCache.getResult(cacheKey), [cacheKey, queryCache]);
+  const usesPrefetchedData = state.cacheKey !== cacheKey && prefetchedData !== undefined;
 
-  const [renderedKey, setRenderedKey] = useState();
-  if (cacheKey !== renderedKey) {
-    setRenderedKey(cacheKey);
-    const data = queryCache.getResult(cacheKey);
-    if (data !== undefined) {
-      setState(shareStructure(state, { data, error: null }));
-    }
-  }
+  const setResult = useCallback(
+    (result) =>
+      setState((currentState) => {
+        const nextState = { ...result, cacheKey };
+        // The first result of a key keeps its identity, because it can be the rendered `prefetchedData`.
+        return currentState.cacheKey === cacheKey
+          ? shareStructure(currentState, nextState)
+          : nextState;
+      }),
+    [cacheKey],
+  );
+
+  // A covered screen also takes a prefetched result, so that it reappears with its current content.
+  useEffect(
+    () =>
+      queryCache.addPrefetchListener((prefetchedKey, data) => {
+        const isOutdated = latestRequestRef.current?.revision !== changeService.getRevision();
+        if (prefetchedKey === cacheKey && isOutdated) {
+          setResult({ data, error: null });
+        }
+      }),
+    [cacheKey, changeService, queryCache, setResult],
+  );
 
   const reloadData = useCallback(async () => {
     const request = { loadData, revision: changeService.getRevision() };
     latestRequestRef.current = request;
-    const nextState = await settleQuery(
+    const result = await settleQuery(
       cacheKey ? () => queryCache.loadResult({ cacheKey, loadData }) : loadData,
     );
     if (request === latestRequestRef.current) {
-      setState((currentState) => shareStructure(currentState, nextState));
+      setResult(result);
     }
-  }, [cacheKey, changeService, loadData, queryCache]);
+  }, [cacheKey, changeService, loadData, queryCache, setResult]);
 
   useFocusEffect(
     useCallback(() => {
@@ -57,5 +74,9 @@ export function useQuery(loadData, { isLive = true, cacheKey } = {}) {
     }, [changeService, isLive, loadData, reloadData]),
   );
 
-  return { ...state, reloadData };
+  return {
+    data: usesPrefetchedData ? prefetchedData : state.data,
+    error: usesPrefetchedData ? null : state.error,
+    reloadData,
+  };
 }
