@@ -11,21 +11,28 @@ const TRANSFORMED_PACKAGES = [
 
 const COMMON_OPTIONS = {
   setupFilesAfterEnv: ['<rootDir>/testing/setUpWarnings.js'],
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    // Prebuilt, and the largest module.
+    '/ReactFabric-dev\\.js$',
+  ],
 };
 
 const NATIVE_TEST_PATTERN = 'src/(adapters|components|hooks|navigation|screens)/.*\\.test\\.js$';
+
+const createTransformer = (caller) => [
+  'babel-jest',
+  { caller: { name: 'metro', bundler: 'jest', ...caller } },
+];
 
 const createNativeProject = (platform) => ({
   ...COMMON_OPTIONS,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  // The preset's transform, with the React Compiler as in a build.
+  // As in a build, the React Compiler processes the app's modules and not the libraries'.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-    ],
+    '/node_modules/.+\\.[jt]sx?$': createTransformer({ platform, isNodeModule: true }),
+    '\\.[jt]sx?$': createTransformer({ platform, supportsReactCompiler: true }),
   },
   setupFiles: ['<rootDir>/testing/setUpNativeMocks.js'],
   testMatch: ['<rootDir>/src/{adapters,components,hooks,navigation,screens}/**/*.test.js'],
