@@ -8,6 +8,7 @@ const { PROJECT_DIRECTORY, runAutolinking } = require('./expoTools');
 // docs/phone-builds.md gives the reason for each.
 const EXPECTED_PATCHED_PACKAGES = [
   '@react-native-ml-kit/text-recognition',
+  'expo-file-system',
   'expo-image-manipulator',
   'expo-image-picker',
   'expo-modules-core',
