@@ -4,8 +4,6 @@ import { isString } from '../../domain/valueDefinitions';
 import { removeNulCharacters } from '../../utils/text';
 
 const CHUNK_BYTES = 512 * 1024;
-// Holds a typical photo, because joining its chunks would copy it once more.
-const DATA_CHUNK_BYTES = 8 * 1024 * 1024;
 const HEAD_BYTES = 64 * 1024;
 const TOP_LEVEL_KEY_PATTERN =
   /"(?:format|schemaVersion|exportedAt|profile|settings|reports|notes)"/;
@@ -47,20 +45,14 @@ function findEscapeBoundary(text) {
 
 /**
  * Reads a backup of `fileBytes` bytes from the `fileSystem` adapter's `reader`, `chunkBytes` at a
- * time, or `dataChunkBytes` within one attachment. Each function awaits `onChunk(fraction)` before
- * every chunk.
+ * time. Each function awaits `onChunk(fraction)` before every chunk.
  */
-export function createBackupReader({
-  reader,
-  fileBytes,
-  chunkBytes = CHUNK_BYTES,
-  dataChunkBytes = DATA_CHUNK_BYTES,
-}) {
+export function createBackupReader({ reader, fileBytes, chunkBytes = CHUNK_BYTES }) {
   /** Awaits `readChunk(offset, length, isLast)` for each chunk of a byte range. */
-  async function readRange({ startOffset, endOffset, maxLength = chunkBytes }, onChunk, readChunk) {
-    for (let offset = startOffset; offset < endOffset; offset += maxLength) {
+  async function readRange({ startOffset, endOffset }, onChunk, readChunk) {
+    for (let offset = startOffset; offset < endOffset; offset += chunkBytes) {
       await onChunk((offset - startOffset) / (endOffset - startOffset));
-      const length = Math.min(maxLength, endOffset - offset);
+      const length = Math.min(chunkBytes, endOffset - offset);
       await readChunk(offset, length, offset + length === endOffset);
     }
   }
@@ -132,8 +124,7 @@ export function createBackupReader({
   async function readDataString(dataRange, maxLength, onChunk) {
     let value = '';
     let remainder = '';
-    const range = { ...dataRange, maxLength: dataChunkBytes };
-    await readRange(range, onChunk, async (offset, length, isLast) => {
+    await readRange(dataRange, onChunk, async (offset, length, isLast) => {
       const text = remainder + (await reader.readAscii(offset, length));
       const boundaryIndex = isLast ? text.length : findEscapeBoundary(text);
       value += text.includes('\\') ? parseJson(`"${text.slice(0, boundaryIndex)}"`) : text;

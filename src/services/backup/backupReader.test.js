@@ -17,7 +17,6 @@ async function readInChunks(bytes, chunkBytes) {
     reader,
     fileBytes: bytes.length,
     chunkBytes,
-    dataChunkBytes: chunkBytes,
   });
   try {
     const { content, dataRanges } = await backupReader.readContent(ignoreChunk);

@@ -1,6 +1,5 @@
 import { truncateSync } from 'node:fs';
 
-import { getBase64Length } from './backupFormat';
 import { listFiles, restoreContent } from '../../../testing/backupOperations';
 import {
   createBackupDocument,
@@ -52,5 +51,5 @@ test('44 attachments of 4 MB: the warning precedes any writing, and both choices
     });
   }
   expect(maxLengths.readBytes).toBeLessThan(2_000_000);
-  expect(maxLengths.readAscii).toBe(getBase64Length(4_000_000));
+  expect(maxLengths.readAscii).toBeLessThan(2_000_000);
 }, 180_000);
