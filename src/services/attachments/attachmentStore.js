@@ -49,6 +49,12 @@ export function createAttachmentStore({
     return getFileUri(attachment);
   }
 
+  /** Returns those of `attachments` whose original exists. */
+  async function excludeMissingFiles(attachments) {
+    const results = await Promise.all(attachments.map((item) => hasFile(getFileUri(item))));
+    return attachments.filter((_, index) => results[index]);
+  }
+
   async function generateThumbnail(attachment, sourceUri) {
     const jpeg = await imageProcessor.createJpeg({ sourceUri, ...THUMBNAIL_ENCODING });
     try {
@@ -128,6 +134,7 @@ export function createAttachmentStore({
     allocateFile,
     getFileUri,
     requireFile,
+    excludeMissingFiles,
     ensureThumbnail,
     deleteFiles,
     deleteUnreferencedFiles,

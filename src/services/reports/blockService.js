@@ -57,8 +57,13 @@ export function createBlockService({
       const block = await writeContent(repositories, report, blockId, content);
       const removedAttachments = excludeById(block.attachments, attachments);
       await attachmentRepository.deleteRecords(removedAttachments.map(({ id }) => id));
+      // A block that was deleted while its editor was open has lost its saved files.
+      const isRecreated = blockId && blockId !== block.id;
+      const addedAttachments = isRecreated
+        ? await attachmentStore.excludeMissingFiles(attachments)
+        : excludeById(attachments, block.attachments);
       await attachmentRepository.insertRecords(
-        excludeById(attachments, block.attachments).map((item) => ({ ...item, blockId: block.id })),
+        addedAttachments.map((item) => ({ ...item, blockId: block.id })),
       );
       await editorDraftRepository.deleteEditorDraft(getBlockEditorDraftKey(target.date, blockId));
       return { id: block.id, removedAttachments };

@@ -27,6 +27,39 @@ test('blocks sort by start time, then by the order of entry', async () => {
   ]);
 });
 
+test('saving a block of a deleted report keeps only the attachments that still have files', async () => {
+  async function importPdf(fileName) {
+    const pickedFile = await getEnvironment().createPickedFile(
+      fileName,
+      Buffer.from(`%PDF-${fileName}`),
+    );
+    const { attachments } = await services.attachmentService.importFiles({
+      pickedFiles: [pickedFile],
+      kind: 'pdf',
+    });
+    return attachments[0];
+  }
+  const date = '2026-10-01';
+  const savedAttachment = await importPdf('saved.pdf');
+  const reportId = await createReportWithBlocks(services, date, [
+    { attachments: [savedAttachment] },
+  ]);
+  const [{ id: blockId }] = await readBlocks(reportId);
+  const attachments = [savedAttachment, await importPdf('unsaved.pdf')];
+  await services.reportService.deleteReport(reportId);
+
+  await services.blockService.saveBlock({
+    date,
+    blockId,
+    content: createBlockContent(),
+    attachments,
+  });
+
+  expect((await services.reportService.getReportOnDate(date)).blocks).toMatchObject([
+    { attachments: [{ fileName: 'unsaved.pdf' }] },
+  ]);
+});
+
 test('a quantity of zero differs from none, and can be cleared', async () => {
   const reportId = await createReportWithBlocks(services, '2026-10-01', [{ outputQty: 0 }]);
   const [block] = await readBlocks(reportId);
