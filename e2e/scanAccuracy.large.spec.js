@@ -5,9 +5,11 @@ import { encryptPdf } from '../testing/fixtures/encryptPdf';
 import { createChatPage, createProsePage, createTablePage } from '../testing/fixtures/samplePages';
 import {
   createImageOnlyPdf,
+  createPageJpeg,
   createScreenshotPng,
   createTextPdf,
 } from '../testing/fixtures/scanDocuments';
+import { layOutColumn } from '../testing/fixtures/textLayouts';
 import { createScanEnvironment } from '../testing/scanEnvironment';
 import { measureRecall } from '../testing/wordMetrics';
 
@@ -29,6 +31,23 @@ test('a six-screen screenshot gives every message once, in order', async () => {
   expect(measureRecall(page.expectedText, text).orderedRecall).toBeGreaterThanOrEqual(MIN_RECALL);
   expect(measureRecall(text, page.expectedText).orderedRecall).toBeGreaterThanOrEqual(MIN_RECALL);
 });
+
+for (const expectedText of [
+  'Staff meeting minutes',
+  'Surat tugas',
+  'Invoice 2026/118',
+  'Approved',
+]) {
+  test(`the single upside-down line "${expectedText}" is recognized`, async () => {
+    const page = {
+      height: 260,
+      blocks: layOutColumn([expectedText], { y: 80, width: 420, fontSize: 12 }),
+    };
+    const bytes = await createPageJpeg(page, { skewDegrees: 180 });
+
+    expect(await environment.scanBytes('library', bytes)).toBe(expectedText);
+  });
+}
 
 async function createOversizedPdf() {
   const pdfDocument = await loadPdfLib().PDFDocument.load(
